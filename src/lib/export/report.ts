@@ -1,0 +1,94 @@
+import escapeHtml from 'escape-html';
+
+import type { DocumentWriter } from '@/types/export.types';
+import type { DayTotal, Entry } from '@/types/journal.types';
+import type { Calendar, DayKey, DayRange } from '@/types/time.types';
+
+import { portionLabel } from '../food';
+import { MEALS } from '../meals';
+import { plural } from '../plural';
+import { averageOf } from '../stats';
+import { asLoggedLabel, eatenTimeLabel, fullDateLabel } from '../time/labels';
+
+export interface ReportFacts {
+  range: DayRange;
+  totals: DayTotal[];
+  calendar: Calendar;
+  /** In points. Zero where the printer adds margins itself. */
+  pageMargin: number;
+}
+
+// WebKit doesn't repeat a table's header on a new page, so each day is a small table of its own.
+const STYLE = `
+body { margin: 0; font: 10pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #18181b }
+h1 { margin: 0; font-size: 20pt }
+p { margin: 2pt 0 }
+section { padding-top: 12pt; break-inside: avoid }
+h2 { margin: 0 0 2pt; font-size: 11pt }
+table { width: 100%; border-collapse: collapse; table-layout: fixed }
+tr { break-inside: avoid }
+th, td { padding: 2pt 4pt; border-bottom: 0.5pt solid #d4d4d8; text-align: left; vertical-align: top; overflow-wrap: anywhere }
+th, small, .note { font-size: 8.5pt; font-weight: normal; color: #52525b }
+th:nth-child(-n + 2) { width: 13% }
+th:nth-child(n + 4) { width: 14% }
+tr > :nth-child(n + 4), .total td { text-align: right }
+small { display: block }
+.total td { border: 0; font-weight: bold }`;
+
+const COLUMN_HEADS = ['Time', 'Meal', 'Food', 'Portion', 'kcal']
+  .map((title) => `<th>${title}</th>`)
+  .join('');
+
+function entryRow(entry: Entry, calendar: Calendar): string {
+  const asLogged = asLoggedLabel(entry.eatenAt, calendar);
+  const cells = [
+    eatenTimeLabel(entry.eatenAt, calendar),
+    MEALS[entry.mealType].name,
+    `<bdi>${escapeHtml(entry.name)}</bdi>${asLogged ? `<small>Logged as ${asLogged}</small>` : ''}`,
+    portionLabel(entry),
+    entry.calories ?? '—',
+  ];
+  return `<tr><td>${cells.join('</td><td>')}</td></tr>`;
+}
+
+function opening({ range, totals, calendar, pageMargin }: ReportFacts): string {
+  const dates = `${fullDateLabel(range.from, calendar)} – ${fullDateLabel(range.to, calendar)}`;
+  const count = totals.reduce((sum, day) => sum + day.entryCount, 0);
+  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>Food journal ${range.from} to ${range.to}</title>
+<style>${pageMargin ? `@page { margin: ${pageMargin}pt }` : ''}${STYLE}</style></head><body>
+<h1>Food journal</h1><p>${dates}</p>
+<p class="note">${plural(count, 'entry', 'entries')} on ${plural(totals.length, 'day')}.
+Times are in ${escapeHtml(calendar.zone)}. A dash means that no calories were entered.</p>`;
+}
+
+function closing(totals: DayTotal[]): string {
+  const average = averageOf(totals);
+  const note = average ? `Over ${plural(average.days, 'day')} with` : 'No day has';
+  return `<section><h2>Average: ${average ? `${average.kcal} kcal per day` : '—'}</h2>
+<p class="note">${note} a calorie figure.</p></section></body></html>`;
+}
+
+export function createReportWriter(facts: ReportFacts): DocumentWriter {
+  const { calendar, totals } = facts;
+  const days = new Map<DayKey, string>();
+  return {
+    add(entries) {
+      for (const entry of entries) {
+        const soFar =
+          days.get(entry.dayKey) ??
+          `<section><h2>${fullDateLabel(entry.dayKey, calendar)}</h2><table><tr>${COLUMN_HEADS}</tr>`;
+        days.set(entry.dayKey, soFar + entryRow(entry, calendar));
+      }
+    },
+    finish() {
+      const tables = totals.map(
+        ({ dayKey, hasCalories, totalKcal }) =>
+          `${days.get(dayKey) ?? ''}<tr class="total"><td colspan="4">Total</td>` +
+          `<td>${hasCalories ? totalKcal : '—'}</td></tr></table></section>`,
+      );
+      return [opening(facts), ...tables, closing(totals)].join('\n');
+    },
+  };
+}

@@ -1,0 +1,80 @@
+// The rules for choosing when a meal was eaten: pickers, shortcuts and the future limit.
+import type { Entry, MealType, Reminder } from '@/types/journal.types';
+import type { Clock, Instant, TimeOfDay, WallTime } from '@/types/time.types';
+
+import { mealAt } from '../meals';
+import { shiftDay } from './days';
+import { floorToMinute, instantOf, instantsAt, MINUTE, offsetAt, wallAt, wallOfIso } from './zone';
+
+const FUTURE_LIMIT = 5 * MINUTE;
+const SAME_AS_LAST_LIFE = 10 * MINUTE;
+
+export interface TimeChoice {
+  instant: Instant;
+  /** The time that was asked for, if the clocks skipped it. */
+  skipped?: TimeOfDay;
+  /** The meal that a shortcut set along with the time. */
+  mealType?: MealType;
+}
+
+export interface BackDated {
+  instant: Instant;
+  mealType: MealType;
+  savedAt: Instant;
+}
+
+/** A repeated time keeps `ownOffset` if that fits, else takes the latest that is not to come. */
+export function chooseWall(wall: WallTime, { zone, now }: Clock, ownOffset?: number): TimeChoice {
+  const candidates = instantsAt(wall, zone);
+  const instant =
+    candidates.find((candidate) => offsetAt(candidate, zone) === ownOffset) ??
+    candidates.filter((candidate) => candidate <= now).at(-1) ??
+    candidates[0];
+  return wallAt(instant, zone).time === wall.time ? { instant } : { instant, skipped: wall.time };
+}
+
+export function chooseMinutesAgo(minutes: number, { now }: Clock): TimeChoice {
+  return { instant: floorToMinute(now) - minutes * MINUTE };
+}
+
+/** Where clocks change at midnight, a time late yesterday can resolve to one that is to come. */
+function notAfterNow(choice: TimeChoice, clock: Clock): TimeChoice {
+  return choice.instant > clock.now ? chooseMinutesAgo(0, clock) : choice;
+}
+
+export function chooseYesterday(shown: Instant, clock: Clock): TimeChoice {
+  const { time } = wallAt(shown, clock.zone);
+  return notAfterNow(chooseWall({ day: shiftDay(clock.today, -1), time }, clock), clock);
+}
+
+/** The meal's reminder time on the shown day, or the day before if that is still to come. */
+export function chooseMeal({ mealType, time }: Reminder, shown: Instant, clock: Clock): TimeChoice {
+  const { day } = wallAt(Math.min(shown, clock.now), clock.zone);
+  const sameDay = chooseWall({ day, time }, clock);
+  const choice =
+    sameDay.instant > clock.now ? chooseWall({ day: shiftDay(day, -1), time }, clock) : sameDay;
+  return { ...notAfterNow(choice, clock), mealType };
+}
+
+export function chooseSameAsLast(last: BackDated | null, { now }: Clock): TimeChoice | null {
+  if (!last || last.instant > now || Math.abs(now - last.savedAt) >= SAME_AS_LAST_LIFE) return null;
+  return { instant: last.instant, mealType: last.mealType };
+}
+
+/** The time that an entry already has is never refused, whatever the clock says. */
+export function isRefusedAsFuture(instant: Instant, now: Instant, edited?: Entry): boolean {
+  return instant - now > FUTURE_LIMIT && !keepsItsTime(instant, edited);
+}
+
+export function keepsItsTime(instant: Instant, edited?: Entry): boolean {
+  return edited !== undefined && instantOf(edited.eatenAt) === instant;
+}
+
+/** The meal type for a time, when the user has set none. */
+export function impliedMeal(instant: Instant, zone: string, edited?: Entry): MealType {
+  if (edited) {
+    const wasDefault = edited.mealType === mealAt(wallOfIso(edited.eatenAt).time);
+    if (!wasDefault || keepsItsTime(instant, edited)) return edited.mealType;
+  }
+  return mealAt(wallAt(instant, zone).time);
+}

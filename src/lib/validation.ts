@@ -1,0 +1,95 @@
+// Each input's rule, from the text as typed to a value or a message that names the cause.
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export type Parsed<T> = { ok: true; value: T } | { ok: false; message: string };
+
+export interface Limits {
+  min: number;
+  max: number;
+}
+
+export const TARGET_LIMITS: Limits = { min: 500, max: 10_000 };
+export const PERCENT_LIMITS: Limits = { min: 1, max: 100 };
+const CALORIE_LIMITS: Limits = { min: 0, max: 10_000 };
+const MAX_PORTION = 100_000;
+const MAX_NAME_LENGTH = 80;
+
+const accept = <T>(value: T): Parsed<T> => ({ ok: true, value });
+const refuse = (message: string): Parsed<never> => ({ ok: false, message });
+
+/** Zero in Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width digits. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
+const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const SPACED_THOUSANDS = /^[1-9]\d{0,2}([\s'’٬]\d{3})+([.,]\d*)?$/;
+const MARKED_THOUSANDS = /^[1-9]\d{0,2}([.,]\d{3})+$/;
+
+function toAsciiDigit(character: string): string {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+  return zero === undefined ? character : String(code - zero);
+}
+
+/** ASCII digits and marks, without the separators that can only mean thousands. */
+function tidyNumber(text: string): string {
+  const ascii = Array.from(text.replace(INVISIBLE, '').trim(), toAsciiDigit)
+    .join('')
+    .replace(/[٫．。]/g, '.')
+    .replace(/[،，]/g, ',');
+  return SPACED_THOUSANDS.test(ascii) ? ascii.replace(/[\s'’٬]/g, '') : ascii;
+}
+
+function readDecimal(tidy: string, label: string): Parsed<number> {
+  if (/^[-−–][\d.,]/.test(tidy)) return refuse(`${label} can't be negative`);
+  if (!/^[\d.,]*\d[\d.,]*$/.test(tidy)) return refuse(`${label} takes digits only`);
+  if (!/^\d*[.,]?\d*$/.test(tidy)) return refuse(`${label} has more than one comma or point`);
+  return accept(Number(tidy.replace(',', '.')));
+}
+
+function parseWhole(text: string, label: string, { min, max }: Limits): Parsed<number | null> {
+  const tidy = tidyNumber(text);
+  if (tidy === '') return accept(null);
+  const read = readDecimal(MARKED_THOUSANDS.test(tidy) ? tidy.replace(/[.,]/g, '') : tidy, label);
+  if (!read.ok) return read;
+  if (!Number.isInteger(read.value)) return refuse(`${label} must be a whole number`);
+  if (read.value < min || read.value > max) return refuse(`${label} must be from ${min} to ${max}`);
+  return read;
+}
+
+export function parsePortion(text: string): Parsed<number> {
+  const tidy = tidyNumber(text);
+  if (tidy === '') return refuse('Portion required');
+  const read = readDecimal(tidy, 'Portion');
+  if (!read.ok) return read;
+  // "1,000" is one to some people and a thousand to others.
+  if (MARKED_THOUSANDS.test(tidy) || /[.,]\d\d0*[1-9]/.test(tidy)) {
+    return refuse('Portion takes at most 2 decimals and no thousands separator');
+  }
+  if (read.value === 0) return refuse('Portion must be more than 0');
+  return read.value > MAX_PORTION ? refuse(`Portion can be at most ${MAX_PORTION}`) : read;
+}
+
+export function parseCalories(text: string): Parsed<number | null> {
+  return parseWhole(text, 'Calories', CALORIE_LIMITS);
+}
+
+export function parseTarget(text: string): Parsed<number | null> {
+  return parseWhole(text, 'Target', TARGET_LIMITS);
+}
+
+export function parsePercent(text: string): Parsed<number> {
+  const read = parseWhole(text.replace(/\s*%\s*$/, ''), 'Threshold', PERCENT_LIMITS);
+  if (!read.ok) return read;
+  return read.value === null ? refuse('Threshold required') : accept(read.value);
+}
+
+export function parseName(text: string): Parsed<string> {
+  const name = text
+    .replace(/[\s\u0000-\u001f\u007f]+/g, ' ')
+    .trim()
+    .normalize('NFC');
+  if (name.replace(INVISIBLE, '').trim() === '') return refuse('Name required');
+  const length = countGraphemes(name);
+  return length > MAX_NAME_LENGTH
+    ? refuse(`Name can be at most ${MAX_NAME_LENGTH} characters, and this is ${length}`)
+    : accept(name);
+}
