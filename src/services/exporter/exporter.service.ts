@@ -1,0 +1,53 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import pTimeout from 'p-timeout';
+import { Platform } from 'react-native';
+
+import { PAGE_MARGIN, type Exporter } from './exporter.types';
+
+const FOLDER = 'exports';
+const LIBRARY_FOLDERS = ['Print', 'expo-sharing-tmp'];
+const A4 = { width: 595, height: 842 };
+/** expo-print never answers if its web view dies. */
+const PRINT_TIMEOUT = 180_000;
+
+function exportFile(fileName: string): File {
+  const folder = new Directory(Paths.cache, FOLDER);
+  folder.create({ idempotent: true });
+  return new File(folder, fileName);
+}
+
+export const exporter: Exporter = {
+  // iOS takes margins only as an option, and Android only from CSS.
+  cssPageMargin: Platform.OS === 'ios' ? 0 : PAGE_MARGIN,
+
+  async shareCsv(fileName, text) {
+    const file = exportFile(fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  async sharePdf(fileName, html) {
+    const margins = {
+      top: PAGE_MARGIN,
+      right: PAGE_MARGIN,
+      bottom: PAGE_MARGIN,
+      left: PAGE_MARGIN,
+    };
+    const printing = printToFileAsync({ html, ...A4, margins, textZoom: 100 });
+    const { uri } = await pTimeout(printing, { milliseconds: PRINT_TIMEOUT });
+    const file = exportFile(fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  // Not called after sharing, since the receiving app may read the file later.
+  async removeFiles() {
+    for (const name of [FOLDER, ...LIBRARY_FOLDERS]) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+  },
+};

@@ -1,0 +1,11 @@
+/** In points. */
+export const PAGE_MARGIN = 42;
+
+export interface Exporter {
+  /** The margin that the report's own CSS must set on this platform. */
+  cssPageMargin: number;
+  /** Both resolve alike whether the user sends the file or cancels. */
+  shareCsv(fileName: string, text: string): Promise<void>;
+  sharePdf(fileName: string, html: string): Promise<void>;
+  removeFiles(): Promise<void>;
+}

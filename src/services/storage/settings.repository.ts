@@ -1,0 +1,14 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import { parseSettings } from '@/lib/settings';
+
+import type { SettingsRepository } from './storage.types';
+
+const KEY = 'settings';
+const mmkv = createMMKV();
+
+export const settingsRepository: SettingsRepository = {
+  read: () => parseSettings(mmkv.getString(KEY)),
+  write: (settings) => mmkv.set(KEY, JSON.stringify(settings)),
+  clear: () => mmkv.clearAll(),
+};
