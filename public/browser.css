@@ -1,0 +1,80 @@
+/* Only for the browser build: the page frame, and mends for libraries made for phones. */
+html,
+body,
+#root {
+  height: 100%;
+}
+html.dark {
+  color-scheme: dark;
+}
+body {
+  overflow: hidden;
+  background: var(--background);
+}
+#root {
+  display: flex;
+}
+
+/* Each weight is a font family of its own, which must not be made bolder again. */
+body * {
+  font-synthesis: none;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+.input__input--variant-primary {
+  box-shadow: var(--field-shadow);
+}
+.input__input[aria-invalid='true'] {
+  outline: 2px solid var(--danger);
+  outline-offset: -2px;
+}
+
+.switch__thumb {
+  left: 2px !important;
+  transition: left 150ms;
+}
+[aria-checked='true'] > .switch__thumb {
+  left: 18px !important;
+}
+
+/* The real input lies unseen over the app's own button, until someone types into it. */
+.picker-input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  border-radius: inherit;
+  background: transparent;
+  color: transparent;
+  font: 0.875rem Inter_500Medium;
+  text-align: center;
+  cursor: pointer;
+}
+.picker-input::-webkit-calendar-picker-indicator {
+  display: none;
+}
+.picker-input:not(.is-typing)::-webkit-datetime-edit {
+  opacity: 0;
+}
+.picker-input.is-typing {
+  background: var(--surface);
+  color: var(--foreground);
+}
+
+/* Gesture handlers switch touch scrolling off. Only the grip needs that. */
+[style*='touch-action: none'] {
+  touch-action: pan-y !important;
+}
+.drag-grip {
+  touch-action: none !important;
+  cursor: grab !important;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .switch__thumb {
+    transition: none;
+  }
+}

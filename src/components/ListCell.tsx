@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+interface ListCellProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One slice of a card, for lists that mount their rows one by one. */
+export function ListCell({ isFirst, isLast, children }: ListCellProps): ReactElement {
+  return (
+    <View
+      className={twMerge(
+        'flex-row items-center bg-surface pr-2',
+        isFirst ? 'rounded-t-3xl' : 'border-t border-separator',
+        isLast && 'rounded-b-3xl',
+      )}
+    >
+      {children}
+    </View>
+  );
+}

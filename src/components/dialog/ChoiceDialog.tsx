@@ -1,0 +1,57 @@
+import { Dialog } from 'heroui-native/dialog';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { PillButton, type PillButtonProps } from '../PillButton';
+import { DialogWindow } from './DialogWindow';
+
+interface ChoiceDialogProps {
+  title: string;
+  note: string;
+  /** Each closes the dialog before it runs. */
+  choices: PillButtonProps[];
+  closeLabel: string;
+  onClose: () => void;
+}
+
+/** Open for as long as it is mounted. */
+export function ChoiceDialog({
+  title,
+  note,
+  choices,
+  closeLabel,
+  onClose,
+}: ChoiceDialogProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Dialog isOpen onOpenChange={onClose} className="absolute">
+      <Dialog.Portal unstable_accessibilityContainerViewIsModal>
+        <DialogWindow title={title} onClose={onClose}>
+          <Dialog.Overlay accessible={false} tabIndex={-1} />
+          <View
+            pointerEvents="box-none"
+            className="w-full max-w-[420px] flex-1 justify-center self-center p-4"
+          >
+            <Dialog.Content isSwipeable={false} background={null} onAccessibilityEscape={onClose}>
+              <ScrollView className="max-h-[75vh]" contentContainerClassName="gap-2">
+                <Dialog.Title className="font-semibold">{title}</Dialog.Title>
+                <Dialog.Description className="mb-2">{note}</Dialog.Description>
+                {choices.map(({ onPress, ...choice }) => (
+                  <PillButton
+                    key={choice.label}
+                    {...choice}
+                    onPress={() => {
+                      onClose();
+                      onPress();
+                    }}
+                  />
+                ))}
+                <PillButton label={closeLabel} variant="tertiary" onPress={onClose} />
+              </ScrollView>
+            </Dialog.Content>
+          </View>
+        </DialogWindow>
+      </Dialog.Portal>
+    </Dialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+
+import { refreshClock } from '@/stores/clock.store';
+
+import { ErrorText } from '../LiveText';
+import type { PickerField, PickerRowProps } from './picker.types';
+import { PickerButton, PickerLine } from './PickerParts';
+import { nativePickerProps } from './pickerValue';
+
+/** Opens the dialogs from the tap. The library's component would reopen them on each render. */
+export function PickerRow(props: PickerRowProps): ReactElement {
+  const openMode = useRef<PickerField['mode']>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  useEffect(
+    () => () => {
+      // It rejects if the activity is gone, and then so is the dialog.
+      if (openMode.current) DateTimePickerAndroid.dismiss(openMode.current).catch(() => {});
+    },
+    [],
+  );
+
+  const open = (field: PickerField): void => {
+    if (openMode.current) return;
+    openMode.current = field.mode;
+    setFailure(null);
+    const picker = nativePickerProps(field, refreshClock());
+    const close = (): void => void (openMode.current = null);
+    DateTimePickerAndroid.open({
+      ...picker,
+      onValueChange(event, picked) {
+        close();
+        picker.onValueChange(event, picked);
+      },
+      onDismiss: close,
+      onError() {
+        close();
+        setFailure("Couldn't open the picker, try again");
+      },
+    });
+  };
+
+  return (
+    <>
+      <PickerLine
+        {...props}
+        renderField={(field) => (
+          <PickerButton
+            key={field.mode}
+            field={field}
+            isOnCard={props.isOnCard}
+            onPress={() => open(field)}
+          />
+        )}
+      />
+      <ErrorText>{failure}</ErrorText>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import SystemPicker from '@react-native-community/datetimepicker';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useUniwind } from 'uniwind';
+
+import { useCalendar } from '@/stores/clock.store';
+
+import { useTone } from '../Icon';
+import type { PickerField, PickerRowProps } from './picker.types';
+import { PickerButton, PickerLine } from './PickerParts';
+import { nativePickerProps } from './pickerValue';
+
+/** Each button unfolds its picker, which reports every change and stays until folded again. */
+export function PickerRow(props: PickerRowProps): ReactElement {
+  const [openMode, setOpenMode] = useState<PickerField['mode'] | null>(null);
+  const calendar = useCalendar();
+  const { theme } = useUniwind();
+  const accent = useTone('accent');
+  const unfolded = props.fields.find(({ mode }) => mode === openMode);
+
+  useEffect(() => {
+    const typing = Keyboard.addListener('keyboardWillShow', () => setOpenMode(null));
+    return () => typing.remove();
+  }, []);
+
+  const toggle = ({ mode }: PickerField): void => {
+    Keyboard.dismiss();
+    setOpenMode(mode === openMode ? null : mode);
+  };
+
+  return (
+    <>
+      <PickerLine
+        {...props}
+        renderField={(field) => (
+          <PickerButton
+            key={field.mode}
+            field={field}
+            isOnCard={props.isOnCard}
+            isOpen={field === unfolded}
+            onPress={() => toggle(field)}
+          />
+        )}
+      />
+      {unfolded && (
+        <View className="-mx-4 items-center">
+          <SystemPicker
+            // A view that is reused keeps the limits of the other mode.
+            key={unfolded.mode}
+            {...nativePickerProps(unfolded, calendar)}
+            display={unfolded.mode === 'date' ? 'inline' : 'spinner'}
+            themeVariant={theme}
+            accentColor={accent}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { EARLIEST_DAY, shiftDay, STEADY_DAY } from '@/lib/time/days';
+import { dayLabel, timeLabel } from '@/lib/time/labels';
+import { instantsAt, wallAt } from '@/lib/time/zone';
+import type { Calendar, DayKey } from '@/types/time.types';
+
+import type { PickerField } from './picker.types';
+
+export interface NativePickerProps {
+  mode: PickerField['mode'];
+  value: Date;
+  timeZoneName: string;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onValueChange: (event: unknown, picked: Date) => void;
+}
+
+export function pickerText({ mode, value }: PickerField, calendar: Calendar): string {
+  return mode === 'date' ? dayLabel(value, calendar) : timeLabel(value, calendar);
+}
+
+/** Today, or the value's own day if a flight or a changed clock has put that later. */
+export function latestDay({ value }: PickerField, { today }: Calendar): DayKey {
+  return value > today ? value : today;
+}
+
+/**
+ * The system's pickers deal in instants, and would silently move a time that the clocks skip. So
+ * the time picker gets a day with no clock change, and the date picker gets noon.
+ */
+export function nativePickerProps(field: PickerField, calendar: Calendar): NativePickerProps {
+  const { mode, value, onPick } = field;
+  const { zone } = calendar;
+  const at = (day: string, time: string): Date => new Date(instantsAt({ day, time }, zone)[0]);
+  const shared = {
+    mode,
+    timeZoneName: zone,
+    onValueChange: (_event: unknown, picked: Date): void =>
+      onPick(wallAt(picked.getTime(), zone)[mode === 'date' ? 'day' : 'time']),
+  };
+  if (mode === 'time') return { ...shared, value: at(STEADY_DAY, value) };
+  return {
+    ...shared,
+    value: at(value, '12:00'),
+    minimumDate: at(value < EARLIEST_DAY ? value : EARLIEST_DAY, '00:00'),
+    maximumDate: new Date(at(shiftDay(latestDay(field, calendar), 1), '00:00').getTime() - 1),
+  };
+}

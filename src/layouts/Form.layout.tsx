@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { ChoiceDialog } from '@/components/dialog/ChoiceDialog';
+import { PillButton } from '@/components/PillButton';
+import type { FormExit } from '@/components/useFormExit';
+
+import { ModalLayout, type ModalLayoutProps } from './Modal.layout';
+
+interface FormLayoutProps extends Pick<ModalLayoutProps, 'title' | 'scrollRef' | 'children'> {
+  exit: FormExit;
+  onSave: () => void;
+}
+
+export function FormLayout({ exit, onSave, ...props }: FormLayoutProps): ReactElement {
+  const save = <PillButton label="Save" className="min-h-11" onPress={onSave} />;
+  return (
+    <>
+      <ModalLayout {...props} action={save} failure={exit.failure} />
+      {exit.isAsking && (
+        <ChoiceDialog
+          title="Discard changes?"
+          note="What you entered has not been saved."
+          choices={[{ label: 'Discard', variant: 'danger', onPress: exit.discard }]}
+          closeLabel="Keep editing"
+          onClose={exit.stay}
+        />
+      )}
+    </>
+  );
+}

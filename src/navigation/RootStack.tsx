@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+import { useUniwind } from 'uniwind';
+
+import { useTone } from '@/components/Icon';
+import { EntryScreen } from '@/screens/entry/Entry.screen';
+import { ExportScreen } from '@/screens/export/Export.screen';
+import { EditFavoriteScreen } from '@/screens/favorites/EditFavorite.screen';
+import { FavoritesScreen } from '@/screens/favorites/Favorites.screen';
+import { HistoryScreen } from '@/screens/history/History.screen';
+import { EraseScreen } from '@/screens/settings/Erase.screen';
+import { SettingsScreen } from '@/screens/settings/Settings.screen';
+import { TodayScreen } from '@/screens/today/Today.screen';
+import { followDevice } from '@/stores/startup.store';
+
+import type { RootRoutes, TabRoutes } from './routes.types';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Favorites" component={FavoritesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootStack(): ReactElement {
+  const base = useUniwind().theme === 'dark' ? DarkTheme : DefaultTheme;
+  const background = useTone('background');
+  useEffect(() => followDevice(), []);
+
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="Entry" component={EntryScreen} />
+          <Stack.Screen name="Favorite" component={EditFavoriteScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Erase" component={EraseScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

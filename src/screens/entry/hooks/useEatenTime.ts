@@ -1,0 +1,58 @@
+import { useEffect, useState } from 'react';
+
+import { chooseWall, isRefusedAsFuture, type TimeChoice } from '@/lib/time/choice';
+import { floorToMinute, instantOf, offsetOf, wallAt } from '@/lib/time/zone';
+import { refreshClock, useClock } from '@/stores/clock.store';
+import type { Entry } from '@/types/journal.types';
+import type { Clock, Instant, WallTime } from '@/types/time.types';
+
+export interface EatenTime extends TimeChoice {
+  clock: Clock;
+  wall: WallTime;
+  edited: Entry | undefined;
+  /** Whether the user has moved it from where the form put it. */
+  isChanged: boolean;
+  isFuture: boolean;
+  choose: (choice: TimeChoice) => void;
+  /** Like `choose`, but keeps the meal that a shortcut set. */
+  move: (choice: TimeChoice) => void;
+  /** Like `choose`, but a new entry then counts as unchanged. */
+  restart: (choice: TimeChoice) => void;
+  pick: (half: Partial<WallTime>) => void;
+}
+
+/** The form's date and time. A blank form follows the clock, and holds still once it is touched. */
+export function useEatenTime(edited: Entry | undefined, isTouched: boolean): EatenTime {
+  const clock = useClock();
+  const [heldAt, setHeldAt] = useState<Instant | null>(edited ? instantOf(edited.eatenAt) : null);
+  const [choice, setChoice] = useState<TimeChoice | null>(null);
+  useEffect(() => void refreshClock(), []);
+
+  const untouched = heldAt ?? floorToMinute(clock.now);
+  if (heldAt === null && (isTouched || choice)) setHeldAt(untouched);
+  const shown = choice ?? { instant: untouched };
+  const wall = wallAt(shown.instant, clock.zone);
+  const move = (next: TimeChoice): void => setChoice({ ...next, mealType: choice?.mealType });
+
+  return {
+    ...shown,
+    clock,
+    wall,
+    edited,
+    isChanged: shown.instant !== untouched,
+    isFuture: isRefusedAsFuture(shown.instant, clock.now, edited),
+    choose: setChoice,
+    pick(half) {
+      const picked = { ...wall, ...half };
+      // Confirming the shown time must not switch to its twin in a repeated hour.
+      const isSame = picked.day === wall.day && picked.time === wall.time;
+      const ownOffset = edited && offsetOf(edited.eatenAt);
+      move(isSame ? shown : chooseWall(picked, refreshClock(), ownOffset));
+    },
+    move,
+    restart(next) {
+      if (!edited) setHeldAt(next.instant);
+      setChoice(next);
+    },
+  };
+}

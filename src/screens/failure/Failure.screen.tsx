@@ -1,0 +1,47 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { PillButton } from '@/components/PillButton';
+import { COLUMN, PageLayout } from '@/layouts/Page.layout';
+import type { OpenFailure } from '@/services/storage/storage.types';
+
+type Reason = OpenFailure | 'render';
+
+const WORDS: Record<Reason, { title: string; note: string }> = {
+  unreadable: {
+    title: "Couldn't open your journal",
+    note: 'It has been left untouched. Check that the device has free space. Uninstalling the app would delete it.',
+  },
+  'newer-version': {
+    title: 'This journal needs a newer version',
+    note: 'It was saved by a newer version of the app, and has been left untouched. Update the app to open it.',
+  },
+  'other-tab': {
+    title: 'Open in another tab',
+    note: 'The journal works in one tab at a time. Close the other tab, then retry.',
+  },
+  render: { title: 'Something went wrong', note: 'Everything that you saved is safe.' },
+};
+
+export function FailureScreen({
+  reason,
+  onRetry,
+}: {
+  reason: Reason;
+  onRetry: () => void;
+}): ReactElement {
+  return (
+    <PageLayout title="Food Journal">
+      <ScrollView contentContainerStyle={COLUMN}>
+        <EmptyState icon={CircleAlert} {...WORDS[reason]}>
+          <PillButton
+            label={reason === 'render' ? 'Back to Today' : 'Retry'}
+            onPress={() => onRetry()}
+          />
+        </EmptyState>
+      </ScrollView>
+    </PageLayout>
+  );
+}

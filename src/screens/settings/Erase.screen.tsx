@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Field } from '@/components/Field';
+import { PillButton } from '@/components/PillButton';
+import { useFormExit } from '@/components/useFormExit';
+import { ModalLayout } from '@/layouts/Modal.layout';
+import { eraseEverything } from '@/stores/erase.actions';
+
+export function EraseScreen(): ReactElement {
+  const [typed, setTyped] = useState('');
+  const { finish, isBusy, failure } = useFormExit(false);
+  const isConfirmed = typed.trim().toUpperCase() === 'DELETE';
+  const erase = (): void => {
+    if (isConfirmed) void finish(eraseEverything, "Couldn't delete everything, try again");
+  };
+
+  return (
+    <ModalLayout title="Delete all data" failure={failure}>
+      <AppText kind="note" className="px-1 text-base">
+        This deletes every entry, favorite, reminder and setting. There is no backup, so it cannot
+        be undone.
+      </AppText>
+      <Field
+        label="Type DELETE to confirm"
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <PillButton
+        label="Delete everything"
+        variant="danger"
+        isDisabled={!isConfirmed || isBusy}
+        onPress={erase}
+      />
+    </ModalLayout>
+  );
+}

@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { PageLayout } from '@/layouts/Page.layout';
+import type { TabRoutes } from '@/navigation/routes.types';
+
+import { ColumnGroups } from './components/ColumnGroups';
+import { DataGroup } from './components/DataGroup';
+import { NotificationGroups } from './components/NotificationGroups';
+import { SectionOrderList } from './components/SectionOrderList';
+import { TargetGroup } from './components/TargetGroup';
+import { ThemeGroup } from './components/ThemeGroup';
+
+export function SettingsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Settings'>): ReactElement {
+  const targetRef = useRef<TextInput>(null);
+  const focusTarget = route.params?.focusTarget;
+  useEffect(() => {
+    if (!focusTarget) return;
+    targetRef.current?.focus();
+    navigation.setParams({ focusTarget: false });
+  }, [focusTarget, navigation]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <PageLayout title="Settings">
+        <SectionOrderList
+          above={
+            <>
+              <TargetGroup ref={targetRef} />
+              <ThemeGroup />
+              <ColumnGroups />
+            </>
+          }
+          below={
+            <View className="gap-4 pt-4">
+              <NotificationGroups />
+              <DataGroup />
+            </View>
+          }
+        />
+      </PageLayout>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement } from 'react';
+
+import { MEALS } from '@/lib/meals';
+import { changeSettings, useSettings } from '@/stores/settings.store';
+import { MEAL_TYPES } from '@/types/journal.types';
+import { COLUMNS, type Column } from '@/types/settings.types';
+
+import { MEAL_ICONS } from './mealIcons';
+import { Group, ToggleRow } from './SettingsRows';
+
+function ColumnRow({
+  column,
+  ...row
+}: {
+  column: Column;
+  icon: LucideIcon;
+  title: string;
+}): ReactElement {
+  const visible = useSettings((settings) => settings.visibleColumns);
+  const show = (isOn: boolean): void => {
+    const visibleColumns = COLUMNS.filter((other) =>
+      other === column ? isOn : visible.includes(other),
+    );
+    changeSettings({ visibleColumns });
+  };
+  return <ToggleRow {...row} isOn={visible.includes(column)} onChange={show} />;
+}
+
+export function ColumnGroups(): ReactElement {
+  return (
+    <>
+      <Group title="Meal groups on Today" note="Hidden groups still count in the ring.">
+        {MEAL_TYPES.map((meal) => (
+          <ColumnRow
+            key={meal}
+            column={MEALS[meal].column}
+            icon={MEAL_ICONS[meal]}
+            title={MEALS[meal].group}
+          />
+        ))}
+      </Group>
+      <Group title="Columns on Today">
+        <ColumnRow column="calories" icon={Flame} title="Calories" />
+        <ColumnRow column="portion" icon={Scale} title="Portion" />
+        <ColumnRow column="time" icon={Clock} title="Time" />
+      </Group>
+    </>
+  );
+}

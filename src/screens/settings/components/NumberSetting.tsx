@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Field, type FieldProps } from '@/components/Field';
+import { PillButton } from '@/components/PillButton';
+import type { Parsed } from '@/lib/validation';
+
+interface NumberSettingProps<Value> extends Pick<
+  FieldProps,
+  'label' | 'hint' | 'placeholder' | 'ref'
+> {
+  value: Value;
+  parse: (text: string) => Parsed<Value>;
+  /** Returns whether it was stored. */
+  onSave: (value: Value) => boolean;
+}
+
+/** Saves when the user is done, never while typing: 10001 passes through the valid 1000. */
+export function NumberSetting<Value extends number | null>({
+  value,
+  parse,
+  onSave,
+  ...field
+}: NumberSettingProps<Value>): ReactElement {
+  const navigation = useNavigation();
+  const [draft, setDraft] = useState<{ text: string; error?: string } | null>(null);
+
+  const save = (): void => {
+    if (!draft) return;
+    const parsed = parse(draft.text);
+    if (!parsed.ok) setDraft({ ...draft, error: parsed.message });
+    else if (onSave(parsed.value)) setDraft(null);
+  };
+  // On a phone, a field can keep its focus while the user leaves the tab.
+  useEffect(() => navigation.addListener('blur', save));
+
+  const saveAndClose = (): void => {
+    save();
+    Keyboard.dismiss();
+  };
+
+  return (
+    <View className="pt-2 pb-3">
+      <Field
+        {...field}
+        isOnCard
+        value={draft?.text ?? String(value ?? '')}
+        error={draft?.error}
+        onChangeText={(text) => setDraft({ text })}
+        onBlur={save}
+        onSubmitEditing={save}
+        inputMode="numeric"
+        returnKeyType="done"
+        beside={draft && <PillButton label="Save" onPress={saveAndClose} />}
+      />
+    </View>
+  );
+}

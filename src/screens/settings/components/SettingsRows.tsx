@@ -1,0 +1,99 @@
+import { ListGroup } from 'heroui-native/list-group';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tap } from '@/components/Tap';
+import { Toggle, type ToggleProps } from '@/components/Toggle';
+import { useIsLargeText } from '@/components/useIsLargeText';
+
+export function GroupCaption({ children }: { children: string }): ReactElement {
+  return (
+    <AppText kind="note" role="heading" aria-level={2} className="px-2 pb-1.5 font-medium">
+      {children}
+    </AppText>
+  );
+}
+
+export function Group({
+  title,
+  note,
+  children,
+}: {
+  title: string;
+  note?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View>
+      <GroupCaption>{title}</GroupCaption>
+      <ListGroup className="p-0">
+        {Children.toArray(children).map((row, index) => (
+          <View key={index} className={`px-4 py-1 ${index > 0 ? 'border-t border-separator' : ''}`}>
+            {row}
+          </View>
+        ))}
+      </ListGroup>
+      {note ? (
+        <AppText kind="caption" className="px-2 pt-1.5">
+          {note}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+interface RowTitleProps {
+  icon: LucideIcon;
+  title: string;
+  description?: string;
+  isDanger?: boolean;
+}
+
+export function RowTitle({ icon, title, description, isDanger }: RowTitleProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View className="min-w-[5.5rem] flex-1 flex-row items-center gap-3 py-2">
+      {!isLargeText && <Icon of={icon} tone={isDanger ? 'danger' : 'foreground'} />}
+      <View className="flex-1">
+        <AppText kind="strong" className={isDanger ? 'text-danger' : undefined}>
+          {title}
+        </AppText>
+        {description ? <AppText kind="note">{description}</AppText> : null}
+      </View>
+    </View>
+  );
+}
+
+export function ToggleRow({
+  isOn,
+  onChange,
+  ...title
+}: RowTitleProps & Pick<ToggleProps, 'isOn' | 'onChange'>): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <RowTitle {...title} />
+      <Toggle label={title.title} isOn={isOn} onChange={onChange} />
+    </View>
+  );
+}
+
+export function LinkRow({
+  onPress,
+  ...title
+}: RowTitleProps & { onPress: () => void }): ReactElement {
+  return (
+    <Tap
+      aria-label={title.title}
+      accessibilityHint={title.description}
+      onPress={onPress}
+      className="flex-row items-center gap-2"
+    >
+      <RowTitle {...title} />
+      <Icon of={ChevronRight} tone="muted" />
+    </Tap>
+  );
+}

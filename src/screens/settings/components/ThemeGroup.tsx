@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Segmented, type Option } from '@/components/Segmented';
+import { changeSettings, useSettings } from '@/stores/settings.store';
+import type { Theme } from '@/types/settings.types';
+
+import { Group } from './SettingsRows';
+
+const THEME_OPTIONS: Option<Theme>[] = [
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'system', label: 'System' },
+];
+
+export function ThemeGroup(): ReactElement {
+  const current = useSettings((settings) => settings.theme);
+  return (
+    <Group title="Theme">
+      <Segmented
+        label="Theme"
+        className="my-3"
+        options={THEME_OPTIONS}
+        value={current}
+        onChange={(theme) => changeSettings({ theme })}
+      />
+    </Group>
+  );
+}
