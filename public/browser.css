@@ -32,14 +32,6 @@ body * {
   outline-offset: -2px;
 }
 
-.switch__thumb {
-  left: 2px !important;
-  transition: left 150ms;
-}
-[aria-checked='true'] > .switch__thumb {
-  left: 18px !important;
-}
-
 /* The real input lies unseen over the app's own button, until someone types into it. */
 .picker-input {
   position: absolute;
@@ -71,10 +63,4 @@ body * {
 .drag-grip {
   touch-action: none !important;
   cursor: grab !important;
-}
-
-@media (prefers-reduced-motion: reduce) {
-  .switch__thumb {
-    transition: none;
-  }
 }

@@ -5,6 +5,7 @@ import { twMerge } from 'tailwind-merge';
 
 import { AppText } from './AppText';
 import { ErrorText } from './LiveText';
+import { useIsLargeText } from './useIsLargeText';
 
 interface LabelledProps {
   label: string;
@@ -56,10 +57,11 @@ export function BareField({
 }
 
 export function Field({ beside, ...props }: FieldProps & { beside?: ReactNode }): ReactElement {
+  const isStacked = useIsLargeText();
   return (
     <Labelled label={props.label} hint={props.hint}>
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="min-w-[6rem] flex-1">
+        <View className={isStacked ? 'w-full' : 'min-w-24 flex-1'}>
           <BareField {...props} />
         </View>
         {beside}

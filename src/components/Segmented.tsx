@@ -41,7 +41,7 @@ export function Segmented<Value>({
             aria-label={option.label}
             onPress={() => onChange(option.value)}
             className={twMerge(
-              'grow items-center justify-center rounded-[14px] px-2',
+              'grow items-center justify-center rounded-[14px] px-1',
               isChosen && 'bg-accent',
             )}
           >

@@ -9,6 +9,7 @@ import { dismissToast, useToasts, visibleToast, type Toast } from '@/stores/toas
 import { AppText } from './AppText';
 import { LiveText } from './LiveText';
 import { IconTap, Tap } from './Tap';
+import { useIsLargeText } from './useIsLargeText';
 
 const LIFETIME = 5000;
 
@@ -19,6 +20,7 @@ interface CardProps {
 
 function ToastCard({ toast, stays }: CardProps): ReactElement {
   const { action } = toast;
+  const isStacked = useIsLargeText();
   const act = (): void => {
     // Gone after the first tap, so a second does nothing.
     if (visibleToast(useToasts.getState()) !== toast) return;
@@ -31,7 +33,7 @@ function ToastCard({ toast, stays }: CardProps): ReactElement {
         <LiveText
           kind="label"
           numberOfLines={4}
-          className="min-w-[7rem] flex-1 py-1 pr-2 text-background"
+          className={`py-1 pr-2 text-background ${isStacked ? 'w-full' : 'flex-1'}`}
         >
           {toast.message}
         </LiveText>
@@ -50,7 +52,7 @@ function ToastCard({ toast, stays }: CardProps): ReactElement {
   );
 }
 
-// The library keeps a hidden toast mounted, where a screen reader would still find it.
+// The library keeps a hidden toast mounted, where it would catch taps and a screen reader.
 const CONFIG = {
   card: ({ isVisible, props }: ToastConfigParams<CardProps>) =>
     isVisible && <ToastCard {...props} />,
@@ -66,7 +68,6 @@ export function Toaster({ bottom }: { bottom: number }): ReactElement {
       if (!isCurrent) return;
       const stays = toast.action !== undefined && (isReading || toast.kind === 'error');
       ToastMessage.show({
-        type: 'card',
         props: { toast, stays },
         autoHide: !stays,
         onHide: () => isCurrent && dismissToast(toast),
@@ -82,6 +83,7 @@ export function Toaster({ bottom }: { bottom: number }): ReactElement {
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom }}>
       <ToastMessage
         config={CONFIG}
+        type="card"
         position="bottom"
         bottomOffset={0}
         swipeable={false}

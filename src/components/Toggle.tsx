@@ -1,6 +1,8 @@
-import { Switch } from 'heroui-native/switch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Tap } from './Tap';
 
 export interface ToggleProps {
   label: string;
@@ -9,20 +11,25 @@ export interface ToggleProps {
   isDisabled?: boolean;
 }
 
-/** heroui's switch is 24 high, so its track is drawn inside a target of 48. */
+/** Drawn like heroui's switch, which is only 24 high and sets an ARIA attribute that is invalid. */
 export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): ReactElement {
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? 16 : 0, { duration: 150 }) }],
+  }));
   return (
-    <Switch
+    <Tap
+      role="switch"
       aria-label={label}
-      aria-valuetext=""
-      isSelected={isOn}
-      onSelectedChange={onChange}
-      isDisabled={isDisabled}
-      isAnimatedStyleActive={false}
-      className="h-12 rounded-none"
-      background={<View className={`h-6 rounded-full ${isOn ? 'bg-accent' : 'bg-switch-off'}`} />}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      className="justify-center"
     >
-      <Switch.Thumb animation={{ backgroundColor: { value: ['white', 'white'] } }} />
-    </Switch>
+      <View className={`w-12 rounded-full p-0.5 ${isOn ? 'bg-accent' : 'bg-switch-off'}`}>
+        <Animated.View style={slide}>
+          <View className="h-5 w-7 rounded-full bg-white" />
+        </Animated.View>
+      </View>
+    </Tap>
   );
 }

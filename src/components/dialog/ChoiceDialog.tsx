@@ -1,9 +1,13 @@
 import { Dialog } from 'heroui-native/dialog';
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { PillButton, type PillButtonProps } from '../PillButton';
 import { DialogWindow } from './DialogWindow';
+
+/** After heroui's own keyframes, the browser build of reanimated moves the dialog off centre. */
+const FADE = { entering: FadeIn.duration(150), exiting: FadeOut.duration(100) };
 
 interface ChoiceDialogProps {
   title: string;
@@ -32,7 +36,12 @@ export function ChoiceDialog({
             pointerEvents="box-none"
             className="w-full max-w-[420px] flex-1 justify-center self-center p-4"
           >
-            <Dialog.Content isSwipeable={false} background={null} onAccessibilityEscape={onClose}>
+            <Dialog.Content
+              animation={FADE}
+              isSwipeable={false}
+              background={null}
+              onAccessibilityEscape={onClose}
+            >
               <ScrollView className="max-h-[75vh]" contentContainerClassName="gap-2">
                 <Dialog.Title className="font-semibold">{title}</Dialog.Title>
                 <Dialog.Description className="mb-2">{note}</Dialog.Description>

@@ -66,7 +66,7 @@ export function FoodFields({
         <Field
           {...name}
           label="Name"
-          placeholder="What did you have?"
+          placeholder="Food or drink"
           autoFocus={autoFocus}
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('portion')}

@@ -15,7 +15,7 @@ interface ShortcutProps {
 }
 
 export function Shortcut({ title, caption, hint, isAccent, onPress }: ShortcutProps): ReactElement {
-  const cell = useIsLargeText() ? 'max-w-full grow px-2' : 'w-1/3';
+  const cell = useIsLargeText() ? 'max-w-full grow px-3' : 'w-1/3';
   return (
     <Tap
       aria-label={caption ? `${title}, ${caption}` : title}

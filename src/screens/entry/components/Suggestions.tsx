@@ -25,7 +25,7 @@ function SuggestionChip({
     <Tap
       aria-label={`${food.name}, ${portion}, ${caloriesLabel(food.calories)}${food.favorite ? ', favorite' : ''}`}
       onPress={onPress}
-      className="max-w-[15rem] flex-row items-center gap-2 rounded-2xl bg-default px-3"
+      className="max-w-68 flex-row items-center gap-2 rounded-2xl bg-default px-3"
     >
       {food.favorite && <Icon of={Star} tone="accent" size={14} isFilled />}
       <View className="shrink">

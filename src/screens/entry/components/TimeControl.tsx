@@ -77,7 +77,7 @@ export function TimeControl({ time, onMealShortcut }: TimeControlProps): ReactEl
         ]}
         after={lastSlot}
       />
-      <View className="flex-row flex-wrap">
+      <View className="-mx-3 flex-row flex-wrap">
         <Shortcut title="30 min ago" onPress={() => goBack(30)} />
         <Shortcut title="1 h ago" onPress={() => goBack(60)} />
         <Shortcut title="Yesterday" onPress={goToYesterday} />
@@ -95,7 +95,7 @@ export function TimeControl({ time, onMealShortcut }: TimeControlProps): ReactEl
       </View>
       {time.isFuture && (
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <View className="min-w-[8rem] flex-1">
+          <View className="min-w-32 flex-1">
             <ErrorText>That time is in the future</ErrorText>
           </View>
           {wall.day === clock.today && (

@@ -12,12 +12,7 @@ export function DataGroup(): ReactElement {
       title="Your data"
       note="Your journal is only on this device, and is left out of cloud backups."
     >
-      <LinkRow
-        icon={Share}
-        title="Export"
-        description="PDF or CSV"
-        onPress={() => navigation.navigate('Export')}
-      />
+      <LinkRow icon={Share} title="Export" onPress={() => navigation.navigate('Export')} />
       <LinkRow
         icon={Trash}
         title="Delete all data"

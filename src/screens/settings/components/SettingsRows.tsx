@@ -56,7 +56,9 @@ interface RowTitleProps {
 export function RowTitle({ icon, title, description, isDanger }: RowTitleProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <View className="min-w-[5.5rem] flex-1 flex-row items-center gap-3 py-2">
+    <View
+      className={`flex-1 flex-row items-center gap-3 py-2 ${isLargeText ? 'min-w-44' : 'min-w-26'}`}
+    >
       {!isLargeText && <Icon of={icon} tone={isDanger ? 'danger' : 'foreground'} />}
       <View className="flex-1">
         <AppText kind="strong" className={isDanger ? 'text-danger' : undefined}>
@@ -86,12 +88,7 @@ export function LinkRow({
   ...title
 }: RowTitleProps & { onPress: () => void }): ReactElement {
   return (
-    <Tap
-      aria-label={title.title}
-      accessibilityHint={title.description}
-      onPress={onPress}
-      className="flex-row items-center gap-2"
-    >
+    <Tap aria-label={title.title} onPress={onPress} className="flex-row items-center gap-2">
       <RowTitle {...title} />
       <Icon of={ChevronRight} tone="muted" />
     </Tap>

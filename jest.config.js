@@ -1,0 +1,42 @@
+// No test's device is in this zone, as Hermes's Date is not after a flight.
+process.env.TZ = 'Pacific/Pago_Pago';
+
+const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const UNCOMPILED =
+  '(jest-)?react-native|@react-native|@react-navigation|expo|@expo|heroui-native|uniwind|p-timeout|react-error-boundary';
+const PURE = ['src/lib/**', 'src/services/storage', 'test'].map(
+  (dir) => `<rootDir>/${dir}/*.test.ts`,
+);
+
+const phone = (platform, other) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/stores/*.test.ts', '<rootDir>/src/**/*.test.tsx'],
+  testPathIgnorePatterns: [`\\.${other}\\.test\\.`],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/fakes/install.ts'],
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED})`],
+  moduleNameMapper: {
+    ...ALIASES,
+    '\\.css$': '<rootDir>/test/fakes/stylesheet.ts',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testMatch: PURE,
+      moduleNameMapper: ALIASES,
+      transformIgnorePatterns: ['node_modules/(?!expo/)'],
+    },
+    phone('ios', 'android'),
+    phone('android', 'ios'),
+  ],
+};

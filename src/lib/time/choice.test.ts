@@ -1,0 +1,103 @@
+import { entry } from '@test/support/journal';
+import { clockAt } from '@test/support/time';
+
+import { completeReminders, mealAt } from '../meals';
+import { chooseMeal, chooseSameAsLast, chooseWall, impliedMeal, isRefusedAsFuture } from './choice';
+import { lastDays } from './days';
+import { asLoggedLabel, dateOrderOf, dayLabel, timeLabel } from './labels';
+import { HOUR, MINUTE, toEatenAt } from './zone';
+
+const BERLIN = 'Europe/Berlin';
+const stored = ({ instant }) => toEatenAt(instant, BERLIN);
+
+test.each([
+  ['00:00', 'breakfast'],
+  ['10:29', 'breakfast'],
+  ['10:30', 'lunch'],
+  ['14:59', 'lunch'],
+  ['15:00', 'dinner'],
+  ['20:59', 'dinner'],
+  ['21:00', 'snack'],
+])('T15: %s is %s', (time, meal) => expect(mealAt(time)).toBe(meal));
+
+test('T4: last week spans a clock change', () => {
+  expect(lastDays(7, '2026-03-30')).toEqual({ from: '2026-03-24', to: '2026-03-30' });
+});
+
+test('T6: a skipped time moves forward by the gap', () => {
+  const choice = chooseWall({ day: '2026-03-29', time: '02:30' }, clockAt('2026-03-29T12:00Z'));
+  expect([stored(choice), choice.skipped]).toEqual(['2026-03-29T03:30:00+02:00', '02:30']);
+});
+
+test.each([
+  ['the latest that has passed', '2026-10-25T12:00Z', undefined, '+01:00'],
+  ['the first while the second is to come', '2026-10-25T02:10+01:00', undefined, '+02:00'],
+  ['the first when both are to come', '2026-10-25T02:27+02:00', undefined, '+02:00'],
+  ["the entry's own offset", '2026-10-25T12:00Z', 2 * HOUR, '+02:00'],
+  ['the latest when its own offset fits neither', '2026-10-25T12:00Z', 9 * HOUR, '+01:00'],
+])('a repeated time takes %s', (_, now, ownOffset, offset) => {
+  const choice = chooseWall({ day: '2026-10-25', time: '02:30' }, clockAt(now), ownOffset);
+  expect(stored(choice)).toBe(`2026-10-25T02:30:00${offset}`);
+});
+
+test.each([
+  ['2026-06-10T18:59+02:00', '2026-06-09T19:00:00+02:00'],
+  ['2026-06-10T19:00+02:00', '2026-06-10T19:00:00+02:00'],
+])('at %s the Dinner shortcut gives %s', (now, expected) => {
+  const clock = clockAt(now);
+  expect(stored(chooseMeal(completeReminders([]).dinner, clock.now, clock))).toBe(expected);
+});
+
+test('the future starts after five minutes, but never for the time that an entry has', () => {
+  const edited = entry('Tea', '2026-06-10T12:00');
+  const instant = Date.parse(edited.eatenAt);
+  expect(isRefusedAsFuture(instant, instant - 5 * MINUTE)).toBe(false);
+  expect(isRefusedAsFuture(instant, instant - 5 * MINUTE - 1)).toBe(true);
+  expect(isRefusedAsFuture(instant, instant - 24 * HOUR, edited)).toBe(false);
+  expect(isRefusedAsFuture(instant + MINUTE, instant - 24 * HOUR, edited)).toBe(true);
+});
+
+test('"Same as last" lasts ten minutes', () => {
+  const last = { instant: HOUR, mealType: 'dinner', savedAt: 5 * HOUR };
+  expect(chooseSameAsLast(last, clockAt(5 * HOUR + 10 * MINUTE - 1))).toEqual({
+    instant: HOUR,
+    mealType: 'dinner',
+  });
+  expect(chooseSameAsLast(last, clockAt(5 * HOUR + 10 * MINUTE))).toBeNull();
+});
+
+test('in Edit the meal follows a changed time only if it was the default as logged', () => {
+  const evening = Date.parse('2026-06-10T19:00+02:00');
+  const abroad = entry('Toast', '2026-06-10T08:00+12:00');
+  expect(impliedMeal(Date.parse(abroad.eatenAt), BERLIN, abroad)).toBe('breakfast');
+  expect(impliedMeal(evening, BERLIN, abroad)).toBe('dinner');
+  expect(impliedMeal(evening, BERLIN, { ...abroad, mealType: 'snack' })).toBe('snack');
+});
+
+test.each([
+  ['00:05', '12:05 AM'],
+  ['12:00', '12:00 PM'],
+  ['19:05', '7:05 PM'],
+])('%s is %s on the 12-hour clock', (time, label) =>
+  expect(timeLabel(time, { hour12: true })).toBe(label),
+);
+
+test.each([
+  ['GB', '2027-01-06', 'Today'],
+  ['GB', '2027-01-05', 'Yesterday'],
+  ['GB', '2027-01-04', 'Mon 4 Jan'],
+  ['GB', '2027-01-07', 'Thu 7 Jan'],
+  [null, '2026-12-31', 'Thu 31 Dec 2026'],
+  ['US', '2027-01-04', 'Mon, Jan 4'],
+  ['JP', '2026-12-31', '2026 Dec 31, Thu'],
+])('in region %s, %s is "%s"', (region, day, label) => {
+  expect(
+    dayLabel(day, clockAt('2027-01-06T12:00Z', BERLIN, { dateOrder: dateOrderOf(region) })),
+  ).toBe(label);
+});
+
+test('only an entry from another offset has a time as logged', () => {
+  const clock = clockAt('2026-12-01T12:00Z');
+  expect(asLoggedLabel('2026-06-10T08:00:00+02:00', clock)).toBeNull();
+  expect(asLoggedLabel('2026-06-10T08:00:00-03:30', clock)).toBe('Wed 10 Jun 08:00 (UTC-03:30)');
+});

@@ -1,0 +1,63 @@
+import { Platform } from 'react-native';
+import { version } from 'react-native/package.json';
+
+import { resetDialogs } from './androidDialogs';
+import { resetDevice } from './device';
+import { resetDisk } from './disk';
+import { resetFiles } from './files';
+import { resetNotifications } from './notifications';
+
+jest.mock('expo-sqlite', () => jest.requireActual('./disk').sqlite);
+jest.mock('react-native-mmkv', () => jest.requireActual('./disk').mmkv);
+jest.mock('expo-localization', () => jest.requireActual('./device').localization);
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').notifications);
+jest.mock('expo-file-system', () => jest.requireActual('./files').fileSystem);
+jest.mock('expo-print', () => jest.requireActual('./files').print);
+jest.mock('expo-sharing', () => jest.requireActual('./files').sharing);
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: jest.requireActual('./device').appState,
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
+  jest.requireActual('./androidDialogs').nativeDialog('date'),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () =>
+  jest.requireActual('./androidDialogs').nativeDialog('time'),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
+  SafeAreaListener: ({ children }) => children,
+}));
+jest.mock('uniwind', () => ({
+  ...jest.requireActual('uniwind'),
+  useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
+  useResolveClassNames: () => ({}),
+}));
+
+// The preset claims version 1000, and uniwind goes by the version.
+const [major, minor] = version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+
+beforeEach(async () => {
+  resetDevice();
+  resetNotifications();
+  resetFiles();
+  resetDialogs();
+  await resetDisk();
+  jest.useFakeTimers({
+    now: new Date('2026-06-10T12:40:00+02:00'),
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+});

@@ -1,0 +1,2 @@
+// Jest compiles no CSS.
+export {};
