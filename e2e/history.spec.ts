@@ -1,0 +1,73 @@
+import { entry } from '@test/support/journal';
+import { plusDays } from '@test/support/time';
+
+import { expect, test } from './support/test';
+
+test('check 6, S5: search finds old entries, under the total of their whole day', async ({
+  app,
+}) => {
+  await app.start({
+    entries: [
+      entry('Oatmeal', '2026-06-09T08:00', 300),
+      entry('Soup', '2026-06-09T12:00', 200),
+      entry('Oat milk', '2024-06-03T08:00', 90),
+    ],
+  });
+  await app.tab('History');
+  await expect.poll(app.rowNames).toEqual(['Soup', 'Oatmeal', 'Oat milk']);
+  await app.type('Search entries', 'oat');
+  await expect.poll(app.rowNames).toEqual(['Oatmeal', 'Oat milk']);
+  await expect(app.page.getByRole('heading', { level: 2 }).locator('..')).toHaveText([
+    'Yesterday500 kcal',
+    'Mon 3 Jun 202490 kcal',
+  ]);
+  await app.type('Search entries', 'xyz');
+  await expect(app.text("No matches for 'xyz'")).toBeVisible();
+  await app.tap('Clear search');
+  await expect(app.row('Soup')).toBeVisible();
+  expect((await app.exportCsv('All data')).rows[0].name).toBe('Oat milk');
+});
+
+test('an empty journal says what to do in History and Favorites', async ({ app }) => {
+  await app.start();
+  await app.tap('Favorites');
+  await expect(app.page.getByText(/Turn on the star/)).toBeVisible();
+  await app.tab('History');
+  await expect(app.text('No entries yet')).toBeVisible();
+});
+
+test('R2: "log again" copies the entry to now, once for a double tap', async ({ app, page }) => {
+  await app.start({
+    entries: [entry('Soup', '2026-06-09T19:00'), entry('Toast', '2026-06-10T08:00')],
+  });
+  await app.tab('History');
+  await app.button('Log again: Soup').dblclick({ delay: 100 });
+  await expect.poll(app.rowNames).toEqual(['Soup', 'Toast', 'Soup']);
+  await page.clock.fastForward(3000);
+  await app.tap(app.button('Log again: Soup').first());
+  await expect(app.row('Soup')).toHaveCount(3);
+  await app.tap('Undo');
+  await expect(app.row('Soup')).toHaveCount(2);
+  const { entries } = await app.stored();
+  expect(entries.filter(({ eatenAt }) => eatenAt === '2026-06-10T12:40:00+02:00')).toMatchObject([
+    { name: 'Soup', mealType: 'dinner' },
+  ]);
+});
+
+test('S6: scrolling meets each entry once, with few rows mounted', async ({ app, page }) => {
+  const entries = Array.from({ length: 300 }, (_, n) =>
+    entry(`Food ${n}`, `${plusDays('2026-06-09', -Math.floor(n / 100))}T12:00`),
+  );
+  await app.start({ entries });
+  await app.tab('History');
+  await app.row('Food 99').hover();
+  const seen = new Set();
+  await expect(async () => {
+    await page.mouse.wheel(0, 900);
+    const mounted = await app.rowNames();
+    if (new Set(mounted).size !== mounted.length || mounted.length > 150)
+      seen.add('a repeat, or too many');
+    mounted.forEach((name) => seen.add(name));
+    expect([...seen].sort()).toEqual(entries.map(({ name }) => name).sort());
+  }).toPass({ intervals: [200], timeout: 60_000 });
+});
