@@ -111,5 +111,13 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     await expect(app.ring()).toHaveText('1000kcal today');
     const moved = await page.evaluate(() => [window.seen.totals.size > 1, window.seen.slides > 0]);
     expect(moved).toEqual(Array(2).fill(reducedMotion !== 'reduce'));
+
+    await app.tab('History');
+    await expect(app.row('Soup')).toBeVisible();
+    await page.waitForTimeout(500);
+    const slides = await page.evaluate(() => window.seen.slides);
+    await app.tab('Today');
+    await page.waitForTimeout(500);
+    expect(await page.evaluate(() => window.seen.slides), 'slides again').toBe(slides);
   });
 }

@@ -82,7 +82,10 @@ test('the chosen theme is there before the app has loaded, and System follows th
   await app.tab('Settings');
   await app.tap(app.radio('System'));
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(6, 6, 7)');
+  const icon = page.getByRole('tab', { name: 'Settings' }).locator('svg');
+  await expect(icon).toHaveCSS('stroke', 'rgb(252, 252, 252)');
   await page.emulateMedia({ colorScheme: 'light' });
+  await expect(icon).toHaveCSS('stroke', 'rgb(24, 24, 27)');
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(244, 244, 245)');
 });
 

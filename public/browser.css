@@ -15,6 +15,13 @@ body {
   display: flex;
 }
 
+/* A covered screen keeps its layout, or its old animations would replay each time it came back. */
+#root [style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}
+
 /* Each weight is a font family of its own, which must not be made bolder again. */
 body * {
   font-synthesis: none;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useCSSVariable } from 'uniwind';
+import { Uniwind, useUniwind } from 'uniwind';
 
 export type Tone =
   | 'foreground'
@@ -13,8 +13,18 @@ export type Tone =
   | 'gauge'
   | 'track';
 
+const colors = new Map<string, string>();
+
+/** Once for each theme: in a browser, each look-up restyles the page, and every row has an icon. */
+function colorOf(tone: Tone, theme: string): string {
+  const key = `${theme} ${tone}`;
+  const color = colors.get(key) ?? String(Uniwind.getCSSVariable(`--color-${tone}`));
+  colors.set(key, color);
+  return color;
+}
+
 export function useTone(tone: Tone): string {
-  return String(useCSSVariable(`--color-${tone}`));
+  return colorOf(tone, useUniwind().theme);
 }
 
 interface IconProps {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 
 export interface Task {
   isBusy: boolean;
@@ -15,7 +15,8 @@ export function useTask(): Task {
   const run: Task['run'] = async (work, failureMessage) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    setState({ isBusy: true, failure: null });
+    // The work need not wait for the screen to show that it is busy.
+    startTransition(() => setState({ isBusy: true, failure: null }));
     const failure = await work().then(
       () => null,
       () => failureMessage,

@@ -6,8 +6,9 @@ import { foodOf, isSameFavorite, nameKey, sortFavorites } from './food';
 /** Suggestions come from this many of the newest entries. */
 export const SUGGESTION_WINDOW = 2000;
 
-/** A log counts half as much towards "usual" after this many later entries, about a month. */
-const HALF_LIFE = 150;
+/** What is usual is judged on this many, about a month's worth. */
+export const USUAL_WINDOW = 200;
+
 const MAX_RECENT = 8;
 
 export interface Suggestion extends Food {
@@ -20,7 +21,7 @@ interface Candidate {
 }
 
 interface Habit extends Candidate {
-  weights: Record<MealType, number>;
+  counts: Record<MealType, number>;
 }
 
 export interface SuggestionIndex {
@@ -35,9 +36,9 @@ export function indexSuggestions(favorites: Favorite[], newestFirst: Entry[]): S
     const habit = habits.get(nameKey(entry)) ?? {
       suggestion: foodOf(entry),
       folded: fold(entry.name),
-      weights: { breakfast: 0, lunch: 0, dinner: 0, snack: 0 },
+      counts: { breakfast: 0, lunch: 0, dinner: 0, snack: 0 },
     };
-    habit.weights[entry.mealType] += 0.5 ** (age / HALF_LIFE);
+    if (age < USUAL_WINDOW) habit.counts[entry.mealType]++;
     habits.set(nameKey(entry), habit);
   });
   return {
@@ -52,8 +53,8 @@ export function indexSuggestions(favorites: Favorite[], newestFirst: Entry[]): S
 function usualFor({ favorites, recent }: SuggestionIndex, mealType: MealType): Suggestion[] {
   const saved = favorites.map(({ suggestion }) => suggestion);
   return recent
-    .filter(({ weights }) => weights[mealType] > 0)
-    .sort((a, b) => b.weights[mealType] - a.weights[mealType])
+    .filter(({ counts }) => counts[mealType] > 0)
+    .sort((a, b) => b.counts[mealType] - a.counts[mealType])
     .slice(0, MAX_RECENT)
     .map(
       ({ suggestion }) => saved.find((other) => isSameFavorite(other, suggestion)) ?? suggestion,

@@ -1,14 +1,19 @@
 import { create } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow, useShallow } from 'zustand/shallow';
 
+import { floorToMinute } from '@/lib/time/zone';
 import { readClock } from '@/services/clock.service';
 import type { Calendar, Clock } from '@/types/time.types';
 
-export const useClock = create<Clock>(readClock);
+const toMinute = (clock: Clock): Clock => ({ ...clock, now: floorToMinute(clock.now) });
 
+/** The clock as the screens show it, to the minute. */
+export const useClock = create<Clock>(() => toMinute(readClock()));
+
+/** Reads the device afresh, and returns the exact time. */
 export function refreshClock(): Clock {
   const clock = readClock();
-  useClock.setState(clock);
+  if (!shallow(toMinute(clock), useClock.getState())) useClock.setState(toMinute(clock));
   return clock;
 }
 

@@ -1,6 +1,6 @@
 import { sortFavorites } from '@/lib/food';
 import { averageOf, streaksOf, type Average, type Streaks } from '@/lib/stats';
-import { indexSuggestions, SUGGESTION_WINDOW, type SuggestionIndex } from '@/lib/suggestions';
+import { indexSuggestions, type SuggestionIndex } from '@/lib/suggestions';
 import { lastDays, oneDay } from '@/lib/time/days';
 import type { Entry, Favorite } from '@/types/journal.types';
 import type { DayKey, DayRange } from '@/types/time.types';
@@ -31,12 +31,9 @@ export async function loadFavorites(): Promise<Favorite[]> {
   return sortFavorites(await read(({ favorites }) => favorites.list()));
 }
 
-export function loadSuggestions(): Promise<SuggestionIndex> {
+export function loadSuggestions(limit: number): Promise<SuggestionIndex> {
   return read(async ({ entries, favorites }) =>
-    indexSuggestions(
-      await favorites.list(),
-      await entries.list({ order: 'newest', limit: SUGGESTION_WINDOW }),
-    ),
+    indexSuggestions(await favorites.list(), await entries.list({ order: 'newest', limit })),
   );
 }
 

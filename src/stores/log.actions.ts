@@ -4,7 +4,6 @@ import { keepsItsTime } from '@/lib/time/choice';
 import { dayNameInSentence } from '@/lib/time/labels';
 import { dayAt, floorToMinute, instantOf, toEatenAt, wallAt } from '@/lib/time/zone';
 import { newId } from '@/services/id.service';
-import type { Repositories } from '@/services/storage/storage.types';
 import type { Entry, Favorite, Food, MealType } from '@/types/journal.types';
 import type { Clock, Instant } from '@/types/time.types';
 
@@ -46,16 +45,14 @@ function toEntry({ food, mealType, instant, edited }: EntryDraft, { now, zone }:
   };
 }
 
-async function totalToday({ entries }: Repositories, { today }: Clock): Promise<number> {
-  return (await entries.totalsOn([today]))[0]?.totalKcal ?? 0;
+function caloriesToday(entry: Entry | undefined, { zone, today }: Clock): number {
+  return entry && dayAt(instantOf(entry.eatenAt), zone) === today ? (entry.calories ?? 0) : 0;
 }
 
 /** Every way to log comes through here, so that none can miss the nudge or the animation. */
 async function storeEntry(draft: EntryDraft): Promise<Saved> {
-  const { before, after, ...saved } = await commit(async (repositories, clock) => {
-    const { entries, favorites } = repositories;
+  const saved = await commit(async ({ entries, favorites }, clock) => {
     const entry = toEntry(draft, clock);
-    const before = await totalToday(repositories, clock);
     await (draft.edited ? entries.update(entry) : entries.insert(entry));
 
     const favorite = draft.favoriteId ? await favorites.get(draft.favoriteId) : undefined;
@@ -63,10 +60,12 @@ async function storeEntry(draft: EntryDraft): Promise<Saved> {
     if (draft.asFavorite) {
       await keepFavorite(favorites, newFavorite(entry, draft.asFavorite.mealType));
     }
-    return { entry, clock, favorite, before, after: await totalToday(repositories, clock) };
+    return { entry, clock, favorite };
   });
-  useJournal.setState({ freshIds: [saved.entry.id] });
-  if (after > before) void nudgeIfDue(after, saved.clock.today);
+  const { entry, clock } = saved;
+  useJournal.setState({ freshIds: [entry.id] });
+  if (caloriesToday(entry, clock) > caloriesToday(draft.edited, clock))
+    void nudgeIfDue(clock.today);
   return saved;
 }
 

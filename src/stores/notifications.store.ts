@@ -2,11 +2,12 @@ import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 
 import { completeReminders, MEALS } from '@/lib/meals';
-import { isNudgeDue, progressOf } from '@/lib/stats';
+import { isNudgeDue, progressOf, sumCalories } from '@/lib/stats';
 import { notifier } from '@/services/notifier/notifier.service';
 import type { MealType, Reminder, Reminders } from '@/types/journal.types';
 import type { DayKey } from '@/types/time.types';
 
+import { loadDay } from './journal.queries';
 import { commit, read } from './journal.store';
 import { changeSettings, useSettings } from './settings.store';
 import { attempt, SAVE_FAILED } from './toast.store';
@@ -88,11 +89,13 @@ export async function switchNudge(goalNudgeEnabled: boolean): Promise<void> {
 }
 
 /** Never rejects: the entry is saved whatever happens here, and the next save tries again. */
-export function nudgeIfDue(total: number, today: DayKey): Promise<void> {
+export function nudgeIfDue(today: DayKey): Promise<void> {
   const nudge = async (): Promise<void> => {
     const settings = useSettings.getState();
     const target = settings.dailyTarget;
-    if (!target || !isNudgeDue(total, today, settings) || !(await refreshPermission())) return;
+    if (!target || !settings.goalNudgeEnabled) return;
+    const total = sumCalories(await loadDay(today));
+    if (!isNudgeDue(total, today, settings) || !(await refreshPermission())) return;
     await notifier.sendNow({
       title: total < target ? 'Nearing your daily target' : 'Daily target reached',
       body: `${total} of ${target} kcal today, ${progressOf(total, target).balance}.`,

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import { useJournal } from './journal.store';
 
@@ -19,32 +19,50 @@ export interface Query<T> {
   retry: () => void;
 }
 
-/** Runs `load` while the screen is in view, and again after each commit. Late answers are dropped. */
-export function useJournalQuery<T>(load: Loader<T>): Query<T> {
-  const revision = useJournal((journal) => journal.revision);
-  const isFocused = useIsFocused();
+/**
+ * Runs `load` while the screen is in view, and again after each commit unless `isLive` is false.
+ * Late answers are dropped.
+ */
+export function useJournalQuery<T>(load: Loader<T>, { isLive = true } = {}): Query<T> {
   const [state, setState] = useState<{ data?: T; hasFailed: boolean }>({ hasFailed: false });
-  const [attempt, setAttempt] = useState(0);
-  const last = useRef<{ revision: number; data: T }>(undefined);
+  const last = useRef<{ load: Loader<T>; revision: number; data: T }>(undefined);
+  const running = useRef<AbortController>(undefined);
 
-  useEffect(() => {
-    if (!isFocused) return;
-    const controller = new AbortController();
-    const { signal } = controller;
-    const previous = last.current?.revision === revision ? last.current.data : undefined;
-    load({ signal, previous }).then(
+  const refresh = useCallback(() => {
+    const { revision } = useJournal.getState();
+    const current = last.current?.revision === revision ? last.current : undefined;
+    if (current?.load === load) return;
+
+    running.current?.abort();
+    running.current = new AbortController();
+    const { signal } = running.current;
+    load({ signal, previous: current?.data }).then(
       (data) => {
         if (signal.aborted) return;
-        last.current = { revision, data };
+        last.current = { load, revision, data };
         setState({ data, hasFailed: false });
       },
       () => {
-        if (!signal.aborted) setState({ hasFailed: true });
+        if (signal.aborted) return;
+        last.current = undefined;
+        setState({ hasFailed: true });
       },
     );
-    return () => controller.abort();
-  }, [load, revision, isFocused, attempt]);
+  }, [load]);
 
-  const retry = useCallback(() => setAttempt((count) => count + 1), []);
-  return { data: state.data, hasFailed: state.hasFailed, retry };
+  // Not through React state: a commit or a change of focus alone need redraw nothing.
+  useFocusEffect(
+    useCallback(() => {
+      refresh();
+      const unsubscribe = useJournal.subscribe((now, before) => {
+        if (isLive && now.revision !== before.revision) refresh();
+      });
+      return () => {
+        unsubscribe();
+        running.current?.abort();
+      };
+    }, [refresh, isLive]),
+  );
+
+  return { data: state.data, hasFailed: state.hasFailed, retry: refresh };
 }

@@ -40,11 +40,12 @@ jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
   SafeAreaListener: ({ children }) => children,
 }));
-jest.mock('uniwind', () => ({
-  ...jest.requireActual('uniwind'),
-  useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
-  useResolveClassNames: () => ({}),
-}));
+jest.mock('uniwind', () => {
+  const uniwind = jest.requireActual('uniwind');
+  const grey = (names) => (Array.isArray(names) ? names.map(grey) : '#808080');
+  uniwind.Uniwind.getCSSVariable = grey;
+  return { ...uniwind, useCSSVariable: grey, useResolveClassNames: () => ({}) };
+});
 
 // The preset claims version 1000, and uniwind goes by the version.
 const [major, minor] = version.split('.').map(Number);

@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { MEALS } from '@/lib/meals';
 import { MEAL_TYPES, UNITS, type MealType, type Unit } from '@/types/journal.types';
 
-import { Field, type FieldProps } from '../Field';
+import { Field } from '../Field';
 import { Segmented, type Option } from '../Segmented';
 import type { FoodForm } from './useFoodForm';
 
@@ -16,23 +16,30 @@ export const MEAL_OPTIONS: Option<MealType>[] = MEAL_TYPES.map((meal) => ({
   label: MEALS[meal].name,
 }));
 
-function useTextField(
-  { form }: FoodForm,
-  name: 'name' | 'portion' | 'calories',
-  onChanged?: () => void,
-): Omit<FieldProps, 'label'> {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return {
-    ref: field.ref,
-    value: field.value,
-    onBlur: field.onBlur,
-    error: fieldState.error?.message,
-    submitBehavior: 'submit',
-    onChangeText(text) {
-      field.onChange(text);
-      onChanged?.();
-    },
-  };
+interface FormFieldProps extends ComponentProps<typeof Field> {
+  foodForm: FoodForm;
+  name: 'name' | 'portion' | 'calories';
+  onChanged?: () => void;
+}
+
+/** A component of its own, so that a keystroke redraws one field. */
+function FormField({ foodForm, name, onChanged, ...props }: FormFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control: foodForm.form.control, name });
+  const { ref, value, onBlur, onChange } = field;
+  return (
+    <Field
+      {...props}
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      submitBehavior="submit"
+      onBlur={onBlur}
+      onChangeText={(text) => {
+        onChange(text);
+        onChanged?.();
+      }}
+    />
+  );
 }
 
 interface FoodFieldsProps {
@@ -50,10 +57,7 @@ export function FoodFields({
   belowName,
   besideCalories,
 }: FoodFieldsProps): ReactElement {
-  const { form, rescale, stopScaling, scalingNote } = foodForm;
-  const name = useTextField(foodForm, 'name');
-  const portion = useTextField(foodForm, 'portion', rescale);
-  const calories = useTextField(foodForm, 'calories', stopScaling);
+  const { form, isPrefilled, rescale, stopScaling, scalingNote } = foodForm;
   const { field: unit } = useController({ control: form.control, name: 'unit' });
   const changeUnit = (value: Unit): void => {
     unit.onChange(value);
@@ -63,8 +67,9 @@ export function FoodFields({
   return (
     <>
       <View className="gap-2">
-        <Field
-          {...name}
+        <FormField
+          foodForm={foodForm}
+          name="name"
           label="Name"
           placeholder="Food or drink"
           autoFocus={autoFocus}
@@ -73,24 +78,28 @@ export function FoodFields({
         />
         {belowName}
       </View>
-      <Field
-        {...portion}
+      <FormField
+        foodForm={foodForm}
+        name="portion"
+        onChanged={rescale}
         label="Portion"
         inputMode="decimal"
-        selectTextOnFocus
+        selectTextOnFocus={isPrefilled}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('calories')}
         beside={
           <Segmented label="Unit" options={UNIT_OPTIONS} value={unit.value} onChange={changeUnit} />
         }
       />
-      <Field
-        {...calories}
+      <FormField
+        foodForm={foodForm}
+        name="calories"
+        onChanged={stopScaling}
         label="Calories"
         hint={scalingNote}
         placeholder="Optional"
         inputMode="numeric"
-        selectTextOnFocus
+        selectTextOnFocus={isPrefilled}
         returnKeyType="done"
         onSubmitEditing={onSubmit}
         beside={besideCalories}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useForm, type ResolverResult, type UseFormReturn } from 'react-hook-form';
 
 import { portionLabel, scaleCalories } from '@/lib/food';
@@ -20,6 +20,9 @@ export type ValidFood = Pick<FoodValues, 'mealType' | 'isFavorite'> & { food: Fo
 
 export interface FoodForm {
   form: UseFormReturn<FoodValues, unknown, ValidFood>;
+  isDirty: boolean;
+  /** Whether the numbers came from a stored food, so that typing should replace them. */
+  isPrefilled: boolean;
   /** Fills in a food, whose calories then follow the portion until they are typed by hand. */
   fill: (food: Food) => void;
   rescale: () => void;
@@ -59,11 +62,26 @@ export function useFoodForm(initial?: Food, mealType: MealType | null = null): F
   const defaultValues = { ...asTyped(initial), mealType, isFavorite: false };
   const form = useForm<FoodValues, unknown, ValidFood>({ resolver, defaultValues });
   const [basis, setBasis] = useState<Food | null>(null);
+  const [isPrefilled, setIsPrefilled] = useState(initial !== undefined);
   const change = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+
+  const [isDirty, setIsDirty] = useState(false);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { isDirty: true },
+        // It redraws the whole form, which the first letter's suggestions need not wait for.
+        callback: (state) => startTransition(() => setIsDirty(state.isDirty === true)),
+      }),
+    [form],
+  );
 
   return {
     form,
+    isDirty,
+    isPrefilled,
     fill(food) {
+      setIsPrefilled(true);
       form.setValues(asTyped(food), change);
       setBasis(food.calories === null ? null : food);
     },

@@ -21,7 +21,7 @@ export function EditFavoriteScreen({
   const foodForm = useFoodForm(favorite, favorite.mealType);
   const { form } = foodForm;
   const { field: meal } = useController({ control: form.control, name: 'mealType' });
-  const exit = useFormExit(form.formState.isDirty);
+  const exit = useFormExit(foodForm.isDirty);
 
   const submit = ({ food, mealType }: ValidFood): Promise<void> =>
     exit.finish(() => saveFavorite({ ...favorite, ...food, mealType }), SAVE_FAILED);

@@ -12,7 +12,6 @@ import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 import { caloriesLabel, portionLabel } from '@/lib/food';
 import { removeFavorite } from '@/stores/favorite.actions';
 import { loadFavorites } from '@/stores/journal.queries';
-import { logFavorite } from '@/stores/log.actions';
 import { useJournalQuery } from '@/stores/useJournalQuery';
 import type { Favorite } from '@/types/journal.types';
 
@@ -43,8 +42,8 @@ export function FavoritesScreen(): ReactElement {
             favorite={item}
             isFirst={index === 0}
             isLast={item === favorites?.at(-1)}
-            onLog={(event) => singleTap(item.id, event, () => void logFavorite(item))}
-            onOptions={() => setHeld(item)}
+            singleTap={singleTap}
+            onOptions={setHeld}
           />
         )}
         ListEmptyComponent={hasFailed ? <ReadFailed onRetry={retry} /> : favorites && empty}

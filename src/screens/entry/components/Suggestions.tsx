@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FlatList, View } from 'react-native';
 
@@ -8,10 +8,20 @@ import type { FoodForm } from '@/components/food-form/useFoodForm';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { caloriesLabel, portionLabel } from '@/lib/food';
-import { suggest, type Suggestion } from '@/lib/suggestions';
+import {
+  suggest,
+  SUGGESTION_WINDOW,
+  USUAL_WINDOW,
+  type Suggestion,
+  type SuggestionIndex,
+} from '@/lib/suggestions';
 import { loadSuggestions } from '@/stores/journal.queries';
 import { useJournalQuery } from '@/stores/useJournalQuery';
 import type { MealType } from '@/types/journal.types';
+
+// Two reads, so that the usual foods appear as soon in a long journal as in a short one.
+const loadUsual = (): Promise<SuggestionIndex> => loadSuggestions(USUAL_WINDOW);
+const loadAll = (): Promise<SuggestionIndex> => loadSuggestions(SUGGESTION_WINDOW);
 
 function SuggestionChip({
   food,
@@ -48,8 +58,12 @@ interface SuggestionsProps {
 
 export function Suggestions({ foodForm, mealType, onPick }: SuggestionsProps): ReactElement {
   const typed = useWatch({ control: foodForm.form.control, name: 'name' });
-  const { data: index } = useJournalQuery(loadSuggestions);
+  const { data: usual } = useJournalQuery(loadUsual, { isLive: false });
+  const { data: all } = useJournalQuery(loadAll, { isLive: false });
+  const index = typed ? (all ?? usual) : usual;
   const foods = useMemo(() => index && suggest(index, typed, mealType), [index, typed, mealType]);
+  const list = useRef<FlatList<Suggestion>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
 
   return (
     <View className="-mx-4 flex-row items-center">
@@ -64,11 +78,13 @@ export function Suggestions({ foodForm, mealType, onPick }: SuggestionsProps): R
         </AppText>
       ) : (
         <FlatList
-          // Starts at the best match again after each letter.
-          key={typed}
+          ref={list}
+          initialNumToRender={4}
+          maxToRenderPerBatch={4}
           horizontal
           data={foods}
-          keyExtractor={(food) => food.favorite?.id ?? food.name}
+          // By place, so that each letter relabels the chips instead of building new ones.
+          keyExtractor={(_food, place) => String(place)}
           renderItem={({ item }) => <SuggestionChip food={item} onPress={() => onPick(item)} />}
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import type { FoodForm } from '@/components/food-form/useFoodForm';
 import { chooseWall, isRefusedAsFuture, type TimeChoice } from '@/lib/time/choice';
-import { floorToMinute, instantOf, offsetOf, wallAt } from '@/lib/time/zone';
+import { instantOf, offsetOf, wallAt } from '@/lib/time/zone';
 import { refreshClock, useClock } from '@/stores/clock.store';
 import type { Entry } from '@/types/journal.types';
-import type { Clock, Instant, WallTime } from '@/types/time.types';
+import type { Clock, WallTime } from '@/types/time.types';
 
 export interface EatenTime extends TimeChoice {
   clock: Clock;
@@ -22,17 +23,31 @@ export interface EatenTime extends TimeChoice {
 }
 
 /** The form's date and time. A blank form follows the clock, and holds still once it is touched. */
-export function useEatenTime(edited: Entry | undefined, isTouched: boolean): EatenTime {
+export function useEatenTime(edited: Entry | undefined, form: FoodForm['form']): EatenTime {
   const clock = useClock();
-  const [heldAt, setHeldAt] = useState<Instant | null>(edited ? instantOf(edited.eatenAt) : null);
+  const [untouched, setUntouched] = useState(edited ? instantOf(edited.eatenAt) : clock.now);
   const [choice, setChoice] = useState<TimeChoice | null>(null);
-  useEffect(() => void refreshClock(), []);
+  const isHeld = useRef(edited !== undefined);
 
-  const untouched = heldAt ?? floorToMinute(clock.now);
-  if (heldAt === null && (isTouched || choice)) setHeldAt(untouched);
+  useEffect(() => {
+    const stops = [
+      form.subscribe({
+        formState: { isDirty: true },
+        callback: ({ isDirty }) => (isHeld.current ||= isDirty === true),
+      }),
+      useClock.subscribe(({ now }) => isHeld.current || setUntouched(now)),
+    ];
+    refreshClock();
+    return () => stops.forEach((stop) => stop());
+  }, [form]);
+
+  const choose = (next: TimeChoice): void => {
+    isHeld.current = true;
+    setChoice(next);
+  };
   const shown = choice ?? { instant: untouched };
   const wall = wallAt(shown.instant, clock.zone);
-  const move = (next: TimeChoice): void => setChoice({ ...next, mealType: choice?.mealType });
+  const move = (next: TimeChoice): void => choose({ ...next, mealType: choice?.mealType });
 
   return {
     ...shown,
@@ -41,7 +56,7 @@ export function useEatenTime(edited: Entry | undefined, isTouched: boolean): Eat
     edited,
     isChanged: shown.instant !== untouched,
     isFuture: isRefusedAsFuture(shown.instant, clock.now, edited),
-    choose: setChoice,
+    choose,
     pick(half) {
       const picked = { ...wall, ...half };
       // Confirming the shown time must not switch to its twin in a repeated hour.
@@ -51,8 +66,8 @@ export function useEatenTime(edited: Entry | undefined, isTouched: boolean): Eat
     },
     move,
     restart(next) {
-      if (!edited) setHeldAt(next.instant);
-      setChoice(next);
+      if (!edited) setUntouched(next.instant);
+      choose(next);
     },
   };
 }

@@ -25,9 +25,8 @@ export interface EntryForm {
 
 export function useEntryForm(edited: Entry | undefined, onFutureTime: () => void): EntryForm {
   const foodForm = useFoodForm(edited);
-  const { form } = foodForm;
-  const { isDirty } = form.formState;
-  const time = useEatenTime(edited, isDirty);
+  const { form, isDirty } = foodForm;
+  const time = useEatenTime(edited, form);
   const exit = useFormExit(isDirty || time.isChanged);
   const [picked, setPicked] = useState<Favorite>();
 

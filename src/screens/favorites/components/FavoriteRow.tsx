@@ -1,24 +1,26 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 
 import { FoodRow } from '@/components/FoodRow';
 import { ListCell } from '@/components/ListCell';
+import { memoRow } from '@/components/memoRow';
 import { IconTap } from '@/components/Tap';
+import type { SingleTap } from '@/components/useSingleTap';
 import { plural } from '@/lib/plural';
+import { logFavorite } from '@/stores/log.actions';
 import type { Favorite } from '@/types/journal.types';
 
 interface FavoriteRowProps {
   favorite: Favorite;
   isFirst: boolean;
   isLast: boolean;
-  onLog: (event: GestureResponderEvent) => void;
-  onOptions: () => void;
+  singleTap: SingleTap;
+  onOptions: (favorite: Favorite) => void;
 }
 
-export function FavoriteRow({
+export const FavoriteRow = memoRow(function FavoriteRow({
   favorite,
-  onLog,
+  singleTap,
   onOptions,
   ...cell
 }: FavoriteRowProps): ReactElement {
@@ -29,14 +31,14 @@ export function FavoriteRow({
         detail={favorite.useCount > 0 ? `used ${plural(favorite.useCount, 'time')}` : undefined}
         className="flex-1 pr-1"
         accessibilityHint="Logs it now"
-        onPress={onLog}
-        onLongPress={onOptions}
+        onPress={(event) => singleTap(favorite.id, event, () => void logFavorite(favorite))}
+        onLongPress={() => onOptions(favorite)}
       />
       <IconTap
         icon={EllipsisVertical}
         label={`Edit or remove ${favorite.name}`}
-        onPress={onOptions}
+        onPress={() => onOptions(favorite)}
       />
     </ListCell>
   );
-}
+});

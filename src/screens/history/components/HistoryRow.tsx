@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +9,7 @@ import { FoodRow } from '@/components/FoodRow';
 import { GroupHeading } from '@/components/GroupHeading';
 import { Icon } from '@/components/Icon';
 import { ListCell } from '@/components/ListCell';
+import { memoRow } from '@/components/memoRow';
 import { SlideIn } from '@/components/SlideIn';
 import { IconTap } from '@/components/Tap';
 import type { SingleTap } from '@/components/useSingleTap';
@@ -43,7 +44,7 @@ function DayHeading({ day }: { day: DayTotal }): ReactElement {
   );
 }
 
-export const HistoryRow = memo(function HistoryRow({
+export const HistoryRow = memoRow(function HistoryRow({
   entry,
   heading,
   isLast,

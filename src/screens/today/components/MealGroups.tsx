@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { CountingText } from '@/components/CountingText';
 import { EmptyState } from '@/components/EmptyState';
 import { GroupHeading } from '@/components/GroupHeading';
+import { memoRow } from '@/components/memoRow';
 import { PillButton } from '@/components/PillButton';
 import { SHIFT, SlideIn } from '@/components/SlideIn';
 import { MEALS } from '@/lib/meals';
@@ -19,10 +20,15 @@ import { MEAL_TYPES, type Entry } from '@/types/journal.types';
 
 import { SwipeRow } from './SwipeRow';
 
-function MealGroup({ title, entries }: { title: string; entries: Entry[] }): ReactElement | null {
-  if (entries.length === 0) return null;
+const MealGroup = memoRow(function MealGroup({
+  title,
+  entries,
+}: {
+  title: string;
+  entries: Entry[];
+}): ReactElement {
   return (
-    <Animated.View layout={SHIFT}>
+    <>
       <GroupHeading title={title}>
         {entries.some(({ calories }) => calories !== null) && (
           <CountingText
@@ -43,9 +49,9 @@ function MealGroup({ title, entries }: { title: string; entries: Entry[] }): Rea
           </Animated.View>
         ))}
       </Surface>
-    </Animated.View>
+    </>
   );
-}
+});
 
 function NoMeals(): ReactElement {
   const navigation = useNavigation();
@@ -73,13 +79,16 @@ export function MealGroups({ entries }: { entries: Entry[] }): ReactElement {
   const hidden = entries.filter(({ mealType }) => !shown.includes(mealType)).length;
   return (
     <View className="gap-4">
-      {shown.map((meal) => (
-        <MealGroup
-          key={meal}
-          title={MEALS[meal].group}
-          entries={entries.filter(({ mealType }) => mealType === meal)}
-        />
-      ))}
+      {shown.map((meal) => {
+        const group = entries.filter(({ mealType }) => mealType === meal);
+        return (
+          group.length > 0 && (
+            <Animated.View key={meal} layout={SHIFT}>
+              <MealGroup title={MEALS[meal].group} entries={group} />
+            </Animated.View>
+          )
+        );
+      })}
       {hidden > 0 && (
         <AppText kind="note" className="text-center">
           The total includes {plural(hidden, 'entry', 'entries')} in hidden meal groups.

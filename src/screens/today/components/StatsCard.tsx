@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -44,7 +44,7 @@ function Stat({ icon, figure, caption, spoken }: StatProps): ReactElement {
   );
 }
 
-export function StatsCard({ today }: { today: DayKey }): ReactElement {
+export const StatsCard = memo(function StatsCard({ today }: { today: DayKey }): ReactElement {
   const load: Loader<Stats> = useCallback(({ signal }) => loadStats(today, signal), [today]);
   const { data: stats, hasFailed, retry } = useJournalQuery(load);
   const isStacked = useIsLargeText();
@@ -80,4 +80,4 @@ export function StatsCard({ today }: { today: DayKey }): ReactElement {
       />
     </Surface>
   );
-}
+});

@@ -6,6 +6,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { FoodRow } from '@/components/FoodRow';
 import { Icon } from '@/components/Icon';
+import { memoRow } from '@/components/memoRow';
 import { eatenTimeLabel } from '@/lib/time/labels';
 import { useCalendar } from '@/stores/clock.store';
 import { DELETE_FAILED, deleteEntry } from '@/stores/delete.actions';
@@ -23,7 +24,7 @@ function DeleteSign(): ReactElement {
   );
 }
 
-export function SwipeRow({ entry }: { entry: Entry }): ReactElement {
+export const SwipeRow = memoRow(function SwipeRow({ entry }: { entry: Entry }): ReactElement {
   const navigation = useNavigation();
   const calendar = useCalendar();
   const columns = useSettings((settings) => settings.visibleColumns);
@@ -61,4 +62,4 @@ export function SwipeRow({ entry }: { entry: Entry }): ReactElement {
       </View>
     </Swipeable>
   );
-}
+});
