@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useJournal } from './journal.store';
 
@@ -24,6 +24,8 @@ export interface Query<T> {
  * Late answers are dropped.
  */
 export function useJournalQuery<T>(load: Loader<T>, { isLive = true } = {}): Query<T> {
+  const navigation = useNavigation();
+  const { key } = useRoute();
   const [state, setState] = useState<{ data?: T; hasFailed: boolean }>({ hasFailed: false });
   const last = useRef<{ load: Loader<T>; revision: number; data: T }>(undefined);
   const running = useRef<AbortController>(undefined);
@@ -31,9 +33,9 @@ export function useJournalQuery<T>(load: Loader<T>, { isLive = true } = {}): Que
   const refresh = useCallback(() => {
     const { revision } = useJournal.getState();
     const current = last.current?.revision === revision ? last.current : undefined;
+    running.current?.abort();
     if (current?.load === load) return;
 
-    running.current?.abort();
     running.current = new AbortController();
     const { signal } = running.current;
     load({ signal, previous: current?.data }).then(
@@ -50,19 +52,23 @@ export function useJournalQuery<T>(load: Loader<T>, { isLive = true } = {}): Que
     );
   }, [load]);
 
-  // Not through React state: a commit or a change of focus alone need redraw nothing.
-  useFocusEffect(
-    useCallback(() => {
-      refresh();
-      const unsubscribe = useJournal.subscribe((now, before) => {
-        if (isLive && now.revision !== before.revision) refresh();
-      });
-      return () => {
-        unsubscribe();
-        running.current?.abort();
-      };
-    }, [refresh, isLive]),
-  );
+  // Listeners, not React state: a commit or a change of tab alone need redraw nothing.
+  useEffect(() => {
+    // A tab counts as in view under a modal, so that it is up to date as the modal closes.
+    const refreshInView = (): void => {
+      const navigator = navigation.getState();
+      if (navigator?.routes[navigator.index]?.key === key) refresh();
+    };
+    const stops = [
+      () => running.current?.abort(),
+      navigation.addListener('state', refreshInView),
+      useJournal.subscribe((now, before) => {
+        if (isLive && now.revision !== before.revision) refreshInView();
+      }),
+    ];
+    refreshInView();
+    return () => stops.forEach((stop) => stop());
+  }, [refresh, navigation, key, isLive]);
 
   return { data: state.data, hasFailed: state.hasFailed, retry: refresh };
 }

@@ -161,3 +161,10 @@ test('a clock change that lasted one week is found', () => {
     '2000-10-11T09:00:00-03:00',
   );
 });
+
+test("a zone name that Intl refuses is read as the system's zone", () => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  expect(wallAt(Date.UTC(2026, 5, 10), 'Vendor/Custom')).toEqual(
+    wallIn(Date.UTC(2026, 5, 10), timeZone),
+  );
+});

@@ -22,21 +22,27 @@ interface ZoneCache {
 
 const caches = new Map<string, ZoneCache>();
 
-function cacheFor(zone: string): ZoneCache {
-  let cache = caches.get(zone);
-  if (!cache) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone: zone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    cache = { formatter, blocks: new Map() };
-    caches.set(zone, cache);
+const FIGURES: Intl.DateTimeFormatOptions = {
+  hourCycle: 'h23',
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+
+function formatterFor(zone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FIGURES, timeZone: zone });
+  } catch {
+    // A phone can report a zone by a name that Intl refuses. It is still the system's own zone.
+    return new Intl.DateTimeFormat('en-US', FIGURES);
   }
+}
+
+function cacheFor(zone: string): ZoneCache {
+  const cache = caches.get(zone) ?? { formatter: formatterFor(zone), blocks: new Map() };
+  caches.set(zone, cache);
   return cache;
 }
 

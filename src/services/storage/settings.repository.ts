@@ -5,7 +5,7 @@ import { parseSettings } from '@/lib/settings';
 import type { SettingsRepository } from './storage.types';
 
 const KEY = 'settings';
-const mmkv = createMMKV();
+const mmkv = createMMKV({ id: 'mmkv.default', recoveryStrategy: 'recover-on-error' });
 
 export const settingsRepository: SettingsRepository = {
   read: () => parseSettings(mmkv.getString(KEY)),

@@ -46,7 +46,7 @@ export const SwipeRow = memoRow(function SwipeRow({ entry }: { entry: Entry }): 
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableWillOpen={() => void remove()}
     >
-      <View className="bg-surface">
+      <View className="bg-surface" onTouchStart={() => (isSwiping.current = false)}>
         <FoodRow
           food={entry}
           time={columns.includes('time') ? eatenTimeLabel(entry.eatenAt, calendar) : undefined}
