@@ -8,7 +8,7 @@ import { connect, dump } from '@test/support/sqlite';
 
 import { readDatabaseFiles, replaceDatabase, storeSettings } from './browser';
 
-export const NOON = '2026-06-10T12:40:00+02:00';
+const NOON = '2026-06-10T12:40:00+02:00';
 
 /** The app as a person uses it. `actions` counts each tap and each typed field. */
 export function drive(page, url, setZone?) {

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useJournal } from './journal.store';
 
@@ -27,48 +27,42 @@ export function useJournalQuery<T>(load: Loader<T>, { isLive = true } = {}): Que
   const navigation = useNavigation();
   const { key } = useRoute();
   const [state, setState] = useState<{ data?: T; hasFailed: boolean }>({ hasFailed: false });
-  const last = useRef<{ load: Loader<T>; revision: number; data: T }>(undefined);
-  const running = useRef<AbortController>(undefined);
-
-  const refresh = useCallback(() => {
-    const { revision } = useJournal.getState();
-    const current = last.current?.revision === revision ? last.current : undefined;
-    running.current?.abort();
-    if (current?.load === load) return;
-
-    running.current = new AbortController();
-    const { signal } = running.current;
-    load({ signal, previous: current?.data }).then(
-      (data) => {
-        if (signal.aborted) return;
-        last.current = { load, revision, data };
-        setState({ data, hasFailed: false });
-      },
-      () => {
-        if (signal.aborted) return;
-        last.current = undefined;
-        setState({ hasFailed: true });
-      },
-    );
-  }, [load]);
+  const [attempt, setAttempt] = useState(0);
+  const last = useRef<{ revision: number; data: T }>(undefined);
 
   // Listeners, not React state: a commit or a change of tab alone need redraw nothing.
   useEffect(() => {
-    // A tab counts as in view under a modal, so that it is up to date as the modal closes.
-    const refreshInView = (): void => {
-      const navigator = navigation.getState();
-      if (navigator?.routes[navigator.index]?.key === key) refresh();
-    };
-    const stops = [
-      () => running.current?.abort(),
-      navigation.addListener('state', refreshInView),
-      useJournal.subscribe((now, before) => {
-        if (isLive && now.revision !== before.revision) refreshInView();
-      }),
-    ];
-    refreshInView();
-    return () => stops.forEach((stop) => stop());
-  }, [refresh, navigation, key, isLive]);
+    let asked: { revision: number; controller: AbortController } | undefined;
 
-  return { data: state.data, hasFailed: state.hasFailed, retry: refresh };
+    const refresh = (): void => {
+      const { revision } = useJournal.getState();
+      const navigator = navigation.getState();
+      // A tab counts as in view under a modal, so that it is up to date as the modal closes.
+      const isInView = navigator?.routes[navigator.index]?.key === key;
+      if (!isInView || (asked && (asked.revision === revision || !isLive))) return;
+
+      asked?.controller.abort();
+      asked = { revision, controller: new AbortController() };
+      const { signal } = asked.controller;
+      const previous = last.current?.revision === revision ? last.current.data : undefined;
+      load({ signal, previous }).then(
+        (data) => {
+          if (signal.aborted) return;
+          last.current = { revision, data };
+          setState({ data, hasFailed: false });
+        },
+        () => signal.aborted || setState({ hasFailed: true }),
+      );
+    };
+
+    const stops = [
+      navigation.addListener('state', refresh),
+      useJournal.subscribe(refresh),
+      () => asked?.controller.abort(),
+    ];
+    refresh();
+    return () => stops.forEach((stop) => stop());
+  }, [load, navigation, key, isLive, attempt]);
+
+  return { data: state.data, hasFailed: state.hasFailed, retry: () => setAttempt(attempt + 1) };
 }

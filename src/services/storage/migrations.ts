@@ -1,7 +1,7 @@
 import { OpenError, type SqlConnection } from './storage.types';
 
 /** Step N brings `user_version` to N. A released step is never edited: add another. */
-export const MIGRATIONS: readonly string[] = [
+const MIGRATIONS: readonly string[] = [
   `CREATE TABLE entries (
      id TEXT PRIMARY KEY NOT NULL,
      name TEXT NOT NULL,
