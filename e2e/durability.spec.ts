@@ -58,6 +58,14 @@ test('damaged settings stop nothing', async ({ app }) => {
   await expect(app.button('Set a daily target')).toBeVisible();
 });
 
+function killIfRunning(id) {
+  try {
+    process.kill(id, 'SIGKILL');
+  } catch (error) {
+    if (error.code !== 'ESRCH') throw error;
+  }
+}
+
 test('20 kills of the browser lose nothing that was confirmed', async ({ server }) => {
   test.setTimeout(400_000);
   const profile = await mkdtemp(path.join(tmpdir(), 'food-journal-profile-'));
@@ -94,8 +102,7 @@ test('20 kills of the browser lose nothing that was confirmed', async ({ server 
     let isKilled = false;
     const kill = () => {
       isKilled = true;
-      for (const { id, type } of processInfo) if (type === 'renderer') process.kill(id, 'SIGKILL');
-      process.kill(processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+      processInfo.forEach(({ id }) => killIfRunning(id));
     };
     try {
       await logOne(app, () => setTimeout(kill, delay));

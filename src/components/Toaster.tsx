@@ -29,7 +29,7 @@ function ToastCard({ toast, stays }: CardProps): ReactElement {
   };
   return (
     <View pointerEvents="box-none" className="w-full max-w-column px-4">
-      <View className="min-h-13 flex-row flex-wrap items-center justify-end rounded-3xl bg-foreground py-1 pr-2 pl-5">
+      <View className="min-h-13 flex-row flex-wrap content-center items-center justify-end rounded-3xl bg-foreground py-1 pr-2 pl-5">
         <LiveText
           kind="label"
           numberOfLines={4}
