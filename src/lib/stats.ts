@@ -61,9 +61,17 @@ export function withTarget(day: DayTotal, target: number | null): DayStats {
   return { ...day, metTarget: target !== null && day.totalKcal <= target };
 }
 
-/** Whether today's total is high enough for a nudge that has not been sent yet. */
+/** Whether the nudge is on, has a target, and has not been sent today. */
+export function isNudgeArmed(
+  today: DayKey,
+  settings: Settings,
+): settings is Settings & { dailyTarget: number } {
+  const { goalNudgeEnabled, dailyTarget, lastNudgeDay } = settings;
+  return goalNudgeEnabled && dailyTarget !== null && lastNudgeDay !== today;
+}
+
 export function isNudgeDue(total: number, today: DayKey, settings: Settings): boolean {
-  const { goalNudgeEnabled, goalNudgePercent, dailyTarget, lastNudgeDay } = settings;
-  if (!goalNudgeEnabled || dailyTarget === null || lastNudgeDay === today) return false;
-  return total * 100 >= dailyTarget * goalNudgePercent;
+  return (
+    isNudgeArmed(today, settings) && total * 100 >= settings.dailyTarget * settings.goalNudgePercent
+  );
 }

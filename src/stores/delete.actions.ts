@@ -1,4 +1,4 @@
-import { dayAt, instantOf } from '@/lib/time/zone';
+import { dayOf } from '@/lib/time/zone';
 import type { Entry } from '@/types/journal.types';
 
 import { commit, useJournal } from './journal.store';
@@ -10,7 +10,7 @@ async function restore(deleted: Entry[]): Promise<void> {
   await commit(async ({ entries }, { zone }) => {
     for (const entry of deleted) {
       // The zone may have changed while the entry was out of the journal.
-      await entries.insert({ ...entry, dayKey: dayAt(instantOf(entry.eatenAt), zone) });
+      await entries.insert({ ...entry, dayKey: dayOf(entry.eatenAt, zone) });
     }
   });
   useJournal.setState({ freshIds: deleted.map(({ id }) => id) });

@@ -1,8 +1,8 @@
 import { foodOf } from '@/lib/food';
-import { mealAt, MEALS } from '@/lib/meals';
-import { keepsItsTime } from '@/lib/time/choice';
+import { MEALS } from '@/lib/meals';
+import { impliedMeal, keepsItsTime } from '@/lib/time/choice';
 import { dayNameInSentence } from '@/lib/time/labels';
-import { dayAt, floorToMinute, instantOf, toEatenAt, wallAt } from '@/lib/time/zone';
+import { dayAt, dayOf, floorToMinute, toEatenAt } from '@/lib/time/zone';
 import { newId } from '@/services/id.service';
 import type { Entry, Favorite, Food, MealType } from '@/types/journal.types';
 import type { Clock, Instant } from '@/types/time.types';
@@ -46,7 +46,7 @@ function toEntry({ food, mealType, instant, edited }: EntryDraft, { now, zone }:
 }
 
 function caloriesToday(entry: Entry | undefined, { zone, today }: Clock): number {
-  return entry && dayAt(instantOf(entry.eatenAt), zone) === today ? (entry.calories ?? 0) : 0;
+  return entry && dayOf(entry.eatenAt, zone) === today ? (entry.calories ?? 0) : 0;
 }
 
 /** Every way to log comes through here, so that none can miss the nudge or the animation. */
@@ -81,7 +81,7 @@ function unseenPlace({ entry, clock }: Saved): string | null {
 export async function saveFromForm(draft: EntryDraft, isTimeChosen: boolean): Promise<void> {
   const saved = await storeEntry(draft);
   const { entry, clock } = saved;
-  const instant = instantOf(entry.eatenAt);
+  const { instant } = draft;
   if (isTimeChosen && instant < floorToMinute(clock.now)) {
     useJournal.setState({ backDated: { instant, mealType: entry.mealType, savedAt: clock.now } });
   }
@@ -103,7 +103,7 @@ async function logNow(
 ): Promise<void> {
   await attempt(async () => {
     const { now, zone } = refreshClock();
-    const mealType = mealAt(wallAt(now, zone).time);
+    const mealType = impliedMeal(now, zone);
     const saved = await storeEntry({ food, mealType, instant: floorToMinute(now), ...origin });
     const place = unseenPlace(saved) ?? MEALS[saved.entry.mealType].group;
     const action = undoWith(() => takeBack(saved));

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 
 import { completeReminders, MEALS } from '@/lib/meals';
-import { isNudgeDue, progressOf, sumCalories } from '@/lib/stats';
+import { isNudgeArmed, isNudgeDue, progressOf, sumCalories } from '@/lib/stats';
 import { notifier } from '@/services/notifier/notifier.service';
 import type { MealType, Reminder, Reminders } from '@/types/journal.types';
 import type { DayKey } from '@/types/time.types';
@@ -92,8 +92,8 @@ export async function switchNudge(goalNudgeEnabled: boolean): Promise<void> {
 export function nudgeIfDue(today: DayKey): Promise<void> {
   const nudge = async (): Promise<void> => {
     const settings = useSettings.getState();
+    if (!isNudgeArmed(today, settings)) return;
     const target = settings.dailyTarget;
-    if (!target || !settings.goalNudgeEnabled) return;
     const total = sumCalories(await loadDay(today));
     if (!isNudgeDue(total, today, settings) || !(await refreshPermission())) return;
     await notifier.sendNow({

@@ -52,10 +52,7 @@ export function PickerFace({ field, isOnCard, isOpen }: FaceProps): ReactElement
   );
 }
 
-export function PickerButton({
-  onPress,
-  ...face
-}: FaceProps & { onPress: () => void }): ReactElement {
+function PickerButton({ onPress, ...face }: FaceProps & { onPress: () => void }): ReactElement {
   const calendar = useCalendar();
   return (
     <Tap
@@ -67,5 +64,29 @@ export function PickerButton({
     >
       <PickerFace {...face} />
     </Tap>
+  );
+}
+
+interface PickerButtonsProps extends PickerRowProps {
+  /** Whether a button's picker is unfolded, where pickers unfold. */
+  isOpen?: (field: PickerField) => boolean;
+  onPress: (field: PickerField) => void;
+}
+
+/** The line as both phones have it. */
+export function PickerButtons({ isOpen, onPress, ...row }: PickerButtonsProps): ReactElement {
+  return (
+    <PickerLine
+      {...row}
+      renderField={(field) => (
+        <PickerButton
+          key={field.mode}
+          field={field}
+          isOnCard={row.isOnCard}
+          isOpen={isOpen?.(field)}
+          onPress={() => onPress(field)}
+        />
+      )}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { refreshClock } from '@/stores/clock.store';
 
 import { ErrorText } from '../LiveText';
 import type { PickerField, PickerRowProps } from './picker.types';
-import { PickerButton, PickerLine } from './PickerParts';
+import { PickerButtons } from './PickerParts';
 import { nativePickerProps } from './pickerValue';
 
 /** Opens the dialogs from the tap. The library's component would reopen them on each render. */
@@ -43,17 +43,7 @@ export function PickerRow(props: PickerRowProps): ReactElement {
 
   return (
     <>
-      <PickerLine
-        {...props}
-        renderField={(field) => (
-          <PickerButton
-            key={field.mode}
-            field={field}
-            isOnCard={props.isOnCard}
-            onPress={() => open(field)}
-          />
-        )}
-      />
+      <PickerButtons {...props} onPress={open} />
       <ErrorText>{failure}</ErrorText>
     </>
   );

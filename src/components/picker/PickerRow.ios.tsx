@@ -7,7 +7,7 @@ import { useCalendar } from '@/stores/clock.store';
 
 import { useTone } from '../Icon';
 import type { PickerField, PickerRowProps } from './picker.types';
-import { PickerButton, PickerLine } from './PickerParts';
+import { PickerButtons } from './PickerParts';
 import { nativePickerProps } from './pickerValue';
 
 /** Each button unfolds its picker, which reports every change and stays until folded again. */
@@ -30,18 +30,7 @@ export function PickerRow(props: PickerRowProps): ReactElement {
 
   return (
     <>
-      <PickerLine
-        {...props}
-        renderField={(field) => (
-          <PickerButton
-            key={field.mode}
-            field={field}
-            isOnCard={props.isOnCard}
-            isOpen={field === unfolded}
-            onPress={() => toggle(field)}
-          />
-        )}
-      />
+      <PickerButtons {...props} isOpen={(field) => field === unfolded} onPress={toggle} />
       {unfolded && (
         <View className="-mx-4 items-center">
           <SystemPicker

@@ -139,6 +139,10 @@ export function instantOf(eatenAt: string): Instant {
   return Date.parse(eatenAt);
 }
 
+export function dayOf(eatenAt: string, zone: string): DayKey {
+  return dayAt(instantOf(eatenAt), zone);
+}
+
 export function offsetOf(eatenAt: string): number {
   return readAsUtc(wallOfIso(eatenAt)) - floorToMinute(instantOf(eatenAt));
 }

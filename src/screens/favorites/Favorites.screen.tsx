@@ -3,9 +3,9 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 
+import { AddPill } from '@/components/AddPill';
 import { ChoiceDialog } from '@/components/dialog/ChoiceDialog';
 import { EmptyState, ReadFailed } from '@/components/EmptyState';
-import { PillButton } from '@/components/PillButton';
 import { SHIFT } from '@/components/SlideIn';
 import { useSingleTap } from '@/components/useSingleTap';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
@@ -29,7 +29,7 @@ export function FavoritesScreen(): ReactElement {
       title="No favorites yet"
       note="Turn on the star when you add a meal. It then logs from here in one tap."
     >
-      <PillButton label="Add" onPress={() => navigation.navigate('Entry')} />
+      <AddPill />
     </EmptyState>
   );
 

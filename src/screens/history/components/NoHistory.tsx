@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AddPill } from '@/components/AddPill';
 import { EmptyState } from '@/components/EmptyState';
-import { PillButton } from '@/components/PillButton';
 
 export function NoHistory({ search }: { search: string }): ReactElement {
-  const navigation = useNavigation();
   return (
     <View className="pt-8">
       {search ? (
@@ -23,7 +21,7 @@ export function NoHistory({ search }: { search: string }): ReactElement {
           title="No entries yet"
           note="What you log is kept here, day by day."
         >
-          <PillButton label="Add" onPress={() => navigation.navigate('Entry')} />
+          <AddPill />
         </EmptyState>
       )}
     </View>

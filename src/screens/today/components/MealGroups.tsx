@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { AddPill } from '@/components/AddPill';
 import { AppText } from '@/components/AppText';
 import { CountingText } from '@/components/CountingText';
 import { EmptyState } from '@/components/EmptyState';
@@ -61,7 +62,7 @@ function NoMeals(): ReactElement {
       title="No meals logged today"
       note="Add what you ate, or pick a favorite."
     >
-      <PillButton label="Add" onPress={() => navigation.navigate('Entry')} />
+      <AddPill />
       <PillButton
         label="Favorites"
         variant="secondary"
