@@ -20,7 +20,10 @@ const LETTERS: Record<string, string> = {
 };
 const ANY_LETTER = new RegExp(`[${Object.keys(LETTERS).join('')}]`, 'g');
 
-/** The form in which names are searched. It is stored, so a change here needs a migration. */
+/** Soft hyphens and the like count too. "%" does not: "2% milk" is not "2 eggs". */
+const PUNCTUATION = /(?!%)[\p{P}\p{Cf}]/gu;
+
+/** Text without its case and accents. */
 export function fold(text: string): string {
   return text
     .replace(APOSTROPHES, "'")
@@ -32,6 +35,21 @@ export function fold(text: string): string {
     .normalize('NFC');
 }
 
+/**
+ * The form in which a name is searched: folded, with and without its punctuation. It is stored, so
+ * a change here or in `fold` needs a migration.
+ */
+export function searchKey(name: string): string {
+  const folded = fold(name);
+  const bare = folded.replace(PUNCTUATION, '');
+  return bare === folded ? folded : `${folded} ${bare}`;
+}
+
+const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
+
+/** Punctuation is ignored, unless the query holds nothing else. */
 export function searchWords(query: string): string[] {
-  return fold(query).split(/\s+/).filter(Boolean);
+  const folded = fold(query);
+  const words = wordsOf(folded.replaceAll("'", '').replace(PUNCTUATION, ' '));
+  return words.length > 0 ? words : wordsOf(folded);
 }

@@ -1,51 +1,65 @@
-import type { Favorite, Food, Unit } from '@/types/journal.types';
+import type { Basis, Food, Unit } from '@/types/journal.types';
 
-import { fold } from './fold';
-
-const MEASURES: Record<Unit, { base: Unit; factor: number }> = {
-  g: { base: 'g', factor: 1 },
-  kg: { base: 'g', factor: 1000 },
-  ml: { base: 'ml', factor: 1 },
-  l: { base: 'ml', factor: 1000 },
+/** `twin` is the unit of the same size in the other measure, for water. */
+export const MEASURES: Record<Unit, { label: string; base: Unit; factor: number; twin: Unit }> = {
+  g: { label: 'g', base: 'g', factor: 1, twin: 'ml' },
+  kg: { label: 'kg', base: 'g', factor: 1000, twin: 'l' },
+  ml: { label: 'ml', base: 'ml', factor: 1, twin: 'g' },
+  // A small l reads as a 1.
+  l: { label: 'L', base: 'ml', factor: 1000, twin: 'kg' },
 };
 
 /** Only the food's own fields, out of an entry, a favorite or a draft. */
-export function foodOf({ name, portionAmount, unit, calories }: Food): Food {
-  return { name, portionAmount, unit, calories };
+export function foodOf({ name, portionAmount, unit, calories, basis }: Food): Food {
+  return { name, portionAmount, unit, calories, basis };
+}
+
+export function amountLabel(amount: number, unit: Unit): string {
+  return `${amount} ${MEASURES[unit].label}`;
 }
 
 export function portionLabel({ portionAmount, unit }: Food): string {
-  return `${portionAmount} ${unit}`;
+  return amountLabel(portionAmount, unit);
 }
 
 export function caloriesLabel(calories: number | null): string {
   return calories === null ? 'no calories entered' : `${calories} kcal`;
 }
 
-/** The calories in another portion of the same food. Weight and volume don't convert. */
-export function scaleCalories(basis: Food, amount: number, unit: Unit): number | null {
-  const from = MEASURES[basis.unit];
-  const to = MEASURES[unit];
-  if (basis.calories === null || from.base !== to.base) return basis.calories;
-  // In hundredths, so that 1.1 kg and 1100 g round alike.
-  const size = (portion: number, factor: number): number => Math.round(portion * 100) * factor;
-  return Math.round(
-    (basis.calories * size(amount, to.factor)) / size(basis.portionAmount, from.factor),
-  );
-}
-
 export function nameKey({ name }: Pick<Food, 'name'>): string {
   return name.toLowerCase();
 }
 
-export function isSameFavorite(a: Food, b: Food): boolean {
-  return a.portionAmount === b.portionAmount && a.unit === b.unit && nameKey(a) === nameKey(b);
+/** Whether both are weights, or both volumes. */
+export function isSameMeasure(a: Unit, b: Unit): boolean {
+  return MEASURES[a].base === MEASURES[b].base;
 }
 
-/** Most used first, then by name. Folded names stand in for localeCompare, which stalls Android. */
-export function sortFavorites(favorites: Favorite[]): Favorite[] {
-  return favorites
-    .map((favorite) => ({ favorite, key: `${fold(favorite.name)}\0${favorite.id}` }))
-    .sort((a, b) => b.favorite.useCount - a.favorite.useCount || (a.key < b.key ? -1 : 1))
-    .map(({ favorite }) => favorite);
+/** In whole hundredths of a gram or millilitre, so that 1.1 kg and 1100 g round alike. */
+export function sizeOf(amount: number, unit: Unit): number {
+  return Math.round(amount * 100) * MEASURES[unit].factor;
+}
+
+export function basisOf({ basis, calories, portionAmount: amount, unit }: Food): Basis | null {
+  return calories === null ? null : (basis ?? { calories, amount, unit, isLabel: false });
+}
+
+/** The calories in another portion. Null between weight and volume, which don't convert. */
+export function scaleCalories(basis: Basis, amount: number, unit: Unit): number | null {
+  if (!isSameMeasure(basis.unit, unit)) return null;
+  const tenths = Math.round(basis.calories * 10);
+  return Math.round((tenths * sizeOf(amount, unit)) / (10 * sizeOf(basis.amount, basis.unit)));
+}
+
+/** A portion of a food, with the calories that `basis` gives it. */
+export function foodFrom(name: string, amount: number, unit: Unit, basis: Basis | null): Food {
+  const calories = basis && scaleCalories(basis, amount, unit);
+  const isOwn = basis?.amount === amount && basis.unit === unit && !basis.isLabel;
+  return {
+    name,
+    portionAmount: amount,
+    unit,
+    calories,
+    basis: calories === null || isOwn ? null : basis,
+  };
 }

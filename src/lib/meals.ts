@@ -23,6 +23,14 @@ export function mealAt(time: TimeOfDay): MealType {
   return time < '21:00' ? 'dinner' : 'snack';
 }
 
+/** In the order of the day. */
+export const MAIN_MEALS: readonly MealType[] = ['breakfast', 'lunch', 'dinner'];
+
+/** The main meals up to and including `present`. The late snack comes after all three. */
+export function mealsDueBy(present: MealType): readonly MealType[] {
+  return present === 'snack' ? MAIN_MEALS : MAIN_MEALS.slice(0, MAIN_MEALS.indexOf(present) + 1);
+}
+
 /** All four reminders: those stored, and the rest off at their usual time. */
 export function completeReminders(stored: Reminder[]): Reminders {
   const of = (mealType: MealType): Reminder =>

@@ -1,7 +1,8 @@
-import type { DayStats, DayTotal, Food } from '@/types/journal.types';
+import type { DayTotal, Food, Total } from '@/types/journal.types';
 import type { Settings } from '@/types/settings.types';
-import type { DayKey } from '@/types/time.types';
+import type { DayKey, DayRange } from '@/types/time.types';
 
+import { plural } from './plural';
 import { dayNumber } from './time/days';
 
 export interface Streaks {
@@ -11,8 +12,10 @@ export interface Streaks {
 
 export interface Average {
   kcal: number;
-  /** How many days had a calorie figure, and so were counted. */
-  days: number;
+  /** The days that had a calorie figure, and so were counted. */
+  days: DayTotal[];
+  /** No finished day has a figure, so this is today's. */
+  isSoFar: boolean;
 }
 
 export interface Progress {
@@ -22,8 +25,26 @@ export interface Progress {
   balance: string;
 }
 
-export function sumCalories(foods: Food[]): number {
-  return foods.reduce((sum, { calories }) => sum + (calories ?? 0), 0);
+export function totalOf(foods: Food[]): Total {
+  const figures = foods.flatMap(({ calories }) => calories ?? []);
+  return {
+    kcal: figures.length > 0 ? figures.reduce((sum, figure) => sum + figure) : null,
+    entryCount: foods.length,
+    withoutCalories: foods.length - figures.length,
+  };
+}
+
+/** Foods without calories never pass for 0 kcal. */
+export function totalLabel(kcal: number | null, suffix = ' kcal'): string {
+  return kcal === null ? '—' : `${kcal}${suffix}`;
+}
+
+/** Says that a figure over these totals is partial, or null if it is not. */
+export function partialNote(totals: Total[]): string | null {
+  const without = totals.reduce((sum, total) => sum + total.withoutCalories, 0);
+  const count = totals.reduce((sum, total) => sum + total.entryCount, 0);
+  if (without === 0) return null;
+  return `${without} of ${plural(count, 'food')} ${without === 1 ? 'has' : 'have'} no calories`;
 }
 
 export function progressOf(total: number, target: number): Progress {
@@ -35,30 +56,30 @@ export function progressOf(total: number, target: number): Progress {
   };
 }
 
-/** `loggedDays` is in order, oldest first, with no day twice. */
-export function streaksOf(loggedDays: DayKey[], today: DayKey): Streaks {
+/** `runs` are the unbroken stretches of logged days. */
+export function streaksOf(runs: DayRange[], today: DayKey): Streaks {
   const now = dayNumber(today);
   const streaks = { current: 0, best: 0 };
-  let run = 0;
-  let previous = NaN;
-  for (const day of loggedDays.map(dayNumber)) {
-    run = day === previous + 1 ? run + 1 : 1;
-    previous = day;
-    streaks.best = Math.max(streaks.best, run);
-    if (day === now || day === now - 1) streaks.current = run;
+  for (const run of runs) {
+    const [first, last] = [dayNumber(run.from), dayNumber(run.to)];
+    streaks.best = Math.max(streaks.best, last - first + 1);
+    if (first <= now && last >= now - 1) streaks.current = Math.min(last, now) - first + 1;
   }
   return streaks;
 }
 
-export function averageOf(totals: DayTotal[]): Average | null {
-  const counted = totals.filter((day) => day.hasCalories);
-  if (counted.length === 0) return null;
-  const sum = counted.reduce((kcal, day) => kcal + day.totalKcal, 0);
-  return { kcal: Math.round(sum / counted.length), days: counted.length };
+/** Of the finished days, since a day that has just begun would drag it down. */
+export function averageOf(totals: DayTotal[], today: DayKey): Average | null {
+  const known = totals.filter(({ kcal, dayKey }) => kcal !== null && dayKey <= today);
+  const finished = known.filter(({ dayKey }) => dayKey < today);
+  const days = finished.length > 0 ? finished : known;
+  if (days.length === 0) return null;
+  const sum = days.reduce((kcal, day) => kcal + (day.kcal ?? 0), 0);
+  return { kcal: Math.round(sum / days.length), days, isSoFar: finished.length === 0 };
 }
 
-export function withTarget(day: DayTotal, target: number | null): DayStats {
-  return { ...day, metTarget: target !== null && day.totalKcal <= target };
+export function metTarget({ kcal }: Total, target: number | null): boolean {
+  return kcal !== null && target !== null && kcal <= target;
 }
 
 /** Whether the nudge is on, has a target, and has not been sent today. */

@@ -1,7 +1,8 @@
 import type { Entry, Favorite, Food, MealType } from '@/types/journal.types';
 
-import { fold, searchWords } from './fold';
-import { foodOf, isSameFavorite, nameKey, sortFavorites } from './food';
+import { isSameFavorite, sortFavorites } from './favorites';
+import { searchKey, searchWords } from './fold';
+import { basisOf, foodFrom, foodOf, isSameMeasure, nameKey } from './food';
 
 /** Suggestions come from this many of the newest entries. */
 export const SUGGESTION_WINDOW = 2000;
@@ -9,77 +10,126 @@ export const SUGGESTION_WINDOW = 2000;
 /** What is usual is judged on this many, about a month's worth. */
 export const USUAL_WINDOW = 200;
 
-const MAX_RECENT = 8;
+const MAX_SUGGESTIONS = 12;
 
 export interface Suggestion extends Food {
   favorite?: Favorite;
 }
 
-interface Candidate {
-  suggestion: Suggestion;
-  folded: string;
-}
-
-interface Habit extends Candidate {
+/** One name, with its latest portion. */
+export interface Habit {
+  food: Food;
+  /** Its name as it is searched. */
+  key: string;
   counts: Record<MealType, number>;
 }
 
 export interface SuggestionIndex {
-  favorites: Candidate[];
-  /** One for each name, with its latest portion, newest first. */
-  recent: Habit[];
+  favorites: { food: Suggestion; key: string }[];
+  /** Newest first. */
+  habits: Habit[];
 }
 
-export function indexSuggestions(favorites: Favorite[], newestFirst: Entry[]): SuggestionIndex {
+/** `food` in its own portion, with calories from `older` if it has none. */
+function completed(food: Food, older: Food): Food {
+  const basis = food.calories === null ? basisOf(older) : null;
+  if (!basis) return food;
+  return isSameMeasure(basis.unit, food.unit)
+    ? foodFrom(food.name, food.portionAmount, food.unit, basis)
+    : { ...foodOf(older), name: food.name };
+}
+
+export function habitsOf(newestFirst: Entry[]): Habit[] {
   const habits = new Map<string, Habit>();
-  newestFirst.forEach((entry, age) => {
+  for (const entry of newestFirst) {
     const habit = habits.get(nameKey(entry)) ?? {
-      suggestion: foodOf(entry),
-      folded: fold(entry.name),
+      food: foodOf(entry),
+      key: searchKey(entry.name),
       counts: { breakfast: 0, lunch: 0, dinner: 0, snack: 0 },
     };
-    if (age < USUAL_WINDOW) habit.counts[entry.mealType]++;
+    habit.food = completed(habit.food, entry);
+    habit.counts[entry.mealType]++;
     habits.set(nameKey(entry), habit);
-  });
+  }
+  return [...habits.values()];
+}
+
+/** `older` adds names and calories, and no say in what is usual. */
+export function indexSuggestions(
+  favorites: Favorite[],
+  usual: Habit[],
+  older: Habit[] = [],
+): SuggestionIndex {
+  const byName = new Map(usual.map((habit) => [nameKey(habit.food), habit]));
+  for (const habit of older) {
+    const newer = byName.get(nameKey(habit.food));
+    byName.set(
+      nameKey(habit.food),
+      newer
+        ? { ...newer, food: completed(newer.food, habit.food) }
+        : { ...habit, counts: { breakfast: 0, lunch: 0, dinner: 0, snack: 0 } },
+    );
+  }
   return {
-    favorites: sortFavorites(favorites).map((favorite) => ({
-      suggestion: { ...foodOf(favorite), favorite },
-      folded: fold(favorite.name),
-    })),
-    recent: [...habits.values()],
+    favorites: sortFavorites(favorites).map((favorite) => {
+      const habit = byName.get(nameKey(favorite));
+      const food = habit ? completed(foodOf(favorite), habit.food) : foodOf(favorite);
+      return { food: { ...food, favorite }, key: searchKey(favorite.name) };
+    }),
+    habits: [...byName.values()],
   };
 }
 
-function usualFor({ favorites, recent }: SuggestionIndex, mealType: MealType): Suggestion[] {
-  const saved = favorites.map(({ suggestion }) => suggestion);
-  return recent
+function usualFor({ favorites, habits }: SuggestionIndex, mealType: MealType): Suggestion[] {
+  const saved = favorites.map(({ food }) => food);
+  return habits
     .filter(({ counts }) => counts[mealType] > 0)
     .sort((a, b) => b.counts[mealType] - a.counts[mealType])
-    .slice(0, MAX_RECENT)
-    .map(
-      ({ suggestion }) => saved.find((other) => isSameFavorite(other, suggestion)) ?? suggestion,
-    );
+    .map(({ food }) => saved.find((other) => isSameFavorite(other, food)) ?? food);
 }
 
 /** Names that hold every word, with those where each begins a word first. */
-function matching(candidates: Candidate[], words: string[]): Suggestion[] {
+function matching(candidates: SuggestionIndex['favorites'], words: string[]): Suggestion[] {
   const atWordStarts: Suggestion[] = [];
   const elsewhere: Suggestion[] = [];
-  for (const { suggestion, folded } of candidates) {
-    if (!words.every((word) => folded.includes(word))) continue;
-    const spaced = ` ${folded.replace(/[-(/,"]/g, '$& ')}`;
-    (words.every((word) => spaced.includes(` ${word}`)) ? atWordStarts : elsewhere).push(
-      suggestion,
-    );
+  for (const { food, key } of candidates) {
+    if (!words.every((word) => key.includes(word))) continue;
+    const spaced = ` ${key.replace(/[-(/,"]/g, '$& ')}`;
+    (words.every((word) => spaced.includes(` ${word}`)) ? atWordStarts : elsewhere).push(food);
   }
   return [...atWordStarts, ...elsewhere];
 }
 
-export function suggest(index: SuggestionIndex, typed: string, mealType: MealType): Suggestion[] {
-  const words = searchWords(typed);
-  if (words.length === 0) return usualFor(index, mealType);
+function matchesFor(index: SuggestionIndex, words: string[]): Suggestion[] {
   const favorites = matching(index.favorites, words);
   const taken = new Set(favorites.map(nameKey));
-  const others = matching(index.recent, words).filter((food) => !taken.has(nameKey(food)));
-  return [...favorites, ...others.slice(0, MAX_RECENT)];
+  return [
+    ...favorites,
+    ...matching(index.habits, words).filter((food) => !taken.has(nameKey(food))),
+  ];
+}
+
+/** `eaten` is what this meal holds already, which goes last. */
+export function suggest(
+  index: SuggestionIndex,
+  typed: string,
+  mealType: MealType,
+  eaten: Food[] = [],
+): Suggestion[] {
+  const words = searchWords(typed);
+  const foods = words.length === 0 ? usualFor(index, mealType) : matchesFor(index, words);
+  const names = new Set(eaten.map(nameKey));
+  const isEaten = (food: Food): boolean => names.has(nameKey(food));
+  return [...foods.filter((food) => !isEaten(food)), ...foods.filter(isEaten)].slice(
+    0,
+    MAX_SUGGESTIONS,
+  );
+}
+
+/** The food with calories that has this very name, whatever its case and accents. */
+export function knownFood({ favorites, habits }: SuggestionIndex, name: string): Food | undefined {
+  const key = searchKey(name);
+  return [...favorites, ...habits].find(
+    (other) => other.key === key && other.food.calories !== null,
+  )?.food;
 }

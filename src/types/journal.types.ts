@@ -1,4 +1,4 @@
-import type { DayKey, TimeOfDay } from './time.types';
+import type { DayKey, Instant, TimeOfDay } from './time.types';
 
 export const UNITS = ['g', 'kg', 'ml', 'l'] as const;
 export type Unit = (typeof UNITS)[number];
@@ -6,22 +6,37 @@ export type Unit = (typeof UNITS)[number];
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type MealType = (typeof MEAL_TYPES)[number];
 
+/** Figures as the user typed them, such as 45 kcal in 300 g. Scaling always starts from these. */
+export interface Basis {
+  calories: number;
+  amount: number;
+  unit: Unit;
+  /** Typed from a label: `amount` is 100, `unit` is g or ml, and `calories` may have one decimal. */
+  isLabel: boolean;
+}
+
 export interface Food {
   name: string;
   portionAmount: number;
   unit: Unit;
   calories: number | null;
+  /** What `calories` was scaled from. Null if the food's own figures are its basis. */
+  basis: Basis | null;
 }
 
-export interface Entry extends Food {
+/** An entry without what is derived from it. */
+export interface EntryRecord extends Food {
   id: string;
   mealType: MealType;
   /** Local time with its offset, as in `2027-01-06T12:40:00+01:00`. Only the user changes it. */
   eatenAt: string;
-  /** The day of `eatenAt` in the device's present zone. */
-  dayKey: DayKey;
   createdAt: string;
   updatedAt: string;
+}
+
+export interface Entry extends EntryRecord {
+  /** The day of `eatenAt` in the device's present zone. */
+  dayKey: DayKey;
 }
 
 export interface Favorite extends Food {
@@ -29,6 +44,18 @@ export interface Favorite extends Food {
   mealType: MealType | null;
   useCount: number;
   lastUsedAt: string | null;
+}
+
+/** An entry as the user gave it. */
+export interface EntryDraft {
+  food: Food;
+  mealType: MealType;
+  instant: Instant;
+  edited?: Entry;
+  /** The favorite that this is a use of. */
+  favoriteId?: string;
+  /** Set if the user turned the form's star on or off. */
+  star?: { isOn: true; mealType: MealType | null } | { isOn: false; favoriteId: string };
 }
 
 export interface Reminder {
@@ -40,14 +67,20 @@ export interface Reminder {
 
 export type Reminders = Record<MealType, Reminder>;
 
-export interface DayTotal {
-  dayKey: DayKey;
-  totalKcal: number;
-  entryCount: number;
-  /** False when no entry of the day has a calorie figure. */
-  hasCalories: boolean;
+/** The target of the days up to and including `until`, back to the past target before it. */
+export interface PastTarget {
+  until: DayKey;
+  target: number | null;
 }
 
-export interface DayStats extends DayTotal {
-  metTarget: boolean;
+/** The calories of some foods, and how many of them gave none. */
+export interface Total {
+  /** Null when no food has a figure. */
+  kcal: number | null;
+  entryCount: number;
+  withoutCalories: number;
+}
+
+export interface DayTotal extends Total {
+  dayKey: DayKey;
 }

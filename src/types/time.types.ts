@@ -19,6 +19,12 @@ export interface DayRange {
   to: DayKey;
 }
 
+/** Both ends are included. */
+export interface Stretch {
+  first: Instant;
+  last: Instant;
+}
+
 /** A stretch of time, `start` included and `end` not, through which a zone keeps one offset. */
 export interface OffsetSpan {
   start: Instant;

@@ -7,7 +7,7 @@ import type { Calendar, DayKey, DayRange } from '@/types/time.types';
 import { portionLabel } from '../food';
 import { MEALS } from '../meals';
 import { plural } from '../plural';
-import { averageOf } from '../stats';
+import { averageOf, partialNote, totalLabel } from '../stats';
 import { asLoggedLabel, eatenTimeLabel, fullDateLabel } from '../time/labels';
 
 export interface ReportFacts {
@@ -33,7 +33,8 @@ th:nth-child(-n + 2) { width: 13% }
 th:nth-child(n + 4) { width: 14% }
 tr > :nth-child(n + 4), .total td { text-align: right }
 small { display: block }
-.total td { border: 0; font-weight: bold }`;
+.total td { border: 0; font-weight: bold }
+.total .note { margin-right: 8pt }`;
 
 const COLUMN_HEADS = ['Time', 'Meal', 'Food', 'Portion', 'kcal']
   .map((title) => `<th>${title}</th>`)
@@ -46,7 +47,7 @@ function entryRow(entry: Entry, calendar: Calendar): string {
     MEALS[entry.mealType].name,
     `<bdi>${escapeHtml(entry.name)}</bdi>${asLogged ? `<small>Logged as ${asLogged}</small>` : ''}`,
     portionLabel(entry),
-    entry.calories ?? '—',
+    totalLabel(entry.calories, ''),
   ];
   return `<tr><td>${cells.join('</td><td>')}</td></tr>`;
 }
@@ -63,11 +64,35 @@ function opening({ range, totals, calendar, pageMargin }: ReportFacts): string {
 Times are in ${escapeHtml(calendar.zone)}. A dash means that no calories were entered.</p>`;
 }
 
-function closing(totals: DayTotal[]): string {
-  const average = averageOf(totals);
-  const note = average ? `Over ${plural(average.days, 'day')} with` : 'No day has';
-  return `<section><h2>Average: ${average ? `${average.kcal} kcal per day` : '—'}</h2>
-<p class="note">${note} a calorie figure.</p></section></body></html>`;
+function totalRow(day: DayTotal): string {
+  const partial = partialNote([day]);
+  const note = partial ? `<span class="note">${partial}</span> ` : '';
+  return `<tr class="total"><td colspan="4">${note}Total</td><td>${totalLabel(day.kcal, '')}</td></tr>`;
+}
+
+function averageLines(totals: DayTotal[], today: DayKey): [heading: string, ...notes: string[]] {
+  const average = averageOf(totals, today);
+  if (!average) return ['—', 'No day has a calorie figure'];
+  const { kcal, days, isSoFar } = average;
+  const partial = partialNote(days) ?? [];
+  if (isSoFar) {
+    return [
+      `${kcal} kcal today, so far`,
+      ...['No finished day has a calorie figure'].concat(partial),
+    ];
+  }
+  const hasToday = totals.some(({ dayKey }) => dayKey === today);
+  const notes = [`Over ${plural(days.length, 'day')} with a calorie figure`].concat(
+    hasToday ? 'Today is left out, since it is not finished' : [],
+    partial,
+  );
+  return [`${kcal} kcal per day`, ...notes];
+}
+
+function closing(totals: DayTotal[], today: DayKey): string {
+  const [heading, ...notes] = averageLines(totals, today);
+  return `<section><h2>Average: ${heading}</h2>
+<p class="note">${notes.join('. ')}.</p></section></body></html>`;
 }
 
 export function createReportWriter(facts: ReportFacts): DocumentWriter {
@@ -84,11 +109,9 @@ export function createReportWriter(facts: ReportFacts): DocumentWriter {
     },
     finish() {
       const tables = totals.map(
-        ({ dayKey, hasCalories, totalKcal }) =>
-          `${days.get(dayKey) ?? ''}<tr class="total"><td colspan="4">Total</td>` +
-          `<td>${hasCalories ? totalKcal : '—'}</td></tr></table></section>`,
+        (day) => `${days.get(day.dayKey) ?? ''}${totalRow(day)}</table></section>`,
       );
-      return [opening(facts), ...tables, closing(totals)].join('\n');
+      return [opening(facts), ...tables, closing(totals, calendar.today)].join('\n');
     },
   };
 }

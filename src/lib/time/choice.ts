@@ -1,8 +1,8 @@
-// The rules for choosing when a meal was eaten: pickers, shortcuts and the future limit.
+// The rules for choosing when a meal was eaten: pickers, chips and the future limit.
 import type { Entry, MealType, Reminder } from '@/types/journal.types';
-import type { Clock, Instant, TimeOfDay, WallTime } from '@/types/time.types';
+import type { Clock, DayKey, Instant, TimeOfDay, WallTime } from '@/types/time.types';
 
-import { mealAt } from '../meals';
+import { mealAt, mealsDueBy } from '../meals';
 import { shiftDay } from './days';
 import { floorToMinute, instantOf, instantsAt, MINUTE, offsetAt, wallAt, wallOfIso } from './zone';
 
@@ -13,14 +13,8 @@ export interface TimeChoice {
   instant: Instant;
   /** The time that was asked for, if the clocks skipped it. */
   skipped?: TimeOfDay;
-  /** The meal that a shortcut set along with the time. */
+  /** The meal that a chip set along with the time. */
   mealType?: MealType;
-}
-
-export interface BackDated {
-  instant: Instant;
-  mealType: MealType;
-  savedAt: Instant;
 }
 
 /** A repeated time keeps `ownOffset` if that fits, else takes the latest that is not to come. */
@@ -42,8 +36,7 @@ function notAfterNow(choice: TimeChoice, clock: Clock): TimeChoice {
   return choice.instant > clock.now ? chooseMinutesAgo(0, clock) : choice;
 }
 
-export function chooseYesterday(shown: Instant, clock: Clock): TimeChoice {
-  const { time } = wallAt(shown, clock.zone);
+export function chooseYesterday(time: TimeOfDay, clock: Clock): TimeChoice {
   return notAfterNow(chooseWall({ day: shiftDay(clock.today, -1), time }, clock), clock);
 }
 
@@ -56,9 +49,23 @@ export function chooseMeal({ mealType, time }: Reminder, shown: Instant, clock: 
   return { ...notAfterNow(choice, clock), mealType };
 }
 
-export function chooseSameAsLast(last: BackDated | null, { now }: Clock): TimeChoice | null {
-  if (!last || last.instant > now || Math.abs(now - last.savedAt) >= SAME_AS_LAST_LIFE) return null;
-  return { instant: last.instant, mealType: last.mealType };
+/** When a meal of `day` is taken to have been eaten: now, unless its part of the day is over. */
+export function mealInstant({ mealType, time }: Reminder, day: DayKey, clock: Clock): Instant {
+  const present = mealAt(wallAt(clock.now, clock.zone).time);
+  const isOver =
+    day < clock.today || (mealType !== present && mealsDueBy(present).includes(mealType));
+  const choice = isOver ? chooseWall({ day, time }, clock) : chooseMinutesAgo(0, clock);
+  return notAfterNow(choice, clock).instant;
+}
+
+/** The time and meal of the latest entry that was lately saved for a time already past. */
+export function chooseSameAsLast(lastChanged: Entry[], { now }: Clock): TimeChoice | null {
+  const last = lastChanged.find(({ eatenAt, updatedAt }) => {
+    const savedAt = Date.parse(updatedAt);
+    const isPast = instantOf(eatenAt) < floorToMinute(Math.min(savedAt, now + MINUTE));
+    return isPast && Math.abs(now - savedAt) < SAME_AS_LAST_LIFE;
+  });
+  return last ? { instant: instantOf(last.eatenAt), mealType: last.mealType } : null;
 }
 
 /** The time that an entry already has is never refused, whatever the clock says. */

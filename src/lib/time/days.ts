@@ -1,6 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
-
 import type { DayKey, DayRange } from '@/types/time.types';
 
 import { DAY } from './zone';
@@ -17,7 +14,7 @@ export function noonOf(day: DayKey): Date {
 }
 
 export function shiftDay(day: DayKey, by: number): DayKey {
-  return lightFormat(addDays(noonOf(day), by), 'yyyy-MM-dd');
+  return new Date(Date.parse(day) + by * DAY).toISOString().slice(0, 10);
 }
 
 /** Days since 1970, cheap enough to compare every day of a long journal. */
@@ -30,6 +27,21 @@ export function lastDays(count: number, today: DayKey): DayRange {
   return { from: shiftDay(today, 1 - count), to: today };
 }
 
-export function oneDay(day: DayKey): DayRange {
-  return { from: day, to: day };
+export function daysIn({ from, to }: DayRange): DayKey[] {
+  return Array.from({ length: dayNumber(to) - dayNumber(from) + 1 }, (_, n) => shiftDay(from, n));
+}
+
+/** The seven days that hold `day`, counting whole weeks back from `today`. */
+export function weekOf(day: DayKey, today: DayKey): DayRange {
+  const weeksBack = Math.floor((dayNumber(today) - dayNumber(day)) / 7);
+  return lastDays(7, shiftDay(today, -7 * weeksBack));
+}
+
+/** The days that can be picked, which include `own` if a flight or a wrong clock put it outside. */
+export function pickableDays(today: DayKey, own: DayKey = today): DayRange {
+  return { from: own < EARLIEST_DAY ? own : EARLIEST_DAY, to: own > today ? own : today };
+}
+
+export function isWithin(day: DayKey, { from, to }: DayRange): boolean {
+  return day >= from && day <= to && day.length === to.length;
 }

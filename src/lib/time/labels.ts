@@ -2,16 +2,33 @@ import { format } from 'date-fns/format';
 
 import type { Calendar, DateOrder, DayKey, Instant, TimeOfDay } from '@/types/time.types';
 
-import { dayNumber, noonOf } from './days';
+import { dayNumber, EARLIEST_DAY, noonOf } from './days';
 import { instantOf, offsetAt, offsetOf, wallAt, wallOfIso } from './zone';
 
 const MONTH_FIRST = ['US', 'CA', 'PH', 'PR', 'GU', 'AS', 'VI', 'MP', 'UM', 'FM', 'MH', 'PW'];
 const YEAR_FIRST = ['CN', 'JP', 'KR', 'KP', 'TW', 'HU', 'LT', 'MN'];
 
-const PATTERNS: Record<DateOrder, { short: string; withYear: string }> = {
-  dmy: { short: 'EEE d MMM', withYear: 'EEE d MMM yyyy' },
-  mdy: { short: 'EEE, MMM d', withYear: 'EEE, MMM d, yyyy' },
-  ymd: { short: 'MMM d, EEE', withYear: 'yyyy MMM d, EEE' },
+type Pattern = 'short' | 'withYear' | 'bare' | 'bareWithYear';
+
+const PATTERNS: Record<DateOrder, Record<Pattern, string>> = {
+  dmy: {
+    short: 'EEE d MMM',
+    withYear: 'EEE d MMM yyyy',
+    bare: 'd MMM',
+    bareWithYear: 'd MMM yyyy',
+  },
+  mdy: {
+    short: 'EEE, MMM d',
+    withYear: 'EEE, MMM d, yyyy',
+    bare: 'MMM d',
+    bareWithYear: 'MMM d, yyyy',
+  },
+  ymd: {
+    short: 'MMM d, EEE',
+    withYear: 'yyyy MMM d, EEE',
+    bare: 'MMM d',
+    bareWithYear: 'yyyy MMM d',
+  },
 };
 
 export function dateOrderOf(region: string | null): DateOrder {
@@ -34,19 +51,38 @@ export function fullDateLabel(day: DayKey, { dateOrder }: Calendar): string {
   return format(noonOf(day), PATTERNS[dateOrder].withYear);
 }
 
-/** "Mon 4 Jan", with the year if it is another. */
-export function dateLabel(day: DayKey, calendar: Calendar): string {
-  return day.slice(0, 4) === calendar.today.slice(0, 4)
-    ? format(noonOf(day), PATTERNS[calendar.dateOrder].short)
-    : fullDateLabel(day, calendar);
+export function isThisYear(day: DayKey, { today }: Calendar): boolean {
+  return day.slice(0, 4) === today.slice(0, 4);
 }
 
-function nearDayName(day: DayKey, { today }: Calendar): string | undefined {
+/** "Mon 4 Jan", with the year if it is another. */
+export function dateLabel(day: DayKey, calendar: Calendar): string {
+  const { short, withYear } = PATTERNS[calendar.dateOrder];
+  return format(noonOf(day), isThisYear(day, calendar) ? short : withYear);
+}
+
+/** "4 Jan", with the year if it is another. */
+export function bareDateLabel(day: DayKey, calendar: Calendar): string {
+  const { bare, bareWithYear } = PATTERNS[calendar.dateOrder];
+  return format(noonOf(day), isThisYear(day, calendar) ? bare : bareWithYear);
+}
+
+export function weekdayName(day: DayKey): string {
+  return format(noonOf(day), 'EEEE');
+}
+
+export function nearDayName(day: DayKey, { today }: Calendar): string | undefined {
   return ['Today', 'Yesterday'][dayNumber(today) - dayNumber(day)];
 }
 
 export function dayLabel(day: DayKey, calendar: Calendar): string {
   return nearDayName(day, calendar) ?? dateLabel(day, calendar);
+}
+
+/** For a small control, where a weekday and a year don't both fit. */
+export function shortDayLabel(day: DayKey, calendar: Calendar): string {
+  const label = isThisYear(day, calendar) ? dateLabel : bareDateLabel;
+  return nearDayName(day, calendar) ?? label(day, calendar);
 }
 
 export function dayNameInSentence(day: DayKey, calendar: Calendar): string {
@@ -64,4 +100,12 @@ export function asLoggedLabel(eatenAt: string, calendar: Calendar): string | nul
   if (offsetOf(eatenAt) === offsetAt(instantOf(eatenAt), calendar.zone)) return null;
   const { day, time } = wallOfIso(eatenAt);
   return `${dateLabel(day, calendar)} ${timeLabel(time, calendar)} (UTC${eatenAt.slice(-6)})`;
+}
+
+/** Why a date that was typed can't be used. */
+export function dayLimitMessage(day: DayKey, calendar: Calendar): string {
+  // A browser takes years of five digits, which sort as text before 2000.
+  return day < EARLIEST_DAY && day.length === EARLIEST_DAY.length
+    ? `The date can't be before ${bareDateLabel(EARLIEST_DAY, calendar)}`
+    : "The date can't be after today";
 }

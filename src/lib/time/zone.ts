@@ -1,6 +1,6 @@
 // Hermes keeps the old zone in `Date` after the device's zone changes, so every conversion here
 // names its zone and asks Intl, which goes to the operating system.
-import type { DayKey, Instant, OffsetSpan, WallTime } from '@/types/time.types';
+import type { DayKey, Instant, OffsetSpan, Stretch, WallTime } from '@/types/time.types';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -34,8 +34,9 @@ const FIGURES: Intl.DateTimeFormatOptions = {
 function formatterFor(zone: string): Intl.DateTimeFormat {
   try {
     return new Intl.DateTimeFormat('en-US', { ...FIGURES, timeZone: zone });
-  } catch {
+  } catch (error) {
     // A phone can report a zone by a name that Intl refuses. It is still the system's own zone.
+    if (!(error instanceof RangeError)) throw error;
     return new Intl.DateTimeFormat('en-US', FIGURES);
   }
 }
@@ -82,18 +83,27 @@ export function offsetAt(instant: Instant, zone: string): number {
   return instant < block.changeAt ? block.before : block.after;
 }
 
-/** Spans that together cover `first` to `last`, both included. */
-export function offsetSpans(first: Instant, last: Instant, zone: string): OffsetSpan[] {
+/**
+ * Spans that cover each of `stretches`, which are in order. The time between two stretches is not
+ * looked up, so a stray entry in 1970 costs no more than any other.
+ */
+export function offsetSpans(stretches: Stretch[], zone: string): OffsetSpan[] {
   const spans: OffsetSpan[] = [];
-  let start = first;
-  for (let index = Math.floor(first / BLOCK); index * BLOCK <= last; index++) {
-    const { before, after, changeAt } = blockAt(index, zone);
-    if (before !== after && changeAt > first && changeAt <= last) {
-      spans.push({ start, end: changeAt, offset: before });
-      start = changeAt;
+  const reach = (instant: Instant): void => {
+    const offset = offsetAt(instant, zone);
+    const open = spans.at(-1);
+    if (open) open.end = open.offset === offset ? instant + 1 : instant;
+    if (open?.offset !== offset) spans.push({ start: instant, end: instant + 1, offset });
+  };
+  for (const { first, last } of stretches) {
+    reach(first);
+    for (let index = Math.floor(first / BLOCK); index * BLOCK <= last; index++) {
+      const { changeAt } = blockAt(index, zone);
+      if (changeAt > first && changeAt <= last) reach(changeAt);
     }
+    reach(last);
   }
-  return [...spans, { start, end: last + 1, offset: offsetAt(last, zone) }];
+  return spans;
 }
 
 /** The wall time written in an ISO string, whatever offset follows it. */

@@ -1,0 +1,36 @@
+import type { Favorite, Food } from '@/types/journal.types';
+
+import { fold } from './fold';
+import { nameKey } from './food';
+
+export function isSameFavorite(a: Food, b: Food): boolean {
+  return a.portionAmount === b.portionAmount && a.unit === b.unit && nameKey(a) === nameKey(b);
+}
+
+/** The favorite that is this very food, calories and all. */
+export function exactFavorite(favorites: Favorite[], food: Food): Favorite | undefined {
+  return favorites.find((other) => isSameFavorite(other, food) && other.calories === food.calories);
+}
+
+/** `kept` updated by another of the same name and portion. Nothing known is replaced by nothing. */
+export function mergeFavorite(kept: Favorite, update: Favorite): Favorite {
+  const { calories, basis } = update.calories === null ? kept : update;
+  const isUsedLater = (update.lastUsedAt ?? '') > (kept.lastUsedAt ?? '');
+  return {
+    ...kept,
+    name: update.name,
+    calories,
+    basis,
+    mealType: update.mealType ?? kept.mealType,
+    useCount: kept.useCount + update.useCount,
+    lastUsedAt: isUsedLater ? update.lastUsedAt : kept.lastUsedAt,
+  };
+}
+
+/** Most used first, then by name. Folded names stand in for localeCompare, which stalls Android. */
+export function sortFavorites(favorites: Favorite[]): Favorite[] {
+  return favorites
+    .map((favorite) => ({ favorite, key: `${fold(favorite.name)}\0${favorite.id}` }))
+    .sort((a, b) => b.favorite.useCount - a.favorite.useCount || (a.key < b.key ? -1 : 1))
+    .map(({ favorite }) => favorite);
+}
