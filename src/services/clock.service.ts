@@ -25,9 +25,14 @@ export function readClock(): Clock {
   };
 }
 
-export function onForeground(listener: () => void): () => void {
+/** `left` is the clock as the user left the app. */
+export function onForeground(listener: (left: Clock) => void): () => void {
+  let left: Clock | undefined;
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') listener();
+    left ??= readClock();
+    if (state !== 'active') return;
+    listener(left);
+    left = undefined;
   });
   return () => subscription.remove();
 }

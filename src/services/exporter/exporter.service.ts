@@ -25,11 +25,12 @@ export const exporter: Exporter = {
   async shareCsv(fileName, text) {
     const file = exportFile(fileName);
     file.create({ overwrite: true });
-    file.write(text);
+    // Synchronous in this SDK, and a promise from the next.
+    await file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
 
-  async sharePdf(fileName, html) {
+  async sharePdf(fileName, html, signal) {
     const margins = {
       top: PAGE_MARGIN,
       right: PAGE_MARGIN,
@@ -38,8 +39,11 @@ export const exporter: Exporter = {
     };
     const printing = printToFileAsync({ html, ...A4, margins, textZoom: 100 });
     const { uri } = await pTimeout(printing, { milliseconds: PRINT_TIMEOUT });
+    const printed = new File(uri);
+    // Printing can't be stopped, and by now the journal may have been erased.
+    if (signal.aborted) return printed.delete();
     const file = exportFile(fileName);
-    await new File(uri).move(file, { overwrite: true });
+    await printed.move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 

@@ -6,6 +6,6 @@ export interface Exporter {
   cssPageMargin: number;
   /** Both resolve alike whether the user sends the file or cancels. */
   shareCsv(fileName: string, text: string): Promise<void>;
-  sharePdf(fileName: string, html: string): Promise<void>;
+  sharePdf(fileName: string, html: string, signal: AbortSignal): Promise<void>;
   removeFiles(): Promise<void>;
 }

@@ -1,13 +1,29 @@
-import { fold, searchWords } from '@/lib/fold';
-import { instantOf, offsetSpans } from '@/lib/time/zone';
-import type { DayTotal, Entry } from '@/types/journal.types';
-import type { DayKey, DayRange, Instant } from '@/types/time.types';
+import { searchKey, searchWords } from '@/lib/fold';
+import { dayOf, instantOf } from '@/lib/time/zone';
+import type { DayTotal, Entry, EntryRecord } from '@/types/journal.types';
+import type { DayRange } from '@/types/time.types';
 
-import { placeholders, writeRow } from './sql';
-import type { EntryQuery, EntryRepository, SqlConnection, SqlValue } from './storage.types';
+import { FOOD_COLUMNS, withBasis, type FoodRow } from './foodColumns';
+import { putRows, type Columns, type Sql } from './sql';
+import type { EntryQuery, EntryRepository, SqlValue } from './storage.types';
 
-const FIELDS =
-  'id, name, portionAmount, unit, calories, mealType, eatenAt, dayKey, createdAt, updatedAt';
+const OWN_COLUMNS: Columns<EntryRecord> = {
+  id: (entry) => entry.id,
+  ...FOOD_COLUMNS,
+  mealType: (entry) => entry.mealType,
+  eatenAt: (entry) => entry.eatenAt,
+  createdAt: (entry) => entry.createdAt,
+  updatedAt: (entry) => entry.updatedAt,
+};
+const FIELDS = `${Object.keys(OWN_COLUMNS).join(', ')}, dayKey`;
+const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+/** The days of one run are all as far from their rank as each other. */
+const RUNS = `
+  SELECT min(dayKey) AS "from", max(dayKey) AS "to" FROM (
+    SELECT dayKey, julianday(dayKey) - row_number() OVER (ORDER BY dayKey) AS run
+    FROM (SELECT DISTINCT dayKey FROM entries)
+  ) GROUP BY run ORDER BY run`;
 
 type Condition = [sql: string, ...params: SqlValue[]];
 
@@ -37,88 +53,63 @@ function conditionsOf({ order, range, search = '', after }: EntryQuery): Conditi
   return conditions;
 }
 
-function toRow(entry: Entry): Record<string, SqlValue> {
-  return { ...entry, foldedName: fold(entry.name), instant: instantOf(entry.eatenAt) };
-}
+/** `zone` is the one that the day keys are in. Only a write has one. */
+export function createEntryRepository(sql: Sql, zone?: string): EntryRepository {
+  const select = async (statement: string, params: SqlValue[]): Promise<Entry[]> =>
+    (await sql.query<FoodRow<Entry>>(statement, params)).map(withBasis);
 
-async function readTotals(db: SqlConnection, conditions: Condition[]): Promise<DayTotal[]> {
-  const { clause, params } = where(conditions);
-  const rows = await db.getAllAsync<{ dayKey: DayKey; kcal: number | null; entryCount: number }>(
-    `SELECT dayKey, sum(calories) AS kcal, count(*) AS entryCount FROM entries ${clause}
-     GROUP BY dayKey ORDER BY dayKey`,
-    params,
-  );
-  return rows.map(({ kcal, ...day }) => ({
-    ...day,
-    totalKcal: kcal ?? 0,
-    hasCalories: kcal !== null,
-  }));
-}
-
-async function moveToZone(db: SqlConnection, zone: string): Promise<void> {
-  const [state] = await db.getAllAsync<{ zone: string; first: Instant | null; last: Instant }>(
-    `SELECT (SELECT value FROM meta WHERE key = 'zone') AS zone,
-            (SELECT min(instant) FROM entries) AS first,
-            (SELECT max(instant) FROM entries) AS last`,
-    [],
-  );
-  if (!state || state.zone === zone) return;
-
-  const spans = state.first === null ? [] : offsetSpans(state.first, state.last, zone);
-  const day = `date((instant + ?) / 1000, 'unixepoch')`;
-  for (const { start, end, offset } of spans) {
-    await db.runAsync(
-      `UPDATE entries SET dayKey = ${day} WHERE instant >= ? AND instant < ? AND dayKey <> ${day}`,
-      [offset, start, end, offset],
+  const totals = (conditions: Condition[]): Promise<DayTotal[]> => {
+    const { clause, params } = where(conditions);
+    return sql.query<DayTotal>(
+      `SELECT dayKey, sum(calories) AS kcal, count(*) AS entryCount,
+         count(*) - count(calories) AS withoutCalories
+       FROM entries ${clause} GROUP BY dayKey ORDER BY dayKey`,
+      params,
     );
-  }
-  await writeRow(db, 'REPLACE INTO meta', { key: 'zone', value: zone });
-}
+  };
 
-export function createEntryRepository(db: SqlConnection): EntryRepository {
   return {
-    async get(id) {
-      return (await db.getAllAsync<Entry>(`SELECT ${FIELDS} FROM entries WHERE id = ?`, [id]))[0];
-    },
+    get: async (id) => (await select(`SELECT ${FIELDS} FROM entries WHERE id = ?`, [id]))[0],
 
     list(query) {
       const { clause, params } = where(conditionsOf(query));
       const way = query.order === 'newest' ? 'DESC' : 'ASC';
       // Named, since the planner may otherwise walk ten years in time order to find one week.
       const index = query.range ? 'entriesByDay' : 'entriesByTime';
-      return db.getAllAsync<Entry>(
+      return select(
         `SELECT ${FIELDS} FROM entries INDEXED BY ${index} ${clause}
          ORDER BY instant ${way}, createdAt ${way}, id ${way} LIMIT ?`,
         [...params, query.limit ?? -1],
       );
     },
 
+    lastChanged: (limit) =>
+      select(`SELECT ${FIELDS} FROM entries ORDER BY updatedAt DESC LIMIT ?`, [limit]),
+
     async count(range) {
       const { clause, params } = where(within(range));
-      const sql = `SELECT count(*) AS count FROM entries ${clause}`;
-      return (await db.getAllAsync<{ count: number }>(sql, params))[0]?.count ?? 0;
+      const statement = `SELECT count(*) AS count FROM entries ${clause}`;
+      return (await sql.query<{ count: number }>(statement, params))[0]?.count ?? 0;
     },
 
-    totals: (range) => readTotals(db, within(range)),
+    totals: (range) => totals(within(range)),
 
-    totalsOn: (days) => readTotals(db, [[`dayKey IN (${placeholders(days)})`, ...days]]),
+    totalsOn: (days) => totals([[`dayKey ${IN_LIST}`, JSON.stringify(days)]]),
 
-    async loggedDays(after, limit) {
-      const rows = await db.getAllAsync<{ dayKey: DayKey }>(
-        'SELECT DISTINCT dayKey FROM entries WHERE dayKey > ? ORDER BY dayKey LIMIT ?',
-        [after ?? '', limit],
-      );
-      return rows.map(({ dayKey }) => dayKey);
+    runs: () => sql.query<DayRange>(RUNS),
+
+    async put(records) {
+      if (zone === undefined) throw new Error('Entries are stored only in a write');
+      const columns: Columns<EntryRecord> = {
+        ...OWN_COLUMNS,
+        foldedName: ({ name }) => searchKey(name),
+        instant: ({ eatenAt }) => instantOf(eatenAt),
+        dayKey: ({ eatenAt }) => dayOf(eatenAt, zone),
+      };
+      await putRows(sql, 'entries', columns, records);
     },
 
-    insert: (entry) => writeRow(db, 'INSERT INTO entries', toRow(entry)),
-
-    update: (entry) => writeRow(db, 'REPLACE INTO entries', toRow(entry)),
-
-    async remove(id) {
-      await db.runAsync('DELETE FROM entries WHERE id = ?', [id]);
-    },
-
-    moveToZone: (zone) => moveToZone(db, zone),
+    remove: (ids) =>
+      select(`DELETE FROM entries WHERE id ${IN_LIST} RETURNING ${FIELDS}`, [JSON.stringify(ids)]),
   };
 }

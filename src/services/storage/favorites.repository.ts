@@ -1,27 +1,25 @@
 import type { Favorite } from '@/types/journal.types';
 
-import { writeRow } from './sql';
-import type { FavoriteRepository, SqlConnection } from './storage.types';
+import { FOOD_COLUMNS, withBasis, type FoodRow } from './foodColumns';
+import { putRows, type Columns, type Sql } from './sql';
+import type { FavoriteRepository, SqlValue } from './storage.types';
 
-export function createFavoriteRepository(db: SqlConnection): FavoriteRepository {
+const COLUMNS: Columns<Favorite> = {
+  id: (favorite) => favorite.id,
+  ...FOOD_COLUMNS,
+  mealType: (favorite) => favorite.mealType,
+  useCount: (favorite) => favorite.useCount,
+  lastUsedAt: (favorite) => favorite.lastUsedAt,
+};
+const SELECT = `SELECT ${Object.keys(COLUMNS).join(', ')} FROM favorites`;
+
+export function createFavoriteRepository(sql: Sql): FavoriteRepository {
+  const select = async (statement: string, params?: SqlValue[]): Promise<Favorite[]> =>
+    (await sql.query<FoodRow<Favorite>>(statement, params)).map(withBasis);
   return {
-    list: () => db.getAllAsync<Favorite>('SELECT * FROM favorites', []),
-
-    async get(id) {
-      return (await db.getAllAsync<Favorite>('SELECT * FROM favorites WHERE id = ?', [id]))[0];
-    },
-
-    put: (favorite) => writeRow(db, 'REPLACE INTO favorites', { ...favorite }),
-
-    async remove(id) {
-      await db.runAsync('DELETE FROM favorites WHERE id = ?', [id]);
-    },
-
-    async countUse(id, change, lastUsedAt) {
-      await db.runAsync(
-        'UPDATE favorites SET useCount = useCount + ?, lastUsedAt = ? WHERE id = ?',
-        [change, lastUsedAt, id],
-      );
-    },
+    list: () => select(SELECT),
+    get: async (id) => (await select(`${SELECT} WHERE id = ?`, [id]))[0],
+    put: (favorites) => putRows(sql, 'favorites', COLUMNS, favorites),
+    remove: (id) => sql.run('DELETE FROM favorites WHERE id = ?', [id]),
   };
 }

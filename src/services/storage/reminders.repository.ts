@@ -1,18 +1,24 @@
 import type { Reminder } from '@/types/journal.types';
 
-import { writeRow } from './sql';
-import type { ReminderRepository, SqlConnection } from './storage.types';
+import { putRows, type Columns, type Sql } from './sql';
+import type { ReminderRepository } from './storage.types';
 
 type ReminderRow = Omit<Reminder, 'enabled'> & { enabled: number };
 
-export function createReminderRepository(db: SqlConnection): ReminderRepository {
+const COLUMNS: Columns<Reminder> = {
+  mealType: (reminder) => reminder.mealType,
+  enabled: (reminder) => Number(reminder.enabled),
+  time: (reminder) => reminder.time,
+  notificationId: (reminder) => reminder.notificationId,
+};
+
+export function createReminderRepository(sql: Sql): ReminderRepository {
   return {
     async list() {
-      const rows = await db.getAllAsync<ReminderRow>('SELECT * FROM reminders', []);
+      const columns = Object.keys(COLUMNS).join(', ');
+      const rows = await sql.query<ReminderRow>(`SELECT ${columns} FROM reminders`);
       return rows.map((row) => ({ ...row, enabled: row.enabled === 1 }));
     },
-
-    put: (reminder) =>
-      writeRow(db, 'REPLACE INTO reminders', { ...reminder, enabled: Number(reminder.enabled) }),
+    put: (reminders) => putRows(sql, 'reminders', COLUMNS, reminders),
   };
 }

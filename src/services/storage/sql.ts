@@ -1,16 +1,75 @@
-import type { SqlConnection, SqlValue } from './storage.types';
+import { reportError } from '../log.service';
+import type { SqlConnection, SqlStatement, SqlValue } from './storage.types';
 
-export function placeholders(values: readonly unknown[]): string {
-  return values.map(() => '?').join(', ');
+export interface Sql {
+  /** For text that comes from code alone. */
+  exec(sql: string): Promise<void>;
+  /** Runs one statement to its end, and resolves to its rows if it has any. */
+  query<Row = never>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  /** For a statement that returns no rows. */
+  run(sql: string, params: SqlValue[]): Promise<void>;
+  transaction<T>(work: () => Promise<T>): Promise<T>;
 }
 
-/** The row's keys are column names, so they must come from code, never from the user. */
-export async function writeRow(
-  db: SqlConnection,
-  statement: `${'INSERT' | 'REPLACE'} INTO ${string}`,
-  row: Record<string, SqlValue>,
+/** Each call to SQLite crosses a thread, so a statement is prepared once and kept. */
+export function createSql(connection: SqlConnection): Sql {
+  const prepared = new Map<string, SqlStatement>();
+
+  async function withStatement<T>(
+    sql: string,
+    work: (statement: SqlStatement) => Promise<T>,
+  ): Promise<T> {
+    const statement = prepared.get(sql) ?? (await connection.prepareAsync(sql));
+    prepared.set(sql, statement);
+    try {
+      return await work(statement);
+    } catch (error) {
+      // A statement that failed half way would keep its lock and its error.
+      prepared.delete(sql);
+      await statement.finalizeAsync().catch((cause) => reportError('free a statement', cause));
+      throw error;
+    }
+  }
+
+  return {
+    exec: (sql) => connection.execAsync(sql),
+    query: <Row>(sql: string, params: SqlValue[] = []) =>
+      withStatement(sql, async (statement) =>
+        (await statement.executeAsync<Row>(params)).getAllAsync(),
+      ),
+    run: (sql, params) =>
+      withStatement(sql, async (statement) => void (await statement.executeAsync(params))),
+
+    // Not expo-sqlite's: on a full disk SQLite has rolled back already, and the failure of a second
+    // rollback would take the place of the cause.
+    async transaction(work) {
+      await connection.execAsync('BEGIN');
+      try {
+        const result = await work();
+        await connection.execAsync('COMMIT');
+        return result;
+      } catch (error) {
+        await connection.execAsync('ROLLBACK').catch((cause) => reportError('roll back', cause));
+        throw error;
+      }
+    },
+  };
+}
+
+/** Each column of a table, with how a row fills it. */
+export type Columns<Row> = Record<string, (row: Row) => SqlValue>;
+
+/** Inserts or replaces any number of rows in one statement. */
+export async function putRows<Row>(
+  sql: Sql,
+  table: string,
+  columns: Columns<Row>,
+  rows: Row[],
 ): Promise<void> {
-  const values = Object.values(row);
-  const columns = Object.keys(row).join(', ');
-  await db.runAsync(`${statement} (${columns}) VALUES (${placeholders(values)})`, values);
+  const fillers = Object.values(columns);
+  const values = fillers.map((_, index) => `value ->> ${index}`).join(', ');
+  await sql.run(
+    `REPLACE INTO ${table} (${Object.keys(columns).join(', ')}) SELECT ${values} FROM json_each(?)`,
+    [JSON.stringify(rows.map((row) => fillers.map((fill) => fill(row))))],
+  );
 }

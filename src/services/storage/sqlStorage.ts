@@ -1,47 +1,60 @@
 import { Mutex } from 'async-mutex';
 
+import { moveToZone } from './dayKeys';
 import { createEntryRepository } from './entries.repository';
+import { eraseDatabase } from './erase';
 import { createFavoriteRepository } from './favorites.repository';
+import { createMetaRepository } from './meta.repository';
 import { migrate } from './migrations';
 import { createReminderRepository } from './reminders.repository';
-import type { JournalStorage, Repositories, SqlConnection, Work } from './storage.types';
+import { createSql, type Sql } from './sql';
+import type { JournalStorage, Repositories, SqlConnection } from './storage.types';
+import { createTargetRepository } from './targets.repository';
+
+function repositoriesOver(sql: Sql, zone?: string): Repositories {
+  return {
+    entries: createEntryRepository(sql, zone),
+    favorites: createFavoriteRepository(sql),
+    reminders: createReminderRepository(sql),
+    targets: createTargetRepository(sql),
+    meta: createMetaRepository(sql),
+  };
+}
 
 /** Migrates the database and wraps it. If that fails, the connection is closed. */
-export async function openSqlStorage(db: SqlConnection): Promise<JournalStorage> {
+export async function openSqlStorage(connection: SqlConnection): Promise<JournalStorage> {
+  const sql = createSql(connection);
   try {
     // secure_delete overwrites what is deleted, so that it can't be read out of the file.
-    await db.execAsync('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
-    await migrate(db);
+    await sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
+    await migrate(sql);
   } catch (error) {
-    await db.closeAsync();
+    await connection.closeAsync();
     throw error;
   }
 
-  const repositories: Repositories = {
-    entries: createEntryRepository(db),
-    favorites: createFavoriteRepository(db),
-    reminders: createReminderRepository(db),
-  };
   // On one connection, anything that overlaps a transaction would join it or roll it back.
   const queue = new Mutex();
-
-  const write = <T>(work: Work<T>): Promise<T> =>
-    queue.runExclusive(async () => {
-      let result!: T;
-      await db.withTransactionAsync(async () => {
-        result = await work(repositories);
-      });
-      return result;
-    });
+  const forReading = repositoriesOver(sql);
+  let keyedZone: string | undefined;
 
   return {
-    read: (work) => queue.runExclusive(() => work(repositories)),
-    write,
+    read: (work) => queue.runExclusive(() => work(forReading)),
+
+    write: (zone, work) =>
+      queue.runExclusive(async () => {
+        const result = await sql.transaction(async () => {
+          if (zone !== keyedZone) await moveToZone(sql, zone);
+          return work(repositoriesOver(sql, zone));
+        });
+        keyedZone = zone;
+        return result;
+      }),
+
     erase: () =>
-      write(async () => {
-        for (const table of ['entries', 'favorites', 'reminders', 'meta']) {
-          await db.execAsync(`DELETE FROM ${table}`);
-        }
+      queue.runExclusive(() => {
+        keyedZone = undefined;
+        return eraseDatabase(sql);
       }),
   };
 }

@@ -1,4 +1,11 @@
-import type { DayTotal, Entry, Favorite, Reminder } from '@/types/journal.types';
+import type {
+  DayTotal,
+  Entry,
+  EntryRecord,
+  Favorite,
+  PastTarget,
+  Reminder,
+} from '@/types/journal.types';
 import type { Settings } from '@/types/settings.types';
 import type { DayKey, DayRange } from '@/types/time.types';
 
@@ -6,40 +13,53 @@ export interface EntryQuery {
   /** By the instant eaten, then `createdAt`, then id. */
   order: 'newest' | 'oldest';
   range?: DayRange;
-  /** Matches names that hold every word, whatever its case and accents. */
+  /** Matches names that hold every word, whatever its case, accents and punctuation. */
   search?: string;
   /** The last entry of the page before. */
-  after?: Entry;
+  after?: EntryRecord;
   limit?: number;
 }
 
 export interface EntryRepository {
   get(id: string): Promise<Entry | undefined>;
   list(query: EntryQuery): Promise<Entry[]>;
+  /** The last to be added or edited, latest first. */
+  lastChanged(limit: number): Promise<Entry[]>;
   count(range?: DayRange): Promise<number>;
   /** One for each day with entries, oldest first. */
   totals(range?: DayRange): Promise<DayTotal[]>;
   totalsOn(days: DayKey[]): Promise<DayTotal[]>;
-  loggedDays(after: DayKey | undefined, limit: number): Promise<DayKey[]>;
-  /** Also restores a deleted entry. */
-  insert(entry: Entry): Promise<void>;
-  update(entry: Entry): Promise<void>;
-  remove(id: string): Promise<void>;
-  /** Makes every day key that of `zone`. Does nothing if they are already. */
-  moveToZone(zone: string): Promise<void>;
+  /** The unbroken stretches of logged days, oldest first. */
+  runs(): Promise<DayRange[]>;
+  /** Adds, edits and restores alike. */
+  put(records: EntryRecord[]): Promise<void>;
+  /** Resolves to the entries that were there. */
+  remove(ids: string[]): Promise<Entry[]>;
 }
 
 export interface FavoriteRepository {
   list(): Promise<Favorite[]>;
   get(id: string): Promise<Favorite | undefined>;
-  put(favorite: Favorite): Promise<void>;
+  put(favorites: Favorite[]): Promise<void>;
   remove(id: string): Promise<void>;
-  countUse(id: string, change: 1 | -1, lastUsedAt: string | null): Promise<void>;
 }
 
 export interface ReminderRepository {
   list(): Promise<Reminder[]>;
-  put(reminder: Reminder): Promise<void>;
+  put(reminders: Reminder[]): Promise<void>;
+}
+
+export interface TargetRepository {
+  /** Oldest first. */
+  list(): Promise<PastTarget[]>;
+  put(targets: PastTarget[]): Promise<void>;
+  removeFrom(day: DayKey): Promise<void>;
+}
+
+/** Single facts about the journal as a whole. */
+export interface MetaRepository {
+  get(key: string): Promise<string | undefined>;
+  set(key: string, value: string): Promise<void>;
 }
 
 export interface SettingsRepository {
@@ -52,6 +72,8 @@ export interface Repositories {
   entries: EntryRepository;
   favorites: FavoriteRepository;
   reminders: ReminderRepository;
+  targets: TargetRepository;
+  meta: MetaRepository;
 }
 
 export type Work<T> = (repositories: Repositories) => Promise<T>;
@@ -59,26 +81,35 @@ export type Work<T> = (repositories: Repositories) => Promise<T>;
 /** Runs one piece of work at a time, in the order given. */
 export interface JournalStorage {
   read<T>(work: Work<T>): Promise<T>;
-  /** All of it is stored or, when this rejects, none of it. */
-  write<T>(work: Work<T>): Promise<T>;
+  /**
+   * All of it is stored or, when this rejects, none of it. Every day key is first made that of
+   * `zone`, so that they are never mixed.
+   */
+  write<T>(zone: string, work: Work<T>): Promise<T>;
   erase(): Promise<void>;
 }
 
 export type SqlValue = string | number | null;
 
-/** The part of expo-sqlite's connection that the repositories use. */
+export interface SqlStatement {
+  executeAsync<Row>(params: SqlValue[]): Promise<{ getAllAsync(): Promise<Row[]> }>;
+  finalizeAsync(): Promise<void>;
+}
+
+/** The part of expo-sqlite's connection that the app uses. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
-  withTransactionAsync(task: () => Promise<void>): Promise<void>;
+  prepareAsync(sql: string): Promise<SqlStatement>;
   closeAsync(): Promise<void>;
 }
 
 export type OpenFailure = 'newer-version' | 'other-tab' | 'unreadable';
 
 export class OpenError extends Error {
-  constructor(readonly reason: OpenFailure) {
-    super(`The journal could not be opened: ${reason}`);
+  constructor(
+    readonly reason: OpenFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`The journal could not be opened: ${reason}`, options);
   }
 }

@@ -1,0 +1,29 @@
+import { isStorageFull } from '@/lib/failure';
+
+import type { Sql } from './sql';
+
+/** Asks SQLite for the tables, so that one added later can't be missed. */
+function emptyTables(sql: Sql): Promise<void> {
+  return sql.transaction(async () => {
+    const tables = await sql.query<{ name: string }>(
+      `SELECT name FROM sqlite_master WHERE type = 'table'`,
+    );
+    for (const { name } of tables) await sql.exec(`DELETE FROM "${name}"`);
+  });
+}
+
+export async function eraseDatabase(sql: Sql): Promise<void> {
+  try {
+    await emptyTables(sql);
+  } catch (error) {
+    if (!isStorageFull(error)) throw error;
+    // Deleting first copies every page to a rollback file, for which there is now no room.
+    await sql.exec('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
+    try {
+      await emptyTables(sql);
+      await sql.exec('VACUUM');
+    } finally {
+      await sql.exec('PRAGMA journal_mode = DELETE');
+    }
+  }
+}
