@@ -10,6 +10,9 @@ const LAYERS = [
   'screens',
   'layouts',
   'components',
+  'hooks',
+  'actions',
+  'queries',
   'stores',
   'services',
   'lib',
@@ -90,7 +93,6 @@ module.exports = defineConfig([
             LAYERS.slice(0, index).map((above) => ({
               target: `src/${layer}`,
               from: `src/${above}`,
-              except: above === 'navigation' && layer === 'screens' ? ['routes.types.ts'] : [],
             })),
           ),
         },

@@ -1,0 +1,13 @@
+import { isWithin, pickableDays } from '@/lib/time/days';
+import { dayLimitMessage } from '@/lib/time/labels';
+import { refreshClock } from '@/stores/clock.store';
+import { showNotice } from '@/stores/notice.store';
+import { showDay } from '@/stores/shownDay.store';
+import type { DayKey } from '@/types/time.types';
+
+/** Shows a day on the Today tab, or says why it can't. Today itself moves on at midnight. */
+export function visitDay(day: DayKey): void {
+  const clock = refreshClock();
+  if (isWithin(day, pickableDays(clock.today))) showDay(day === clock.today ? null : day);
+  else showNotice({ topic: 'day', message: dayLimitMessage(day, clock), isError: true });
+}

@@ -1,0 +1,24 @@
+import { applyTheme } from '@/services/appearance.service';
+import { settingsRepository } from '@/services/storage/settings.repository';
+import { useSettings } from '@/stores/settings.store';
+import type { Settings } from '@/types/settings.types';
+
+import { attempt } from './attempt';
+
+export function loadSettings(): void {
+  const settings = settingsRepository.read();
+  useSettings.setState(settings);
+  applyTheme(settings.theme);
+}
+
+/** The screens change only once the change is stored. Throws if it was not. */
+export function storeSettings(change: Partial<Settings>): void {
+  settingsRepository.write({ ...useSettings.getState(), ...change });
+  useSettings.setState(change);
+  if (change.theme) applyTheme(change.theme);
+}
+
+/** Resolves to whether it was stored. The target has an action of its own. */
+export function changeSettings(change: Partial<Omit<Settings, 'dailyTarget'>>): Promise<boolean> {
+  return attempt('save', async () => storeSettings(change));
+}

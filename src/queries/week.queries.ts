@@ -1,0 +1,45 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { REPEAT_DAYS, type EntriesByDay } from '@/lib/repeat';
+import { shiftDay } from '@/lib/time/days';
+import type { Calendar, DayRange } from '@/types/time.types';
+
+import { queryClient } from './client';
+import { read } from './read';
+import { useIsInView } from './useIsInView';
+
+/** It carries its question, so that what is drawn from it always agrees with itself. */
+export interface Week {
+  range: DayRange;
+  calendar: Calendar;
+  /** The week's days, and the days before it that a meal can be repeated from. */
+  days: EntriesByDay;
+}
+
+export async function loadWeek(range: DayRange, calendar: Calendar): Promise<Week> {
+  const from = shiftDay(range.from, -REPEAT_DAYS);
+  const all = await read(({ entries }) =>
+    entries.list({ order: 'oldest', range: { from, to: range.to } }),
+  );
+  const days: EntriesByDay = {};
+  for (const entry of all) (days[entry.dayKey] ??= []).push(entry);
+  return { range, calendar, days };
+}
+
+/** While another week loads, the last one stays. */
+export function useWeek(range: DayRange, calendar: Calendar): UseQueryResult<Week> {
+  return useQuery({
+    queryKey: ['week', range.to, calendar],
+    queryFn: () => loadWeek(range, calendar),
+    placeholderData: keepPreviousData,
+    // A week that was left is not kept: it would show its old rows first on the next visit.
+    gcTime: 0,
+    enabled: useIsInView(),
+  });
+}
+
+/** The days that are on the screen. */
+export function shownDays(): EntriesByDay {
+  const [shown] = queryClient.getQueriesData<Week>({ queryKey: ['week'], type: 'active' });
+  return shown?.[1]?.days ?? {};
+}

@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+import type { DayKey } from '@/types/time.types';
+
+/** The past day that the Today tab shows, or null while it follows today. */
+export const useShownDay = create<{ day: DayKey | null }>(() => ({ day: null }));
+
+export function showDay(day: DayKey | null): void {
+  useShownDay.setState({ day });
+}
