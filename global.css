@@ -23,7 +23,9 @@
   --color-gauge: var(--gauge);
   --color-track: var(--track);
   --color-switch-off: var(--switch-off);
-  --color-accent-inverse: var(--accent-inverse);
+  --color-outline: var(--outline);
+  --color-raised: var(--raised);
+  --shadow-raised: 0 0 0 1px var(--separator), 0 4px 16px rgba(0, 0, 0, 0.18);
   --color-default-hover: var(--default-hover);
   --shadow-bar: 0 0 0 1px var(--separator);
 }
@@ -41,12 +43,13 @@
       --separator: #dedee3;
       --accent: #0b63ce;
       --accent-foreground: #ffffff;
-      --accent-inverse: #5eabff;
+      --outline: #c9c9d0;
+      --raised: #ffffff;
       --danger: #c81e24;
       --danger-foreground: #ffffff;
       --warning: #a15c00;
       --gauge: #0485f7;
-      --track: #e6e6ea;
+      --track: #d9d9df;
       --switch-off: #85858f;
       --backdrop: rgba(0, 0, 0, 0.4);
       --surface-shadow: 0 0 0 0 rgba(0, 0, 0, 0);
@@ -64,12 +67,13 @@
       --separator: #2f2f34;
       --accent: #5eabff;
       --accent-foreground: #0a0a0c;
-      --accent-inverse: #0b63ce;
+      --outline: #3f3f46;
+      --raised: #2c2c31;
       --danger: #ff7b7d;
       --danger-foreground: #0a0a0c;
       --warning: #f7b750;
       --gauge: #0485f7;
-      --track: #323236;
+      --track: #3a3a40;
       --switch-off: #71717a;
       --backdrop: rgba(0, 0, 0, 0.65);
       --surface-shadow: 0 0 0 0 rgba(0, 0, 0, 0);

@@ -4,6 +4,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { PortalHost } from 'heroui-native/portal';
@@ -15,10 +16,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useUniwind } from 'uniwind';
 
+import { startUp } from '@/actions/startup.actions';
 import { RootStack } from '@/navigation/RootStack';
+import { queryClient } from '@/queries/client';
 import { FailureScreen } from '@/screens/failure/Failure.screen';
 import { holdSplash, releaseSplash } from '@/services/appearance.service';
-import { startUp, useStartup } from '@/stores/startup.store';
+import { reportError } from '@/services/log.service';
+import { useStartup } from '@/stores/startup.store';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 const HEROUI = { devInfo: { stylingPrinciples: false } };
@@ -26,9 +30,9 @@ const HEROUI = { devInfo: { stylingPrinciples: false } };
 holdSplash();
 
 function Journal(): ReactElement | null {
-  const { status } = useStartup();
+  const { status, cause } = useStartup();
   const [hasFonts, fontError] = useFonts(FONTS);
-  const isLoading = status === 'opening' || !(hasFonts || fontError);
+  const isLoading = status === 'closed' || status === 'opening' || !(hasFonts || fontError);
 
   useEffect(() => void startUp(), []);
   useEffect(() => {
@@ -36,14 +40,18 @@ function Journal(): ReactElement | null {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (status !== 'ready') return <FailureScreen reason={status} onRetry={() => void startUp()} />;
+  if (status !== 'ready')
+    return <FailureScreen reason={status} cause={cause} onRetry={() => void startUp()} />;
   return (
     <ErrorBoundary
-      fallbackRender={({ resetErrorBoundary }) => (
-        <FailureScreen reason="render" onRetry={resetErrorBoundary} />
+      onError={(error) => reportError('draw a screen', error)}
+      fallbackRender={({ error, resetErrorBoundary }) => (
+        <FailureScreen reason="render" cause={error} onRetry={resetErrorBoundary} />
       )}
     >
-      <RootStack />
+      <QueryClientProvider client={queryClient}>
+        <RootStack />
+      </QueryClientProvider>
       <PortalHost />
     </ErrorBoundary>
   );

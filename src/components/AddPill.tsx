@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
+import { useOpenAdd } from '@/hooks/useOpenAdd';
 
 import { PillButton } from './PillButton';
 
 /** The way on from an empty list. */
 export function AddPill(): ReactElement {
-  const navigation = useNavigation();
-  return <PillButton label="Add" onPress={() => navigation.navigate('Entry')} />;
+  const openAdd = useOpenAdd();
+  return <PillButton label="Add" onPress={() => openAdd()} />;
 }

@@ -3,31 +3,41 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
 import { AppText } from './AppText';
 import { ErrorText } from './LiveText';
-import { useIsLargeText } from './useIsLargeText';
 
 interface LabelledProps {
   label: string;
   /** Shown beside the label. */
   hint?: string;
+  /** Takes the hint's place. It stands above the control, where no keyboard covers it. */
+  aside?: ReactNode;
   children: ReactNode;
 }
 
 /** The control inside carries the label as its name, so screen readers skip the visible one. */
-export function Labelled({ label, hint, children }: LabelledProps): ReactElement {
+export function Labelled({ label, hint, aside, children }: LabelledProps): ReactElement {
   return (
     <View className="gap-1">
-      <View aria-hidden className="flex-row flex-wrap items-baseline gap-x-2 px-1">
-        <AppText kind="label">{label}</AppText>
-        {hint ? <AppText kind="caption">{hint}</AppText> : null}
+      <View className="flex-row flex-wrap items-baseline gap-x-2 px-2">
+        <AppText aria-hidden kind="label">
+          {label}
+        </AppText>
+        {aside ??
+          (hint ? (
+            <AppText aria-hidden kind="caption" className="shrink">
+              {hint}
+            </AppText>
+          ) : null)}
       </View>
       {children}
     </View>
   );
 }
 
-export interface FieldProps extends TextInputProps, Omit<LabelledProps, 'children'> {
+export interface FieldProps extends TextInputProps, Pick<LabelledProps, 'label' | 'hint'> {
   error?: string;
   /** For a field that stands on a card, not on the page. */
   isOnCard?: boolean;
@@ -50,23 +60,27 @@ export function BareField({
       accessibilityHint={error ?? hint}
       autoComplete="off"
       variant={isOnCard ? 'secondary' : 'primary'}
-      className={twMerge('w-full text-(length:--text-base)', className)}
+      className={twMerge('w-full rounded-3xl px-4 text-(length:--text-base)', className)}
       {...props}
     />
   );
 }
 
-export function Field({ beside, ...props }: FieldProps & { beside?: ReactNode }): ReactElement {
+interface FieldLineProps extends FieldProps, Pick<LabelledProps, 'aside'> {
+  beside?: ReactNode;
+}
+
+export function Field({ beside, aside, ...props }: FieldLineProps): ReactElement {
+  const { label, hint, error } = props;
   const isStacked = useIsLargeText();
   return (
-    <Labelled label={props.label} hint={props.hint}>
+    <Labelled label={label} hint={hint} aside={error ? <ErrorText>{error}</ErrorText> : aside}>
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className={isStacked ? 'w-full' : 'min-w-24 flex-1'}>
+        <View className={isStacked ? 'w-full' : 'min-w-20 flex-1'}>
           <BareField {...props} />
         </View>
         {beside}
       </View>
-      <ErrorText>{props.error}</ErrorText>
     </Labelled>
   );
 }

@@ -15,7 +15,7 @@ export function LiveText(props: LiveTextProps): ReactElement {
 export function ErrorText({ children }: { children?: string | null }): ReactElement | null {
   if (!children) return null;
   return (
-    <LiveText kind="label" className="shrink px-1 text-danger">
+    <LiveText kind="label" className="shrink text-danger">
       {children}
     </LiveText>
   );

@@ -8,6 +8,8 @@ import { Tap } from './Tap';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** For screen readers, where it differs. */
+  name?: string;
 }
 
 interface SegmentedProps<Value> {
@@ -29,7 +31,7 @@ export function Segmented<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={twMerge('flex-row flex-wrap rounded-2xl bg-default p-0.5', className)}
+      className={twMerge('flex-row flex-wrap rounded-3xl bg-default', className)}
     >
       {options.map((option) => {
         const isChosen = option.value === value;
@@ -38,10 +40,10 @@ export function Segmented<Value>({
             key={option.label}
             role="radio"
             aria-checked={isChosen}
-            aria-label={option.label}
+            aria-label={option.name ?? option.label}
             onPress={() => onChange(option.value)}
             className={twMerge(
-              'grow items-center justify-center rounded-[14px] px-1',
+              'grow items-center justify-center rounded-3xl px-1',
               isChosen && 'bg-accent',
             )}
           >

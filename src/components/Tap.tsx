@@ -3,10 +3,18 @@ import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { useTapGuard } from '@/hooks/useTapGuard';
+
 import { Icon, type Tone } from './Icon';
 
-/** The base of the app's own controls: a role, a thumb-sized target and a pressed look. */
-export function Tap({ className, ...props }: PressableProps): ReactElement {
+export interface TapProps extends PressableProps {
+  /** For a control that logs: a double tap on it counts as one. */
+  isOnce?: boolean;
+}
+
+/** The base of every control: a role, a thumb-sized target, a pressed look and the tap guard. */
+export function Tap({ className, isOnce, onPress, ...props }: TapProps): ReactElement {
+  const counts = useTapGuard(isOnce);
   return (
     <Pressable
       role="button"
@@ -15,12 +23,13 @@ export function Tap({ className, ...props }: PressableProps): ReactElement {
         props.disabled && 'opacity-40',
         className,
       )}
+      onPress={(event) => counts(event) && onPress?.(event)}
       {...props}
     />
   );
 }
 
-interface IconTapProps extends PressableProps {
+interface IconTapProps extends TapProps {
   icon: LucideIcon;
   label: string;
   tone?: Tone;

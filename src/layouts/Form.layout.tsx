@@ -2,17 +2,36 @@ import type { ReactElement } from 'react';
 
 import { ChoiceDialog } from '@/components/dialog/ChoiceDialog';
 import { PillButton } from '@/components/PillButton';
-import type { FormExit } from '@/components/useFormExit';
+import type { FormExit } from '@/hooks/useFormExit';
 
 import { ModalLayout, type ModalLayoutProps } from './Modal.layout';
 
 interface FormLayoutProps extends Pick<ModalLayoutProps, 'title' | 'scrollRef' | 'children'> {
   exit: FormExit;
   onSave: () => void;
+  onSaveAndStay?: () => void;
 }
 
-export function FormLayout({ exit, onSave, ...props }: FormLayoutProps): ReactElement {
-  const save = <PillButton label="Save" className="min-h-11" onPress={onSave} />;
+export function FormLayout({
+  exit,
+  onSave,
+  onSaveAndStay,
+  ...props
+}: FormLayoutProps): ReactElement {
+  const save = (
+    <>
+      {onSaveAndStay && (
+        <PillButton
+          label={'Save and\nadd another'}
+          variant="secondary"
+          className="min-h-11 px-3"
+          labelClassName="text-xs leading-tight"
+          onPress={onSaveAndStay}
+        />
+      )}
+      <PillButton label="Save" className="min-h-11 px-4" onPress={onSave} />
+    </>
+  );
   return (
     <>
       <ModalLayout {...props} action={save} failure={exit.failure} />

@@ -41,20 +41,20 @@ export function ModalLayout({
         className="z-10 rounded-b-3xl bg-surface shadow-bar"
         style={{ paddingTop: Platform.OS === 'ios' ? 4 : top }}
       >
-        <View className="w-full max-w-column self-center py-2 pr-4 pl-2">
-          <View className="flex-row items-center gap-1">
+        <View className="w-full max-w-column self-center py-2 pr-3 pl-1">
+          <View className="flex-row flex-wrap items-center justify-end gap-1.5">
             <IconTap
               icon={X}
               label={closeLabel}
               tone="foreground"
               onPress={() => navigation.goBack()}
             />
-            <AppText kind="heading" role="heading" className="flex-1">
+            <AppText kind="heading" role="heading" className="-ml-1.5 shrink grow text-base">
               {title}
             </AppText>
             {action}
           </View>
-          <View className="px-2">
+          <View className="px-3">
             <ErrorText>{failure}</ErrorText>
           </View>
         </View>
@@ -63,7 +63,7 @@ export function ModalLayout({
         ref={scrollRef}
         bottomOffset={16}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[COLUMN, { gap: 12, paddingTop: 12, paddingBottom: bottom + 16 }]}
+        contentContainerStyle={[COLUMN, { gap: 8, paddingTop: 10, paddingBottom: bottom + 16 }]}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -10,11 +10,12 @@ import { Platform, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
-import { Toaster } from '@/components/Toaster';
-import { useIsLargeText } from '@/components/useIsLargeText';
-import { ADD_BUTTON_ROOM } from '@/screens/today/components/AddButton';
+import { Toaster } from '@/components/toast/Toaster';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { showDay } from '@/stores/shownDay.store';
+import type { TabRoutes } from '@/types/routes.types';
 
-import type { TabRoutes } from './routes.types';
+import { AddButton } from './AddButton';
 
 const TABS: [keyof TabRoutes, LucideIcon][] = [
   ['Today', Utensils],
@@ -23,54 +24,75 @@ const TABS: [keyof TabRoutes, LucideIcon][] = [
   ['Settings', Settings],
 ];
 
+interface TabProps {
+  name: keyof TabRoutes;
+  icon: LucideIcon;
+  isCurrent: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+function Tab({ name, icon, isCurrent, navigation }: TabProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  // Large labels stand in two rows. Either way, the middle is left to "+".
+  const place = isLargeText ? 'w-[39%]' : `flex-1 py-2 ${name === 'History' ? 'mr-16' : ''}`;
+  return (
+    <Tap
+      // VoiceOver has no role for a single tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-label={name}
+      aria-selected={isCurrent}
+      onPress={() => {
+        if (isCurrent) showDay(null);
+        navigation.navigate(name);
+      }}
+      className={`items-center justify-center gap-0.5 rounded-2xl ${place}`}
+    >
+      {!isLargeText && (
+        <Icon
+          of={icon}
+          size={26}
+          tone={isCurrent ? 'foreground' : 'muted'}
+          strokeWidth={isCurrent ? 2.5 : 1.75}
+        />
+      )}
+      <AppText
+        kind="caption"
+        maxFontSizeMultiplier={2}
+        className={isCurrent ? 'font-semibold text-foreground' : undefined}
+      >
+        {name}
+      </AppText>
+    </Tap>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const [height, setHeight] = useState(0);
-  const isLargeText = useIsLargeText();
   const current = state.routes[state.index]?.name;
   return (
     <>
       <View
         className="rounded-t-3xl bg-surface shadow-bar"
         style={{ paddingBottom: insets.bottom }}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
       >
         <View
           role="tablist"
-          className="w-full max-w-column flex-row flex-wrap self-center px-2 py-1"
+          className="w-full max-w-column flex-row flex-wrap justify-between self-center p-1"
         >
-          {TABS.map(([name, icon]) => {
-            const isCurrent = name === current;
-            return (
-              <Tap
-                key={name}
-                // VoiceOver has no role for a single tab.
-                role={Platform.OS === 'ios' ? 'button' : 'tab'}
-                aria-label={name}
-                aria-selected={isCurrent}
-                onPress={() => navigation.navigate(name)}
-                className={`items-center justify-center gap-0.5 rounded-2xl ${isLargeText ? 'w-1/2' : 'flex-1 py-2'}`}
-              >
-                {!isLargeText && (
-                  <Icon
-                    of={icon}
-                    size={28}
-                    tone={isCurrent ? 'foreground' : 'muted'}
-                    strokeWidth={isCurrent ? 2.5 : 1.75}
-                  />
-                )}
-                <AppText
-                  kind="caption"
-                  maxFontSizeMultiplier={2}
-                  className={isCurrent ? 'font-semibold text-foreground' : undefined}
-                >
-                  {name}
-                </AppText>
-              </Tap>
-            );
-          })}
+          {TABS.map(([name, icon]) => (
+            <Tab
+              key={name}
+              name={name}
+              icon={icon}
+              isCurrent={name === current}
+              navigation={navigation}
+            />
+          ))}
         </View>
+        <AddButton />
       </View>
-      <Toaster bottom={height + (current === 'Today' ? ADD_BUTTON_ROOM : 12)} />
+      <Toaster above={height + 12} />
     </>
   );
 }

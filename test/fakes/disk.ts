@@ -15,7 +15,7 @@ export function failOnce(pattern) {
   disk.connection.beforeStatement = (sql) => {
     if (!pattern.test(sql)) return;
     disk.connection.beforeStatement = undefined;
-    throw new Error('database or disk is full');
+    throw new Error('disk I/O error');
   };
 }
 

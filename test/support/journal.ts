@@ -16,6 +16,7 @@ export function entry(name, when, calories = 100, more = {}) {
     portionAmount: 100,
     unit: 'g',
     calories,
+    basis: null,
     mealType: mealAt(when.slice(11, 16)),
     eatenAt,
     dayKey: when.slice(0, 10),
@@ -32,6 +33,7 @@ export function favorite(name, portionAmount, calories, more = {}) {
     portionAmount,
     unit: 'g',
     calories,
+    basis: null,
     mealType: null,
     useCount: 0,
     lastUsedAt: null,
@@ -40,13 +42,18 @@ export function favorite(name, portionAmount, calories, more = {}) {
 }
 
 /** A database file, written by the app's own repositories. */
-export async function journalFile({ entries = [], favorites = [], zone = 'Europe/Berlin' }) {
+export async function journalFile({
+  entries = [],
+  favorites = [],
+  targets = [],
+  zone = 'Europe/Berlin',
+}) {
   const connection = await connect();
   const storage = await openSqlStorage(connection);
-  await storage.write(async (repositories) => {
-    for (const row of entries) await repositories.entries.insert(row);
-    for (const row of favorites) await repositories.favorites.put(row);
-    await repositories.entries.moveToZone(zone);
+  await storage.write(zone, async (repositories) => {
+    await repositories.entries.put(entries);
+    await repositories.favorites.put(favorites);
+    await repositories.targets.put(targets);
   });
   return connection.db.export();
 }

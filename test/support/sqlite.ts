@@ -16,19 +16,14 @@ export async function connect(bytes?) {
     db,
     beforeStatement: undefined,
     execAsync: (sql) => step(sql, () => void db.exec(sql)),
-    runAsync: (sql, params) => step(sql, () => void db.run(sql, params)),
-    getAllAsync: (sql, params) => step(sql, () => select(db, sql, params)),
-    // As in expo-sqlite's SQLiteDatabase.ts.
-    async withTransactionAsync(task) {
-      try {
-        await connection.execAsync('BEGIN');
-        await task();
-        await connection.execAsync('COMMIT');
-      } catch (error) {
-        await connection.execAsync('ROLLBACK');
-        throw error;
-      }
-    },
+    prepareAsync: async (sql) => ({
+      executeAsync: (params) =>
+        step(sql, () => {
+          const rows = select(db, sql, params);
+          return { getAllAsync: async () => rows };
+        }),
+      finalizeAsync: async () => {},
+    }),
     closeAsync: async () => {},
   };
   return connection;

@@ -1,12 +1,34 @@
+import { currentToasts } from '@/components/toast/toasts';
+import { queryClient } from '@/queries/client';
+import { useArrivals } from '@/stores/arrivals.store';
 import { useClock, refreshClock } from '@/stores/clock.store';
 import { useJournal } from '@/stores/journal.store';
-import { useNotificationState } from '@/stores/notifications.store';
+import { lastTap } from '@/stores/lastTap.store';
+import { useNotices } from '@/stores/notice.store';
+import { usePermission } from '@/stores/permission.store';
+import { useReminders } from '@/stores/reminders.store';
+import { useShownDay } from '@/stores/shownDay.store';
 import { useStartup } from '@/stores/startup.store';
-import { useToasts, visibleToast } from '@/stores/toast.store';
+import { usePastTargets } from '@/stores/targets.store';
+import { useUndos } from '@/stores/undo.store';
 
 import { device } from '../fakes/device';
 import { disk, resetDisk } from '../fakes/disk';
 import { journalFile } from './journal';
+
+const STORES = [
+  lastTap,
+  useArrivals,
+  useClock,
+  useJournal,
+  useNotices,
+  usePastTargets,
+  usePermission,
+  useReminders,
+  useShownDay,
+  useStartup,
+  useUndos,
+];
 
 /** Puts a journal on the phone and leaves the stores as a new process has them. */
 export async function prepare({ now, zone, settings, file, ...journal } = {}) {
@@ -16,12 +38,12 @@ export async function prepare({ now, zone, settings, file, ...journal } = {}) {
     await resetDisk(file ?? (await journalFile({ ...journal, zone: device.zone })));
   if (settings)
     disk.mmkv.set('settings', typeof settings === 'string' ? settings : JSON.stringify(settings));
-  for (const store of [useClock, useJournal, useNotificationState, useStartup, useToasts])
-    store.setState(store.getInitialState(), true);
+  for (const store of STORES) store.setState(store.getInitialState(), true);
+  queryClient.clear();
   refreshClock();
 }
 
-export const toast = () => visibleToast(useToasts.getState());
+export const toast = () => currentToasts().at(-1);
 
 export const idle = () => jest.advanceTimersByTimeAsync(0);
 

@@ -3,6 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { useTapGuard } from '@/hooks/useTapGuard';
+
 import { PillButton, type PillButtonProps } from '../PillButton';
 import { DialogWindow } from './DialogWindow';
 
@@ -26,12 +28,18 @@ export function ChoiceDialog({
   closeLabel,
   onClose,
 }: ChoiceDialogProps): ReactElement {
+  const counts = useTapGuard();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Dialog isOpen onOpenChange={onClose} className="absolute">
       <Dialog.Portal unstable_accessibilityContainerViewIsModal>
         <DialogWindow title={title} onClose={onClose}>
-          <Dialog.Overlay accessible={false} tabIndex={-1} />
+          <Dialog.Overlay
+            accessible={false}
+            tabIndex={-1}
+            isCloseOnPress={false}
+            onPress={(event) => counts(event) && onClose()}
+          />
           <View
             pointerEvents="box-none"
             className="w-full max-w-[420px] flex-1 justify-center self-center p-4"

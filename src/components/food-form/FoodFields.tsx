@@ -1,130 +1,145 @@
-import {
-  useImperativeHandle,
-  useRef,
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-} from 'react';
-import { useController } from 'react-hook-form';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View, type TextInput } from 'react-native';
 
+import { amountLabel, MEASURES } from '@/lib/food';
+import type { FoodState } from '@/lib/form/food';
+import type { Reading } from '@/lib/form/reading';
 import { MEALS } from '@/lib/meals';
-import { MEAL_TYPES, UNITS, type MealType, type Unit } from '@/types/journal.types';
+import { MEAL_TYPES, UNITS, type Food, type MealType } from '@/types/journal.types';
 
-import { Field } from '../Field';
+import { Chip } from '../Chip';
+import { LiveText } from '../LiveText';
 import { Segmented, type Option } from '../Segmented';
+import { FormField } from './FormField';
 import type { FoodForm } from './useFoodForm';
 
-const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
+const UNIT_OPTIONS = UNITS.map((unit) => ({
+  value: unit,
+  label: MEASURES[unit].label,
+  name: unit,
+}));
 
 export const MEAL_OPTIONS: Option<MealType>[] = MEAL_TYPES.map((meal) => ({
   value: meal,
   label: MEALS[meal].name,
 }));
 
-interface FormFieldProps extends ComponentProps<typeof Field> {
-  foodForm: FoodForm;
-  name: 'name' | 'portion' | 'calories';
-  inputRef: RefObject<TextInput | null>;
-  onChanged?: () => void;
-}
-
-/** A component of its own, so that a keystroke redraws one field. */
-function FormField({
-  foodForm,
-  name,
-  inputRef,
-  onChanged,
-  ...props
-}: FormFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control: foodForm.form.control, name });
-  const { ref, value, onBlur, onChange } = field;
-  useImperativeHandle(ref, () => inputRef.current);
-  return (
-    <Field
-      {...props}
-      ref={inputRef}
-      value={value}
-      error={fieldState.error?.message}
-      submitBehavior="submit"
-      onBlur={onBlur}
-      onChangeText={(text) => {
-        onChange(text);
-        onChanged?.();
-      }}
-    />
-  );
+/** The figure to offer back, once the calories of a saved food have followed its portion. */
+function oldFigure({ origin }: FoodState, { total }: Reading, saved?: Food): number | null {
+  const old = saved?.calories ?? null;
+  return origin.calories === 'saved' && total !== null && total !== old ? old : null;
 }
 
 interface FoodFieldsProps {
   foodForm: FoodForm;
-  autoFocus?: boolean;
+  /** The food as it is stored, if the form edits one. */
+  saved?: Food;
+  nameRef?: RefObject<TextInput | null>;
   onSubmit: () => void;
+  aboveName?: ReactNode;
+  besideName?: ReactNode;
   belowName?: ReactNode;
-  besideCalories?: ReactNode;
 }
 
 export function FoodFields({
-  foodForm,
-  autoFocus,
+  foodForm: { state, reading, control, dispatch },
+  saved,
+  nameRef,
   onSubmit,
+  aboveName,
+  besideName,
   belowName,
-  besideCalories,
 }: FoodFieldsProps): ReactElement {
-  const { form, isPrefilled, rescale, stopScaling, scalingNote } = foodForm;
-  const { field: unit } = useController({ control: form.control, name: 'unit' });
+  const { isPer100, basis, origin } = state.food;
+  const { line, unit, total } = reading;
+  const old = oldFigure(state.food, reading, saved);
+  const per100 = `Per 100 ${MEASURES[unit].base}`;
   // Focused directly: the form's setFocus waits a turn, and fast typing would go astray.
-  const nameRef = useRef<TextInput>(null);
+  const ownNameRef = useRef<TextInput>(null);
   const portionRef = useRef<TextInput>(null);
   const caloriesRef = useRef<TextInput>(null);
-  const changeUnit = (value: Unit): void => {
-    unit.onChange(value);
-    rescale();
-  };
 
   return (
     <>
       <View className="gap-2">
         <FormField
-          foodForm={foodForm}
+          control={control}
+          dispatch={dispatch}
           name="name"
-          inputRef={nameRef}
+          inputRef={nameRef ?? ownNameRef}
           label="Name"
+          aside={aboveName}
           placeholder="Food or drink"
-          autoFocus={autoFocus}
-          returnKeyType="next"
-          onSubmitEditing={() => portionRef.current?.focus()}
+          autoFocus={!saved}
+          returnKeyType={line ? 'done' : 'next'}
+          onSubmitEditing={line ? onSubmit : () => portionRef.current?.focus()}
+          beside={besideName}
         />
         {belowName}
       </View>
       <FormField
-        foodForm={foodForm}
+        control={control}
+        dispatch={dispatch}
         name="portion"
         inputRef={portionRef}
-        onChanged={rescale}
         label="Portion"
+        placeholder={line?.portion}
         inputMode="decimal"
-        selectTextOnFocus={isPrefilled}
+        selectTextOnFocus={origin.portion !== 'typed'}
         returnKeyType="next"
         onSubmitEditing={() => caloriesRef.current?.focus()}
         beside={
-          <Segmented label="Unit" options={UNIT_OPTIONS} value={unit.value} onChange={changeUnit} />
+          <Segmented
+            label="Unit"
+            options={UNIT_OPTIONS}
+            value={unit}
+            onChange={(picked) => dispatch({ type: 'pickedUnit', unit: picked })}
+          />
         }
       />
       <FormField
-        foodForm={foodForm}
+        control={control}
+        dispatch={dispatch}
         name="calories"
         inputRef={caloriesRef}
-        onChanged={stopScaling}
         label="Calories"
-        hint={scalingNote}
-        placeholder="Optional"
-        inputMode="numeric"
-        selectTextOnFocus={isPrefilled}
+        hint={
+          basis && !isPer100
+            ? `${basis.calories} kcal per ${amountLabel(basis.amount, basis.unit)}`
+            : undefined
+        }
+        aside={
+          isPer100 && total !== null ? (
+            <LiveText
+              kind="label"
+              className="shrink text-accent"
+            >{`${total} kcal in all`}</LiveText>
+          ) : undefined
+        }
+        placeholder={line && total !== null ? String(total) : 'Optional'}
+        inputMode={isPer100 ? 'decimal' : 'numeric'}
+        selectTextOnFocus={origin.calories !== 'typed'}
         returnKeyType="done"
         onSubmitEditing={onSubmit}
-        beside={besideCalories}
+        beside={
+          <>
+            {old !== null && (
+              <Chip
+                title={`Keep ${old}`}
+                aria-label={`Keep ${old} kcal`}
+                onPress={() => dispatch({ type: 'keptCalories', calories: old })}
+              />
+            )}
+            <Chip
+              title={per100}
+              role="switch"
+              aria-checked={isPer100}
+              look={isPer100 ? 'chosen' : 'outlined'}
+              className="min-w-24"
+              onPress={() => dispatch({ type: 'flippedPer100' })}
+            />
+          </>
+        }
       />
     </>
   );

@@ -1,97 +1,87 @@
-import { startTransition, useEffect, useState } from 'react';
-import { useForm, type ResolverResult, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, type Control, type FieldErrors } from 'react-hook-form';
 
-import { portionLabel, scaleCalories } from '@/lib/food';
-import { parseCalories, parseName, parsePortion } from '@/lib/validation';
-import type { Food, MealType, Unit } from '@/types/journal.types';
+import type { FoodText } from '@/lib/form/food';
+import { isDirty, openForm, reduceForm, type FormAction, type FormState } from '@/lib/form/form';
+import { readFood, type Reading } from '@/lib/form/reading';
+import { useKnownFoods, type KnownFoods } from '@/queries/suggestions.queries';
+import { refreshClock, useClock } from '@/stores/clock.store';
+import type { FormStart } from '@/types/form.types';
+import type { Food } from '@/types/journal.types';
 
-/** Numbers stay text until Save. */
-export interface FoodValues {
-  name: string;
-  portion: string;
-  unit: Unit;
-  calories: string;
-  /** Null until the user sets one. */
-  mealType: MealType | null;
-  isFavorite: boolean;
-}
+const FIELDS: (keyof FoodText)[] = ['name', 'portion', 'calories'];
 
-export type ValidFood = Pick<FoodValues, 'mealType' | 'isFavorite'> & { food: Food };
+export type Dispatch = (action: FormAction) => void;
 
 export interface FoodForm {
-  form: UseFormReturn<FoodValues, unknown, ValidFood>;
+  state: FormState;
+  reading: Reading;
+  known: KnownFoods | undefined;
   isDirty: boolean;
-  /** Whether the numbers came from a stored food, so that typing should replace them. */
-  isPrefilled: boolean;
-  /** Fills in a food, whose calories then follow the portion until they are typed by hand. */
-  fill: (food: Food) => void;
-  rescale: () => void;
-  stopScaling: () => void;
-  scalingNote: string | undefined;
+  control: Control<FoodText, Reading>;
+  dispatch: Dispatch;
+  /** Calls `onValid` with the food as shown, or shows the errors and focuses the first. */
+  submit: (onValid: (food: Food) => Promise<void>) => void;
 }
 
-function resolver({
-  unit,
-  mealType,
-  isFavorite,
-  ...typed
-}: FoodValues): ResolverResult<FoodValues, ValidFood> {
-  const name = parseName(typed.name);
-  const portion = parsePortion(typed.portion);
-  const calories = parseCalories(typed.calories);
-  if (name.ok && portion.ok && calories.ok) {
-    const food = { name: name.value, portionAmount: portion.value, unit, calories: calories.value };
-    return { values: { food, mealType, isFavorite }, errors: {} };
-  }
-  const errors = Object.entries({ name, portion, calories }).flatMap(([field, parsed]) =>
-    parsed.ok ? [] : [[field, { type: 'validate', message: parsed.message }] as const],
+function errorsOf({ errors }: Reading): FieldErrors<FoodText> {
+  return Object.fromEntries(
+    Object.entries(errors).map(([field, message]) => [field, { type: 'validate', message }]),
   );
-  return { values: {}, errors: Object.fromEntries(errors) };
 }
 
-function asTyped(food?: Food): Pick<FoodValues, 'name' | 'portion' | 'unit' | 'calories'> {
-  return {
-    name: food?.name ?? '',
-    portion: String(food?.portionAmount ?? ''),
-    unit: food?.unit ?? 'g',
-    calories: String(food?.calories ?? ''),
+/** Joins the form's reducer to the clock, and to react-hook-form, which runs the text fields. */
+export function useFoodForm(start: FormStart): FoodForm {
+  const [opened] = useState(() => openForm(start, useClock.getState()));
+  const [state, setState] = useState(opened);
+  // Two actions can come before a render.
+  const latest = useRef(opened);
+  const known = useKnownFoods(state.food.text.name !== opened.food.text.name);
+  const reading = readFood(state.food, known?.index);
+
+  const { control, setValue, reset, trigger, handleSubmit } = useForm<FoodText, Reading>({
+    defaultValues: opened.food.text,
+    context: reading,
+    resolver: (values, shown) =>
+      !shown || shown.food ? { values, errors: {} } : { values: {}, errors: errorsOf(shown) },
+  });
+
+  const dispatch: Dispatch = (action) => {
+    const before = latest.current.food.text;
+    latest.current = reduceForm(latest.current, action, refreshClock());
+    setState(latest.current);
+    const { text } = latest.current.food;
+    if (action.type === 'savedAndStayed') return reset(text);
+    for (const field of FIELDS) if (text[field] !== before[field]) setValue(field, text[field]);
   };
-}
 
-export function useFoodForm(initial?: Food, mealType: MealType | null = null): FoodForm {
-  const defaultValues = { ...asTyped(initial), mealType, isFavorite: false };
-  const form = useForm<FoodValues, unknown, ValidFood>({ resolver, defaultValues });
-  const [basis, setBasis] = useState<Food | null>(null);
-  const [isPrefilled, setIsPrefilled] = useState(initial !== undefined);
-  const change = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+  useEffect(() => {
+    const stop = useClock.subscribe((clock) => {
+      latest.current = reduceForm(latest.current, { type: 'clockTicked' }, clock);
+      setState(latest.current);
+    });
+    refreshClock();
+    return stop;
+  }, []);
 
-  const [isDirty, setIsDirty] = useState(false);
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { isDirty: true },
-        // It redraws the whole form, which the first letter's suggestions need not wait for.
-        callback: (state) => startTransition(() => setIsDirty(state.isDirty === true)),
-      }),
-    [form],
-  );
+  // Once Save has been refused, the errors follow every change: one field can mend another's.
+  const [refusedAt, setRefusedAt] = useState<number | null>(null);
+  const showsErrors = refusedAt === state.added.length;
+  useEffect(() => {
+    if (showsErrors) void trigger();
+  }, [showsErrors, trigger, state.food]);
 
   return {
-    form,
-    isDirty,
-    isPrefilled,
-    fill(food) {
-      setIsPrefilled(true);
-      form.setValues(asTyped(food), change);
-      setBasis(food.calories === null ? null : food);
-    },
-    rescale() {
-      const portion = parsePortion(form.getValues('portion'));
-      if (!basis || !portion.ok) return;
-      const calories = scaleCalories(basis, portion.value, form.getValues('unit'));
-      form.setValue('calories', String(calories), change);
-    },
-    stopScaling: () => setBasis(null),
-    scalingNote: basis ? `${basis.calories} kcal per ${portionLabel(basis)}` : undefined,
+    state,
+    reading,
+    known,
+    isDirty: isDirty(state, opened),
+    control,
+    dispatch,
+    submit: (onValid) =>
+      void handleSubmit(
+        async () => reading.food && onValid(reading.food),
+        () => setRefusedAt(state.added.length),
+      )(),
   };
 }

@@ -2,20 +2,24 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { tv } from 'tailwind-variants';
 
 import { useCalendar } from '@/stores/clock.store';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tap } from '../Tap';
-import type { PickerField, PickerRowProps } from './picker.types';
+import type { PickerField, PickerLook, PickerRowProps } from './picker.types';
 import { pickerText } from './pickerValue';
 
-export const pickerBox = tv({
-  base: 'min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-2xl px-3',
-  variants: { isOnCard: { true: 'bg-default', false: 'grow bg-field shadow-field' } },
-});
+const BOXES: Record<PickerLook, string> = {
+  field: 'grow bg-field px-3 shadow-field',
+  card: 'bg-default px-3',
+  bare: 'px-1',
+};
+
+export function pickerBox(look: PickerLook = 'field'): string {
+  return `min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl ${BOXES[look]}`;
+}
 
 interface PickerLineProps extends PickerRowProps {
   renderField: (field: PickerField) => ReactNode;
@@ -33,13 +37,13 @@ export function PickerLine({ fields, before, after, renderField }: PickerLinePro
 
 interface FaceProps {
   field: PickerField;
-  isOnCard?: boolean;
+  look?: PickerLook;
   isOpen?: boolean;
 }
 
-export function PickerFace({ field, isOnCard, isOpen }: FaceProps): ReactElement {
+export function PickerFace({ field, look, isOpen }: FaceProps): ReactElement {
   const calendar = useCalendar();
-  const hasRoom = useWindowDimensions().width >= 375 && !isOnCard;
+  const hasRoom = useWindowDimensions().width >= 375 && look !== 'card';
   return (
     <>
       {hasRoom && (
@@ -59,7 +63,7 @@ function PickerButton({ onPress, ...face }: FaceProps & { onPress: () => void })
       aria-label={face.field.label}
       aria-valuetext={pickerText(face.field, calendar)}
       aria-expanded={face.isOpen}
-      className={pickerBox({ isOnCard: face.isOnCard })}
+      className={pickerBox(face.look)}
       onPress={onPress}
     >
       <PickerFace {...face} />
@@ -82,7 +86,7 @@ export function PickerButtons({ isOpen, onPress, ...row }: PickerButtonsProps): 
         <PickerButton
           key={field.mode}
           field={field}
-          isOnCard={row.isOnCard}
+          look={row.look}
           isOpen={isOpen?.(field)}
           onPress={() => onPress(field)}
         />

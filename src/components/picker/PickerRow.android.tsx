@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
+import { reportError } from '@/services/log.service';
 import { refreshClock } from '@/stores/clock.store';
 
 import { ErrorText } from '../LiveText';
@@ -15,8 +16,10 @@ export function PickerRow(props: PickerRowProps): ReactElement {
 
   useEffect(
     () => () => {
-      // It rejects if the activity is gone, and then so is the dialog.
-      if (openMode.current) DateTimePickerAndroid.dismiss(openMode.current).catch(() => {});
+      if (!openMode.current) return;
+      DateTimePickerAndroid.dismiss(openMode.current).catch((cause: unknown) =>
+        reportError('close the picker', cause),
+      );
     },
     [],
   );
@@ -34,7 +37,8 @@ export function PickerRow(props: PickerRowProps): ReactElement {
         picker.onValueChange(event, picked);
       },
       onDismiss: close,
-      onError() {
+      onError(cause) {
+        reportError('open the picker', cause);
         close();
         setFailure("Couldn't open the picker, try again");
       },

@@ -2,43 +2,41 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EARLIEST_DAY } from '@/lib/time/days';
+import { useTapGuard } from '@/hooks/useTapGuard';
+import { pickableDays } from '@/lib/time/days';
 import { useCalendar } from '@/stores/clock.store';
 
-import type { PickerField, PickerRowProps } from './picker.types';
+import type { PickerField, PickerLook, PickerRowProps } from './picker.types';
 import { pickerBox, PickerFace, PickerLine } from './PickerParts';
-import { latestDay } from './pickerValue';
 
-function BrowserField({
-  field,
-  isOnCard,
-}: {
-  field: PickerField;
-  isOnCard?: boolean;
-}): ReactElement {
-  const calendar = useCalendar();
+function BrowserField({ field, look }: { field: PickerField; look?: PickerLook }): ReactElement {
+  const { today } = useCalendar();
+  const counts = useTapGuard();
   // A date that is being typed passes through values, such as the year 0002, that are not picks.
   const [unfinished, setUnfinished] = useState<string | null>(null);
   const [isTyping, setIsTyping] = useState(false);
-  const limits = field.mode === 'date' && { min: EARLIEST_DAY, max: latestDay(field, calendar) };
+  const days = field.mode === 'date' ? pickableDays(today, field.value) : null;
 
   return (
-    <View className={pickerBox({ isOnCard })}>
-      <PickerFace field={field} isOnCard={isOnCard} />
+    <View className={pickerBox(look)}>
+      <PickerFace field={field} look={look} />
       <input
         type={field.mode}
         aria-label={field.label}
         className={`picker-input ${isTyping ? 'is-typing' : ''}`}
         required
-        {...limits}
+        min={days?.from}
+        max={days?.to}
         value={unfinished ?? field.value}
-        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onClick={(event) => counts(event) && event.currentTarget.showPicker()}
         onKeyDown={() => setIsTyping(true)}
         onChange={({ target }) => {
           setUnfinished(target.validity.valid ? null : target.value);
           if (target.validity.valid) field.onPick(target.value);
         }}
         onBlur={() => {
+          // A whole date that is left out of range is refused by its owner, never dropped.
+          if (unfinished) field.onPick(unfinished);
           setUnfinished(null);
           setIsTyping(false);
         }}
@@ -51,9 +49,7 @@ export function PickerRow(props: PickerRowProps): ReactElement {
   return (
     <PickerLine
       {...props}
-      renderField={(field) => (
-        <BrowserField key={field.mode} field={field} isOnCard={props.isOnCard} />
-      )}
+      renderField={(field) => <BrowserField key={field.mode} field={field} look={props.look} />}
     />
   );
 }

@@ -1,7 +1,7 @@
-import { EARLIEST_DAY, shiftDay, STEADY_DAY } from '@/lib/time/days';
-import { dayLabel, timeLabel } from '@/lib/time/labels';
+import { pickableDays, shiftDay, STEADY_DAY } from '@/lib/time/days';
+import { shortDayLabel, timeLabel } from '@/lib/time/labels';
 import { instantsAt, wallAt } from '@/lib/time/zone';
-import type { Calendar, DayKey } from '@/types/time.types';
+import type { Calendar } from '@/types/time.types';
 
 import type { PickerField } from './picker.types';
 
@@ -14,13 +14,8 @@ export interface NativePickerProps {
   onValueChange: (event: unknown, picked: Date) => void;
 }
 
-export function pickerText({ mode, value }: PickerField, calendar: Calendar): string {
-  return mode === 'date' ? dayLabel(value, calendar) : timeLabel(value, calendar);
-}
-
-/** Today, or the value's own day if a flight or a changed clock has put that later. */
-export function latestDay({ value }: PickerField, { today }: Calendar): DayKey {
-  return value > today ? value : today;
+export function pickerText({ mode, value, text }: PickerField, calendar: Calendar): string {
+  return text ?? (mode === 'date' ? shortDayLabel(value, calendar) : timeLabel(value, calendar));
 }
 
 /**
@@ -38,10 +33,11 @@ export function nativePickerProps(field: PickerField, calendar: Calendar): Nativ
       onPick(wallAt(picked.getTime(), zone)[mode === 'date' ? 'day' : 'time']),
   };
   if (mode === 'time') return { ...shared, value: at(STEADY_DAY, value) };
+  const { from, to } = pickableDays(calendar.today, value);
   return {
     ...shared,
     value: at(value, '12:00'),
-    minimumDate: at(value < EARLIEST_DAY ? value : EARLIEST_DAY, '00:00'),
-    maximumDate: new Date(at(shiftDay(latestDay(field, calendar), 1), '00:00').getTime() - 1),
+    minimumDate: at(from, '00:00'),
+    maximumDate: new Date(at(shiftDay(to, 1), '00:00').getTime() - 1),
   };
 }

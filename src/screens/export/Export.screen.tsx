@@ -1,21 +1,21 @@
 import { Surface } from 'heroui-native/surface';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { exportJournal } from '@/actions/export.actions';
 import { AppText } from '@/components/AppText';
 import { ReadFailed } from '@/components/EmptyState';
 import { Labelled } from '@/components/Field';
 import { LiveText } from '@/components/LiveText';
 import { PillButton } from '@/components/PillButton';
 import { Segmented, type Option } from '@/components/Segmented';
-import { useTask } from '@/components/useTask';
+import { useAbortSignal } from '@/hooks/useAbortSignal';
+import { useTask } from '@/hooks/useTask';
 import { ModalLayout } from '@/layouts/Modal.layout';
 import { rangeOf } from '@/lib/export/period';
 import { plural } from '@/lib/plural';
 import { dateLabel } from '@/lib/time/labels';
+import { useEntryCount } from '@/queries/count.queries';
 import { useCalendar } from '@/stores/clock.store';
-import { exportJournal } from '@/stores/export.actions';
-import { countEntries } from '@/stores/journal.queries';
-import { useJournalQuery } from '@/stores/useJournalQuery';
 import type { ExportFormat, ExportPeriod } from '@/types/export.types';
 
 const PERIODS: Option<ExportPeriod>[] = [
@@ -32,14 +32,10 @@ export function ExportScreen(): ReactElement {
   const [period, setPeriod] = useState<ExportPeriod>('week');
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const calendar = useCalendar();
-  const { today } = calendar;
-  const range = rangeOf(period, today);
-  const {
-    data: count,
-    hasFailed,
-    retry,
-  } = useJournalQuery(useCallback(() => countEntries(rangeOf(period, today)), [period, today]));
+  const range = rangeOf(period, calendar.today);
+  const { data: count, isError, refetch } = useEntryCount(range);
   const { run, isBusy, failure } = useTask();
+  const untilClosed = useAbortSignal();
 
   return (
     <ModalLayout title="Export" closeLabel="Close" failure={failure}>
@@ -52,23 +48,27 @@ export function ExportScreen(): ReactElement {
       >
         <Segmented label="Format" options={FORMATS} value={format} onChange={setFormat} />
       </Labelled>
-      {hasFailed && <ReadFailed onRetry={retry} />}
-      {count !== undefined && (
-        <Surface className="my-1 items-center gap-1 py-6">
+      {isError && <ReadFailed onRetry={refetch} />}
+      <Surface className="my-1 items-center gap-1 py-6">
+        {count === undefined ? (
+          <AppText kind="figure" className="text-xl text-muted">
+            …
+          </AppText>
+        ) : (
           <LiveText kind="figure" className="text-center text-xl">
             {count === 0 ? 'Nothing to export' : plural(count, 'entry', 'entries')}
           </LiveText>
-          <AppText kind="note" className="text-center">
-            {range
-              ? `${dateLabel(range.from, calendar)} – ${dateLabel(range.to, calendar)}`
-              : 'Your whole journal'}
-          </AppText>
-        </Surface>
-      )}
+        )}
+        <AppText kind="note" className="text-center">
+          {range
+            ? `${dateLabel(range.from, calendar)} – ${dateLabel(range.to, calendar)}`
+            : 'Your whole journal'}
+        </AppText>
+      </Surface>
       <PillButton
         label={isBusy ? 'Generating…' : 'Generate'}
         isDisabled={isBusy || !count}
-        onPress={() => void run(() => exportJournal(period, format), "Couldn't export, try again")}
+        onPress={() => void run('export', () => exportJournal(period, format, untilClosed()))}
       />
     </ModalLayout>
   );

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { LiveText } from '@/components/LiveText';
 import { PillButton } from '@/components/PillButton';
 import { COLUMN, PageLayout } from '@/layouts/Page.layout';
 import type { OpenFailure } from '@/services/storage/storage.types';
@@ -27,11 +28,14 @@ const WORDS: Record<Reason, { title: string; note: string }> = {
 
 export function FailureScreen({
   reason,
+  cause,
   onRetry,
 }: {
   reason: Reason;
+  cause: unknown;
   onRetry: () => void;
 }): ReactElement {
+  const [showsCause, setShowsCause] = useState(false);
   return (
     <PageLayout title="Food Journal">
       <ScrollView contentContainerStyle={COLUMN}>
@@ -40,7 +44,19 @@ export function FailureScreen({
             label={reason === 'render' ? 'Back to Today' : 'Retry'}
             onPress={() => onRetry()}
           />
+          {!showsCause && (
+            <PillButton
+              label="Show details"
+              variant="tertiary"
+              onPress={() => setShowsCause(true)}
+            />
+          )}
         </EmptyState>
+        {showsCause && (
+          <LiveText kind="note" selectable className="text-center">
+            {String(cause)}
+          </LiveText>
+        )}
       </ScrollView>
     </PageLayout>
   );

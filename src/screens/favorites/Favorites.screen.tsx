@@ -3,25 +3,22 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 
+import { removeFavorite } from '@/actions/favorite.actions';
 import { AddPill } from '@/components/AddPill';
 import { ChoiceDialog } from '@/components/dialog/ChoiceDialog';
 import { EmptyState, ReadFailed } from '@/components/EmptyState';
-import { SHIFT } from '@/components/SlideIn';
-import { useSingleTap } from '@/components/useSingleTap';
+import { SHIFT } from '@/hooks/useSlideIn';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 import { caloriesLabel, portionLabel } from '@/lib/food';
-import { removeFavorite } from '@/stores/favorite.actions';
-import { loadFavorites } from '@/stores/journal.queries';
-import { useJournalQuery } from '@/stores/useJournalQuery';
 import type { Favorite } from '@/types/journal.types';
 
 import { FavoriteRow } from './components/FavoriteRow';
+import { useSteadyFavorites } from './hooks/useSteadyFavorites';
 
 export function FavoritesScreen(): ReactElement {
   const navigation = useNavigation();
-  const { data: favorites, hasFailed, retry } = useJournalQuery(loadFavorites);
+  const { favorites, isError, refetch } = useSteadyFavorites();
   const [held, setHeld] = useState<Favorite | null>(null);
-  const singleTap = useSingleTap();
 
   const empty = (
     <EmptyState
@@ -35,6 +32,7 @@ export function FavoritesScreen(): ReactElement {
 
   return (
     <PageLayout title="Favorites" subtitle={favorites?.length ? 'Tap to log' : undefined}>
+      {isError && <ReadFailed onRetry={refetch} />}
       <Animated.FlatList
         data={favorites}
         renderItem={({ item, index }) => (
@@ -42,12 +40,13 @@ export function FavoritesScreen(): ReactElement {
             favorite={item}
             isFirst={index === 0}
             isLast={item === favorites?.at(-1)}
-            singleTap={singleTap}
             onOptions={setHeld}
           />
         )}
-        ListEmptyComponent={hasFailed ? <ReadFailed onRetry={retry} /> : favorites && empty}
+        ListEmptyComponent={favorites && !isError ? empty : null}
         itemLayoutAnimation={SHIFT}
+        // With it, an animated list's last row blinks on Android when one is removed.
+        removeClippedSubviews={false}
         contentContainerStyle={[COLUMN, { paddingBottom: TOAST_ROOM }]}
       />
       {held && (
@@ -56,7 +55,11 @@ export function FavoritesScreen(): ReactElement {
           note={`${portionLabel(held)}, ${caloriesLabel(held.calories)}`}
           choices={[
             { label: 'Edit', onPress: () => navigation.navigate('Favorite', { favorite: held }) },
-            { label: 'Remove', variant: 'danger-soft', onPress: () => void removeFavorite(held) },
+            {
+              label: 'Remove',
+              variant: 'danger-soft',
+              onPress: () => void removeFavorite(held.id),
+            },
           ]}
           closeLabel="Cancel"
           onClose={() => setHeld(null)}

@@ -1,36 +1,38 @@
 import { useState, type ReactElement } from 'react';
-import Animated from 'react-native-reanimated';
+import { FlatList } from 'react-native';
 
 import { ReadFailed } from '@/components/EmptyState';
-import { SHIFT } from '@/components/SlideIn';
-import { useSingleTap } from '@/components/useSingleTap';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 
+import { DayHeading } from './components/DayHeading';
 import { HistoryRow } from './components/HistoryRow';
 import { NoHistory } from './components/NoHistory';
 import { SearchBar } from './components/SearchBar';
-import { useHistory } from './hooks/useHistory';
+import { useHistory, type HistoryItem } from './hooks/useHistory';
+
+const renderItem = ({ item }: { item: HistoryItem }): ReactElement =>
+  'entry' in item ? <HistoryRow {...item} /> : <DayHeading total={item} />;
 
 export function HistoryScreen(): ReactElement {
   const [typed, setTyped] = useState('');
-  const { data, items, hasFailed, retry, loadMore } = useHistory(typed);
-  const singleTap = useSingleTap();
+  const { search, items, headings, refusal, isError, refetch, loadMore } = useHistory(typed);
 
   return (
-    <PageLayout title="History">
-      <SearchBar value={typed} onChange={setTyped} />
-      <Animated.FlatList
+    <PageLayout title="History" avoidsKeyboard>
+      <SearchBar value={typed} error={refusal} onChange={setTyped} />
+      {isError && <ReadFailed onRetry={refetch} />}
+      <FlatList
         // Each search starts at the top.
-        key={data?.search ?? ''}
+        key={search ?? ''}
         data={items}
-        keyExtractor={({ entry }) => entry.id}
-        renderItem={({ item }) => <HistoryRow {...item} singleTap={singleTap} />}
-        ListEmptyComponent={
-          hasFailed ? <ReadFailed onRetry={retry} /> : data && <NoHistory search={data.search} />
-        }
+        keyExtractor={(item) => ('entry' in item ? item.entry.id : item.dayKey)}
+        renderItem={renderItem}
+        stickyHeaderIndices={headings}
+        ListEmptyComponent={search === undefined || isError ? null : <NoHistory search={search} />}
         onEndReached={loadMore}
         windowSize={7}
-        itemLayoutAnimation={SHIFT}
+        // With it, Android's pinned headings and animated rows blink.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[COLUMN, { paddingTop: 0, paddingBottom: TOAST_ROOM }]}
       />

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 
+import { eraseEverything } from '@/actions/erase.actions';
 import { AppText } from '@/components/AppText';
 import { Field } from '@/components/Field';
 import { PillButton } from '@/components/PillButton';
-import { useFormExit } from '@/components/useFormExit';
+import { useFormExit } from '@/hooks/useFormExit';
 import { ModalLayout } from '@/layouts/Modal.layout';
-import { eraseEverything } from '@/stores/erase.actions';
 
 export function EraseScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const { finish, isBusy, failure } = useFormExit(false);
   const isConfirmed = typed.trim().toUpperCase() === 'DELETE';
   const erase = (): void => {
-    if (isConfirmed) void finish(eraseEverything, "Couldn't delete everything, try again");
+    if (isConfirmed) void finish('delete everything', eraseEverything);
   };
 
   return (

@@ -1,10 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { PageLayout } from '@/layouts/Page.layout';
-import type { TabRoutes } from '@/navigation/routes.types';
+import type { TabRoutes } from '@/types/routes.types';
 
 import { ColumnGroups } from './components/ColumnGroups';
 import { DataGroup } from './components/DataGroup';
@@ -26,24 +25,22 @@ export function SettingsScreen({
   }, [focusTarget, navigation]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <PageLayout title="Settings">
-        <SectionOrderList
-          above={
-            <>
-              <TargetGroup ref={targetRef} />
-              <ThemeGroup />
-              <ColumnGroups />
-            </>
-          }
-          below={
-            <View className="gap-4 pt-4">
-              <NotificationGroups />
-              <DataGroup />
-            </View>
-          }
-        />
-      </PageLayout>
-    </KeyboardAvoidingView>
+    <PageLayout title="Settings" avoidsKeyboard>
+      <SectionOrderList
+        above={
+          <>
+            <TargetGroup ref={targetRef} />
+            <ThemeGroup />
+            <ColumnGroups />
+          </>
+        }
+        below={
+          <View className="gap-4 pt-4">
+            <NotificationGroups />
+            <DataGroup />
+          </View>
+        }
+      />
+    </PageLayout>
   );
 }

@@ -1,49 +1,38 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ReadFailed } from '@/components/EmptyState';
-import { SHIFT } from '@/components/SlideIn';
-import { COLUMN, PageLayout } from '@/layouts/Page.layout';
-import { sumCalories } from '@/lib/stats';
-import { dateLabel } from '@/lib/time/labels';
-import { useCalendar } from '@/stores/clock.store';
-import { loadDay } from '@/stores/journal.queries';
+import { SHIFT } from '@/hooks/useSlideIn';
+import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 import { useSettings } from '@/stores/settings.store';
-import { useJournalQuery } from '@/stores/useJournalQuery';
 
-import { ADD_BUTTON_ROOM, AddButton } from './components/AddButton';
+import { DayHeader } from './components/DayHeader';
 import { MealGroups } from './components/MealGroups';
 import { RingCard } from './components/RingCard';
 import { StatsCard } from './components/StatsCard';
+import { useDayView } from './hooks/useDayView';
 
 export function TodayScreen(): ReactElement {
-  const calendar = useCalendar();
-  const { today } = calendar;
+  const { view, isLoaded, isError, refetch } = useDayView();
   const sectionOrder = useSettings((settings) => settings.sectionOrder);
-  const {
-    data: entries,
-    hasFailed,
-    retry,
-  } = useJournalQuery(useCallback(() => loadDay(today), [today]));
-  const sections = entries && {
-    ring: <RingCard total={sumCalories(entries)} />,
-    stats: <StatsCard today={today} />,
-    meals: <MealGroups entries={entries} />,
+  const sections = {
+    ring: <RingCard view={view} />,
+    stats: <StatsCard />,
+    meals: <MealGroups view={view} />,
   };
 
   return (
-    <PageLayout title="Today" subtitle={dateLabel(today, calendar)}>
-      <ScrollView contentContainerStyle={[COLUMN, { gap: 16, paddingBottom: ADD_BUTTON_ROOM }]}>
-        {hasFailed && <ReadFailed onRetry={retry} />}
-        {sections &&
+    <PageLayout header={<DayHeader view={view} isLoaded={isLoaded} />}>
+      <ScrollView contentContainerStyle={[COLUMN, { gap: 12, paddingBottom: TOAST_ROOM }]}>
+        {isError && <ReadFailed onRetry={refetch} />}
+        {isLoaded &&
           sectionOrder.map((section) => (
             <Animated.View key={section} layout={SHIFT}>
               {sections[section]}
             </Animated.View>
           ))}
       </ScrollView>
-      <AddButton />
     </PageLayout>
   );
 }

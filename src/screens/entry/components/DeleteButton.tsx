@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
+import { deleteEntry } from '@/actions/delete.actions';
 import { ChoiceDialog } from '@/components/dialog/ChoiceDialog';
 import { PillButton } from '@/components/PillButton';
-import type { FormExit } from '@/components/useFormExit';
-import { DELETE_FAILED, deleteEntry } from '@/stores/delete.actions';
+import type { FormExit } from '@/hooks/useFormExit';
 import type { Entry } from '@/types/journal.types';
 
 export function DeleteButton({ entry, exit }: { entry: Entry; exit: FormExit }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
-  const remove = (): void => void exit.finish(() => deleteEntry(entry.id), DELETE_FAILED);
+  const remove = (): void => void exit.finish('delete', () => deleteEntry(entry.id));
   return (
     <>
       <PillButton

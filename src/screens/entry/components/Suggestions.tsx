@@ -1,97 +1,91 @@
 import Star from 'lucide-react-native/icons/star';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { FlatList, View } from 'react-native';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import type { FoodForm } from '@/components/food-form/useFoodForm';
-import { Icon } from '@/components/Icon';
-import { Tap } from '@/components/Tap';
-import { caloriesLabel, portionLabel } from '@/lib/food';
-import {
-  suggest,
-  SUGGESTION_WINDOW,
-  USUAL_WINDOW,
-  type Suggestion,
-  type SuggestionIndex,
-} from '@/lib/suggestions';
-import { loadSuggestions } from '@/stores/journal.queries';
-import { useJournalQuery } from '@/stores/useJournalQuery';
+import { Chip, ChipRow } from '@/components/Chip';
+import type { Dispatch, FoodForm } from '@/components/food-form/useFoodForm';
+import { LiveText } from '@/components/LiveText';
+import { caloriesLabel, MEASURES, portionLabel } from '@/lib/food';
+import type { Reading } from '@/lib/form/reading';
+import { suggest, type Suggestion } from '@/lib/suggestions';
+import { dayAt } from '@/lib/time/zone';
+import { MAX_NAME_TEXT } from '@/lib/validation';
+import { useDayEntries } from '@/queries/suggestions.queries';
+import { useClock } from '@/stores/clock.store';
 import type { MealType } from '@/types/journal.types';
 
-// Two reads, so that the usual foods appear as soon in a long journal as in a short one.
-const loadUsual = (): Promise<SuggestionIndex> => loadSuggestions(USUAL_WINDOW);
-const loadAll = (): Promise<SuggestionIndex> => loadSuggestions(SUGGESTION_WINDOW);
+/** About as many as a phone shows. The rest are drawn a moment later. */
+const IN_VIEW = 4;
 
 function SuggestionChip({
   food,
-  onPress,
+  dispatch,
 }: {
   food: Suggestion;
-  onPress: () => void;
+  dispatch: Dispatch;
 }): ReactElement {
   const portion = portionLabel(food);
   return (
-    <Tap
+    <Chip
+      look="filled"
+      title={food.name}
+      caption={food.calories === null ? portion : `${portion} · ${food.calories} kcal`}
+      icon={food.favorite && Star}
+      isIconFilled
       aria-label={`${food.name}, ${portion}, ${caloriesLabel(food.calories)}${food.favorite ? ', favorite' : ''}`}
-      onPress={onPress}
-      className="max-w-68 flex-row items-center gap-2 rounded-2xl bg-default px-3"
-    >
-      {food.favorite && <Icon of={Star} tone="accent" size={14} isFilled />}
-      <View className="shrink">
-        <AppText kind="label" numberOfLines={1}>
-          {food.name}
-        </AppText>
-        <AppText kind="caption" numberOfLines={1}>
-          {food.calories === null ? portion : `${portion} · ${food.calories} kcal`}
-        </AppText>
-      </View>
-    </Tap>
+      // Picking can reorder the chips, so a second tap might land on another food.
+      isOnce
+      onPress={() => dispatch({ type: 'pickedSuggestion', suggestion: food })}
+    />
+  );
+}
+
+function LineReading({ reading: { line, total } }: { reading: Reading }): ReactElement | null {
+  if (!line) return null;
+  const calories = total === null && line.calories ? `${line.calories} kcal` : caloriesLabel(total);
+  return (
+    <View className="justify-center rounded-3xl bg-accent-soft px-4">
+      <LiveText kind="label" className="text-accent-soft-foreground">
+        {`${line.name} · ${line.portion} ${MEASURES[line.unit].label} · ${calories}`}
+      </LiveText>
+    </View>
   );
 }
 
 interface SuggestionsProps {
   foodForm: FoodForm;
   mealType: MealType;
-  onPick: (suggestion: Suggestion) => void;
 }
 
-export function Suggestions({ foodForm, mealType, onPick }: SuggestionsProps): ReactElement {
-  const typed = useWatch({ control: foodForm.form.control, name: 'name' });
-  const { data: usual } = useJournalQuery(loadUsual, { isLive: false });
-  const { data: all } = useJournalQuery(loadAll, { isLive: false });
-  const index = typed ? (all ?? usual) : usual;
-  const foods = useMemo(() => index && suggest(index, typed, mealType), [index, typed, mealType]);
-  const list = useRef<FlatList<Suggestion>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
+export function Suggestions({ foodForm, mealType }: SuggestionsProps): ReactElement {
+  const { state, reading, known, dispatch } = foodForm;
+  const typed = (reading.line ?? state.food.text).name.slice(0, MAX_NAME_TEXT);
+  const zone = useClock((clock) => clock.zone);
+  const eaten = useDayEntries(dayAt(state.when.instant, zone))?.filter(
+    (entry) => entry.mealType === mealType,
+  );
+  const foods = known && suggest(known.index, typed, mealType, eaten);
+  const isSettled = useDeferredValue(foods, null) === foods;
+  const row = useRef<ScrollView>(null);
+  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [typed, state.added]);
 
   return (
-    <View className="-mx-4 flex-row items-center">
+    <ChipRow ref={row}>
       {/* Holds the height of a chip at any text size, so the fields below never move. */}
-      <View aria-hidden className="w-0 py-1.5">
-        <AppText kind="label">{'\u200b'}</AppText>
-        <AppText kind="caption">{'\u200b'}</AppText>
+      <View aria-hidden className="-mr-1.5 min-h-11 w-0 py-0.5">
+        <AppText kind="label">{'\u200b\n\u200b'}</AppText>
       </View>
-      {foods?.length === 0 ? (
-        <AppText kind="caption" numberOfLines={2} className="flex-1 px-5">
-          {typed ? 'New to your journal' : 'Usual foods will appear here'}
+      <LineReading reading={reading} />
+      {foods?.slice(0, isSettled ? undefined : IN_VIEW).map((food, place) => (
+        // By place, so that each letter relabels the chips instead of building new ones.
+        <SuggestionChip key={place} food={food} dispatch={dispatch} />
+      ))}
+      {foods?.length === 0 && !reading.line && (
+        <AppText kind="caption" className="self-center px-2">
+          {typed ? 'New to your journal' : 'One line works too: oats 60 g 230'}
         </AppText>
-      ) : (
-        <FlatList
-          ref={list}
-          initialNumToRender={4}
-          maxToRenderPerBatch={4}
-          horizontal
-          data={foods}
-          // By place, so that each letter relabels the chips instead of building new ones.
-          keyExtractor={(_food, place) => String(place)}
-          renderItem={({ item }) => <SuggestionChip food={item} onPress={() => onPick(item)} />}
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          className="flex-1 self-stretch"
-          contentContainerClassName="gap-2 px-4"
-        />
       )}
-    </View>
+    </ChipRow>
   );
 }

@@ -1,66 +1,66 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useNavigation } from '@react-navigation/native';
 
-import { useFoodForm, type FoodForm, type ValidFood } from '@/components/food-form/useFoodForm';
-import { useFormExit, type FormExit } from '@/components/useFormExit';
-import { nameKey } from '@/lib/food';
-import type { Suggestion } from '@/lib/suggestions';
-import { impliedMeal, isRefusedAsFuture } from '@/lib/time/choice';
-import { refreshClock } from '@/stores/clock.store';
-import { saveFromForm } from '@/stores/log.actions';
-import { SAVE_FAILED } from '@/stores/toast.store';
-import type { Entry, Favorite, MealType } from '@/types/journal.types';
-
-import { useEatenTime, type EatenTime } from './useEatenTime';
+import { saveFromForm } from '@/actions/log.actions';
+import { useFoodForm, type FoodForm } from '@/components/food-form/useFoodForm';
+import { useFormExit, type FormExit } from '@/hooks/useFormExit';
+import { exactFavorite } from '@/lib/favorites';
+import { isBlank } from '@/lib/form/food';
+import { draftOf, mealOf } from '@/lib/form/form';
+import { timeRefusal } from '@/lib/form/when';
+import { refreshClock, useClock } from '@/stores/clock.store';
+import type { FormStart } from '@/types/form.types';
+import type { EntryDraft, Favorite, MealType } from '@/types/journal.types';
 
 export interface EntryForm {
   foodForm: FoodForm;
-  time: EatenTime;
   exit: FormExit;
   mealType: MealType;
-  setMealType: (mealType: MealType | null) => void;
-  pickSuggestion: (suggestion: Suggestion) => void;
+  /** The favorite that the food in the form is. */
+  favorite: Favorite | undefined;
   save: () => void;
+  saveAndStay: () => void;
 }
 
-export function useEntryForm(edited: Entry | undefined, onFutureTime: () => void): EntryForm {
-  const foodForm = useFoodForm(edited);
-  const { form, isDirty } = foodForm;
-  const time = useEatenTime(edited, form);
-  const exit = useFormExit(isDirty || time.isChanged);
-  const [picked, setPicked] = useState<Favorite>();
+interface Attention {
+  showTime: () => void;
+  focusName: () => void;
+}
 
-  const setByUser = useWatch({ control: form.control, name: 'mealType' });
-  const mealType =
-    setByUser ??
-    time.mealType ??
-    picked?.mealType ??
-    impliedMeal(time.instant, time.clock.zone, edited);
+export function useEntryForm(start: FormStart, { showTime, focusName }: Attention): EntryForm {
+  const navigation = useNavigation();
+  const foodForm = useFoodForm(start);
+  const { state, reading, known, dispatch, submit } = foodForm;
+  const exit = useFormExit(foodForm.isDirty);
+  const zone = useClock((clock) => clock.zone);
+  const favorite =
+    (reading.food && known && exactFavorite(known.favorites, reading.food)) ?? undefined;
+  // After "Save and add another", an empty form has nothing more to say.
+  const isDone = state.added.length > 0 && isBlank(state.food);
 
-  const submit = async ({ food, isFavorite }: ValidFood): Promise<void> => {
-    const { instant } = time;
-    if (isRefusedAsFuture(instant, refreshClock().now, edited)) return onFutureTime();
-    const draft = {
-      food,
-      mealType,
-      instant,
-      edited,
-      asFavorite: isFavorite ? { mealType: setByUser } : undefined,
-      favoriteId: picked && nameKey(picked) === nameKey(food) ? picked.id : undefined,
-    };
-    await exit.finish(() => saveFromForm(draft, time.isChanged), SAVE_FAILED);
-  };
+  const submitDraft = (store: (draft: EntryDraft) => Promise<void>): void =>
+    submit(async (food) => {
+      if (timeRefusal(state.when, refreshClock(), state.edited)) showTime();
+      else await store(draftOf(state, food, zone, favorite));
+    });
 
   return {
     foodForm,
-    time,
     exit,
-    mealType,
-    setMealType: (meal) => form.setValue('mealType', meal, { shouldDirty: true }),
-    pickSuggestion(suggestion) {
-      foodForm.fill(suggestion);
-      setPicked(suggestion.favorite);
+    mealType: mealOf(state, zone),
+    favorite,
+    save() {
+      if (isDone) navigation.goBack();
+      else submitDraft((draft) => exit.finish('save', () => saveFromForm(draft)));
     },
-    save: () => void form.handleSubmit(submit)(),
+    saveAndStay() {
+      if (isDone) return focusName();
+      submitDraft((draft) =>
+        exit.run('save', async () => {
+          await saveFromForm(draft);
+          dispatch({ type: 'savedAndStayed', draft });
+          focusName();
+        }),
+      );
+    },
   };
 }

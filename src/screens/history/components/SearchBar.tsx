@@ -5,14 +5,17 @@ import { View } from 'react-native';
 
 import { BareField } from '@/components/Field';
 import { Icon } from '@/components/Icon';
+import { ErrorText } from '@/components/LiveText';
 import { IconTap } from '@/components/Tap';
 import { COLUMN } from '@/layouts/Page.layout';
 
 export function SearchBar({
   value,
+  error,
   onChange,
 }: {
   value: string;
+  error?: string;
   onChange: (text: string) => void;
 }): ReactElement {
   return (
@@ -26,7 +29,10 @@ export function SearchBar({
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
+          error={error}
           className="px-11"
+          // On Android, heroui's elevation would draw the field over the icon and the button.
+          style={{ elevation: 0 }}
         />
         <View pointerEvents="none" className="absolute left-3.5">
           <Icon of={Search} tone="muted" />
@@ -40,6 +46,7 @@ export function SearchBar({
           />
         )}
       </View>
+      <ErrorText>{error}</ErrorText>
     </View>
   );
 }

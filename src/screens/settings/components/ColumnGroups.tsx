@@ -4,12 +4,13 @@ import Flame from 'lucide-react-native/icons/flame';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 
+import { changeSettings } from '@/actions/settings.actions';
+import { MEAL_ICONS } from '@/components/mealIcons';
 import { MEALS } from '@/lib/meals';
-import { changeSettings, useSettings } from '@/stores/settings.store';
+import { useSettings } from '@/stores/settings.store';
 import { MEAL_TYPES } from '@/types/journal.types';
 import { COLUMNS, type Column } from '@/types/settings.types';
 
-import { MEAL_ICONS } from './mealIcons';
 import { Group, ToggleRow } from './SettingsRows';
 
 function ColumnRow({
@@ -25,7 +26,7 @@ function ColumnRow({
     const visibleColumns = COLUMNS.filter((other) =>
       other === column ? isOn : visible.includes(other),
     );
-    changeSettings({ visibleColumns });
+    void changeSettings({ visibleColumns });
   };
   return <ToggleRow {...row} isOn={visible.includes(column)} onChange={show} />;
 }

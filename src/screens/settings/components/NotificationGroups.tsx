@@ -3,42 +3,40 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { switchNudge } from '@/actions/nudge.actions';
+import { NOTIFICATIONS_OFF, OPEN_SETTINGS } from '@/actions/permission.actions';
+import { changeReminder } from '@/actions/reminder.actions';
+import { changeSettings } from '@/actions/settings.actions';
 import { LiveText } from '@/components/LiveText';
+import { MEAL_ICONS } from '@/components/mealIcons';
 import { PickerRow } from '@/components/picker/PickerRow';
 import { PillButton } from '@/components/PillButton';
 import { Toggle } from '@/components/Toggle';
 import { MEALS } from '@/lib/meals';
 import { parsePercent } from '@/lib/validation';
 import { notifier } from '@/services/notifier/notifier.service';
-import { changeReminder, switchNudge, useNotificationState } from '@/stores/notifications.store';
-import { changeSettings, useSettings } from '@/stores/settings.store';
-import { attempt } from '@/stores/toast.store';
+import { usePermission } from '@/stores/permission.store';
+import { useReminders } from '@/stores/reminders.store';
+import { useSettings } from '@/stores/settings.store';
 import { MEAL_TYPES, type Reminder } from '@/types/journal.types';
 
-import { MEAL_ICONS } from './mealIcons';
 import { NumberSetting } from './NumberSetting';
 import { Group, RowTitle, ToggleRow } from './SettingsRows';
 
-function ReminderRow({
-  reminder,
-  isAllowed,
-}: {
-  reminder: Reminder;
-  isAllowed: boolean;
-}): ReactElement {
+function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const { mealType } = reminder;
   const { name } = MEALS[mealType];
   const onPick = (time: string): void => void changeReminder(mealType, { time });
   return (
     <View className="py-1">
       <PickerRow
-        isOnCard
+        look="card"
         before={<RowTitle icon={MEAL_ICONS[mealType]} title={name} />}
         fields={[{ mode: 'time', label: `${name} time`, value: reminder.time, onPick }]}
         after={
           <Toggle
             label={`${name} reminder`}
-            isOn={reminder.enabled && isAllowed}
+            isOn={reminder.enabled}
             isDisabled={!notifier.canSchedule}
             onChange={(enabled) => void changeReminder(mealType, { enabled })}
           />
@@ -49,45 +47,42 @@ function ReminderRow({
 }
 
 function PermissionNotice(): ReactElement {
-  const { openSystemSettings } = notifier;
   return (
     <Surface variant="secondary" className="gap-3">
       <LiveText kind="label" className="text-warning">
-        Notifications are off in system settings
+        {NOTIFICATIONS_OFF}
       </LiveText>
-      {openSystemSettings && (
-        <PillButton
-          label="Open system settings"
-          onPress={() => void attempt(openSystemSettings, "Couldn't open system settings")}
-        />
-      )}
+      {OPEN_SETTINGS && <PillButton label={OPEN_SETTINGS.label} onPress={OPEN_SETTINGS.run} />}
     </Surface>
   );
 }
 
 export function NotificationGroups(): ReactElement {
-  const { reminders, isAllowed, wasRefused } = useNotificationState();
+  const reminders = useReminders();
+  const { isAllowed } = usePermission();
   const { goalNudgeEnabled, goalNudgePercent, dailyTarget } = useSettings();
-  const isWanted =
-    wasRefused || goalNudgeEnabled || MEAL_TYPES.some((meal) => reminders[meal].enabled);
+  const isWanted = goalNudgeEnabled || MEAL_TYPES.some((meal) => reminders[meal].enabled);
   const when = notifier.canSchedule
     ? 'Reminders come around these times.'
     : 'Reminders need the phone app.';
 
   return (
     <>
-      <Group title="Reminders" note={`${when} The meal shortcuts in the form use these times too.`}>
+      {isWanted && !isAllowed && <PermissionNotice />}
+      <Group
+        title="Reminders"
+        note={`${when} The form's time chips and Repeat use these times too.`}
+      >
         {MEAL_TYPES.map((meal) => (
-          <ReminderRow key={meal} reminder={reminders[meal]} isAllowed={isAllowed} />
+          <ReminderRow key={meal} reminder={reminders[meal]} />
         ))}
       </Group>
-      {isWanted && !isAllowed && <PermissionNotice />}
       <Group title="Near your target">
         <ToggleRow
           icon={BellRing}
           title="Goal nudge"
           description={dailyTarget === null ? 'Needs a daily target' : 'One notification a day'}
-          isOn={goalNudgeEnabled && isAllowed}
+          isOn={goalNudgeEnabled}
           onChange={(isOn) => void switchNudge(isOn)}
         />
         <NumberSetting

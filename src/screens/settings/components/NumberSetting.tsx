@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { Field, type FieldProps } from '@/components/Field';
 import { PillButton } from '@/components/PillButton';
 import type { Parsed } from '@/lib/validation';
+import { showNotice } from '@/stores/notice.store';
 
 interface NumberSettingProps<Value> extends Pick<
   FieldProps,
@@ -12,8 +13,8 @@ interface NumberSettingProps<Value> extends Pick<
 > {
   value: Value;
   parse: (text: string) => Parsed<Value>;
-  /** Returns whether it was stored. */
-  onSave: (value: Value) => boolean;
+  /** Resolves to whether it was stored. */
+  onSave: (value: Value) => Promise<boolean>;
 }
 
 /** Saves when the user is done, never while typing: 10001 passes through the valid 1000. */
@@ -29,11 +30,20 @@ export function NumberSetting<Value extends number | null>({
   const save = (): void => {
     if (!draft) return;
     const parsed = parse(draft.text);
-    if (!parsed.ok) setDraft({ ...draft, error: parsed.message });
-    else if (onSave(parsed.value)) setDraft(null);
+    if (!parsed.ok) return setDraft({ ...draft, error: parsed.message });
+    void onSave(parsed.value).then((isStored) => {
+      if (isStored) setDraft((latest) => (latest === draft ? null : latest));
+    });
   };
   // On a phone, a field can keep its focus while the user leaves the tab.
-  useEffect(() => navigation.addListener('blur', save));
+  useEffect(() =>
+    navigation.addListener('blur', () => {
+      save();
+      const parsed = draft && parse(draft.text);
+      if (parsed?.ok !== false) return;
+      showNotice({ topic: field.label, message: `Not saved. ${parsed.message}`, isError: true });
+    }),
+  );
 
   const saveAndClose = (): void => {
     save();

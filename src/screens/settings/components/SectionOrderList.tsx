@@ -5,22 +5,23 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 
+import { changeSettings } from '@/actions/settings.actions';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ListCell } from '@/components/ListCell';
 import { IconTap } from '@/components/Tap';
 import { COLUMN, TOAST_ROOM } from '@/layouts/Page.layout';
 import { announce } from '@/services/screenReader.service';
-import { changeSettings, useSettings } from '@/stores/settings.store';
+import { useSettings } from '@/stores/settings.store';
 import { SECTIONS, type Section } from '@/types/settings.types';
 
 import { GroupCaption } from './SettingsRows';
 
 const NAMES: Record<Section, string> = { ring: 'Ring', stats: 'Stats', meals: 'Meals' };
 
-function moveSection(from: number, to: number): void {
+async function moveSection(from: number, to: number): Promise<void> {
   const sectionOrder = reorderItems(useSettings.getState().sectionOrder, from, to);
-  if (changeSettings({ sectionOrder }))
+  if (await changeSettings({ sectionOrder }))
     announce(`Order: ${sectionOrder.map((section) => NAMES[section]).join(', ')}`);
 }
 
@@ -46,13 +47,13 @@ function SectionRow({ section, index }: { section: Section; index: number }): Re
         icon={ArrowUp}
         label={`Move up: ${name}`}
         disabled={isFirst}
-        onPress={() => moveSection(index, index - 1)}
+        onPress={() => void moveSection(index, index - 1)}
       />
       <IconTap
         icon={ArrowDown}
         label={`Move down: ${name}`}
         disabled={isLast}
-        onPress={() => moveSection(index, index + 1)}
+        onPress={() => void moveSection(index, index + 1)}
       />
     </ListCell>
   );
@@ -72,7 +73,7 @@ export function SectionOrderList({
       data={order}
       keyExtractor={(section) => section}
       renderItem={({ item, index }) => <SectionRow section={item} index={index} />}
-      onReorder={({ from, to }) => moveSection(from, to)}
+      onReorder={({ from, to }) => void moveSection(from, to)}
       ListHeaderComponent={
         <View className="gap-4">
           {above}

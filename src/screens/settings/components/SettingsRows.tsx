@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Toggle, type ToggleProps } from '@/components/Toggle';
-import { useIsLargeText } from '@/components/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export function GroupCaption({ children }: { children: string }): ReactElement {
   return (

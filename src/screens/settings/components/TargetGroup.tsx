@@ -1,8 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
 
+import { changeTarget } from '@/actions/target.actions';
 import { parseTarget } from '@/lib/validation';
-import { changeSettings, useSettings } from '@/stores/settings.store';
+import { useSettings } from '@/stores/settings.store';
 
 import { NumberSetting } from './NumberSetting';
 import { Group } from './SettingsRows';
@@ -10,7 +11,7 @@ import { Group } from './SettingsRows';
 export function TargetGroup({ ref }: { ref: Ref<TextInput> }): ReactElement {
   const target = useSettings((settings) => settings.dailyTarget);
   return (
-    <Group title="Goal" note="Leave it empty to switch the target off.">
+    <Group title="Goal" note="Leave it empty to switch it off. Past days keep the target they had.">
       <NumberSetting
         ref={ref}
         label="Daily target"
@@ -18,7 +19,7 @@ export function TargetGroup({ ref }: { ref: Ref<TextInput> }): ReactElement {
         placeholder="No target"
         value={target}
         parse={parseTarget}
-        onSave={(dailyTarget) => changeSettings({ dailyTarget })}
+        onSave={changeTarget}
       />
     </Group>
   );

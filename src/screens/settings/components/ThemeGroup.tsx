@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { changeSettings } from '@/actions/settings.actions';
 import { Segmented, type Option } from '@/components/Segmented';
-import { changeSettings, useSettings } from '@/stores/settings.store';
+import { useSettings } from '@/stores/settings.store';
 import type { Theme } from '@/types/settings.types';
 
 import { Group } from './SettingsRows';
@@ -21,7 +22,7 @@ export function ThemeGroup(): ReactElement {
         className="my-3"
         options={THEME_OPTIONS}
         value={current}
-        onChange={(theme) => changeSettings({ theme })}
+        onChange={(theme) => void changeSettings({ theme })}
       />
     </Group>
   );

@@ -1,66 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { Surface } from 'heroui-native/surface';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { AddPill } from '@/components/AddPill';
 import { AppText } from '@/components/AppText';
-import { CountingText } from '@/components/CountingText';
 import { EmptyState } from '@/components/EmptyState';
-import { GroupHeading } from '@/components/GroupHeading';
-import { memoRow } from '@/components/memoRow';
 import { PillButton } from '@/components/PillButton';
-import { SHIFT, SlideIn } from '@/components/SlideIn';
-import { MEALS } from '@/lib/meals';
+import { MAIN_MEALS, mealAt, MEALS, mealsDueBy } from '@/lib/meals';
 import { plural } from '@/lib/plural';
-import { sumCalories } from '@/lib/stats';
+import { lastMealBefore, mealOn } from '@/lib/repeat';
+import { wallAt } from '@/lib/time/zone';
+import { useClock } from '@/stores/clock.store';
 import { useSettings } from '@/stores/settings.store';
-import { MEAL_TYPES, type Entry } from '@/types/journal.types';
+import { MEAL_TYPES } from '@/types/journal.types';
 
-import { SwipeRow } from './SwipeRow';
+import { MealGroup } from './MealGroup';
+import type { DayView } from '../hooks/useDayView';
 
-const MealGroup = memoRow(function MealGroup({
-  title,
-  entries,
-}: {
-  title: string;
-  entries: Entry[];
-}): ReactElement {
-  return (
-    <>
-      <GroupHeading title={title}>
-        {entries.some(({ calories }) => calories !== null) && (
-          <CountingText
-            kind="note"
-            className="tabular-nums"
-            value={sumCalories(entries)}
-            suffix=" kcal"
-          />
-        )}
-      </GroupHeading>
-      <Surface className="p-0">
-        {entries.map((entry, index) => (
-          <Animated.View key={entry.id} layout={SHIFT}>
-            <SlideIn entryId={entry.id}>
-              {index > 0 && <View className="h-px bg-separator" />}
-              <SwipeRow entry={entry} />
-            </SlideIn>
-          </Animated.View>
-        ))}
-      </Surface>
-    </>
-  );
-});
-
-function NoMeals(): ReactElement {
+function NoMeals({ isBrief }: { isBrief: boolean }): ReactElement {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon={Utensils}
+      icon={isBrief ? undefined : Utensils}
       title="No meals logged today"
-      note="Add what you ate, or pick a favorite."
+      note={isBrief ? undefined : 'Add what you ate, or pick a favorite.'}
     >
       <AddPill />
       <PillButton
@@ -72,26 +36,32 @@ function NoMeals(): ReactElement {
   );
 }
 
-export function MealGroups({ entries }: { entries: Entry[] }): ReactElement {
+export function MealGroups({ view }: { view: DayView }): ReactElement {
+  const { day, days, calendar, isPast } = view;
   const columns = useSettings((settings) => settings.visibleColumns);
-  if (entries.length === 0) return <NoMeals />;
+  const present = useClock(({ now, zone }) => mealAt(wallAt(now, zone).time));
+  const due = isPast ? MAIN_MEALS : mealsDueBy(present);
+  const all = days[day] ?? [];
 
   const shown = MEAL_TYPES.filter((meal) => columns.includes(MEALS[meal].column));
-  const hidden = entries.filter(({ mealType }) => !shown.includes(mealType)).length;
+  const hidden = all.filter(({ mealType }) => !shown.includes(mealType)).length;
+  const groups = shown
+    .map((mealType) => {
+      const entries = mealOn(days, day, mealType);
+      const isOffered = entries.length === 0 && due.includes(mealType);
+      return { mealType, entries, offer: isOffered ? lastMealBefore(days, day, mealType) : [] };
+    })
+    // A past day lists its empty meals too, for filling in.
+    .filter(({ entries, offer }) => isPast || entries.length + offer.length > 0);
+
   return (
-    <View className="gap-4">
-      {shown.map((meal) => {
-        const group = entries.filter(({ mealType }) => mealType === meal);
-        return (
-          group.length > 0 && (
-            <Animated.View key={meal} layout={SHIFT}>
-              <MealGroup title={MEALS[meal].group} entries={group} />
-            </Animated.View>
-          )
-        );
-      })}
+    <View className="gap-1">
+      {groups.map((group) => (
+        <MealGroup key={group.mealType} {...group} day={day} calendar={calendar} />
+      ))}
+      {all.length === 0 && !isPast && <NoMeals isBrief={groups.length > 0} />}
       {hidden > 0 && (
-        <AppText kind="note" className="text-center">
+        <AppText kind="note" className="pt-2 text-center">
           The total includes {plural(hidden, 'entry', 'entries')} in hidden meal groups.
         </AppText>
       )}

@@ -1,40 +1,31 @@
-import { Surface } from 'heroui-native/surface';
-import type { LucideIcon } from 'lucide-react-native';
-import Flame from 'lucide-react-native/icons/flame';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Trophy from 'lucide-react-native/icons/trophy';
-import { memo, useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ReadFailed } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
-import { useIsLargeText } from '@/components/useIsLargeText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { plural } from '@/lib/plural';
-import { loadStats, type Stats } from '@/stores/journal.queries';
-import { useJournalQuery, type Loader } from '@/stores/useJournalQuery';
-import type { DayKey } from '@/types/time.types';
+import type { Average } from '@/lib/stats';
+import { AVERAGE_DAYS, useStats } from '@/queries/stats.queries';
+import { useClock } from '@/stores/clock.store';
 
 interface StatProps {
-  icon: LucideIcon;
   figure: number | undefined;
   caption: string;
   spoken: string | undefined;
+  isFirst?: boolean;
 }
 
-function Stat({ icon, figure, caption, spoken }: StatProps): ReactElement {
-  const isStacked = useIsLargeText();
+function Stat({ figure, caption, spoken, isFirst }: StatProps): ReactElement {
+  const inRow = `flex-1 px-1 ${isFirst ? '' : 'border-l border-separator'}`;
   return (
     <View
       accessible
       role="img"
       aria-label={spoken ?? caption}
-      className={`items-center ${isStacked ? '' : 'flex-1 px-1'}`}
+      className={`items-center ${useIsLargeText() ? 'py-1' : inRow}`}
     >
-      <View className="mb-1.5 rounded-full bg-accent-soft p-2">
-        <Icon of={icon} tone="accent" size={18} />
-      </View>
-      <AppText kind="figure" className="text-xl">
+      <AppText kind="figure" className="text-lg leading-snug">
         {figure ?? '—'}
       </AppText>
       <AppText kind="caption" className="text-center">
@@ -44,40 +35,39 @@ function Stat({ icon, figure, caption, spoken }: StatProps): ReactElement {
   );
 }
 
-export const StatsCard = memo(function StatsCard({ today }: { today: DayKey }): ReactElement {
-  const load: Loader<Stats> = useCallback(({ signal }) => loadStats(today, signal), [today]);
-  const { data: stats, hasFailed, retry } = useJournalQuery(load);
-  const isStacked = useIsLargeText();
-  if (hasFailed) return <ReadFailed onRetry={retry} />;
+function averageWords(average: Average | null | undefined): Omit<StatProps, 'figure'> {
+  if (!average) {
+    const spoken = `Average: no calories in the last ${AVERAGE_DAYS} days`;
+    return { caption: `${AVERAGE_DAYS}-day avg`, spoken };
+  }
+  const { kcal, days, isSoFar } = average;
+  if (isSoFar) return { caption: 'Avg so far', spoken: `Average: ${kcal} kcal, today so far` };
+  return {
+    caption: `${days.length}-day avg`,
+    spoken: `Average: ${kcal} kcal, over ${days.length} of the last ${AVERAGE_DAYS} days`,
+  };
+}
 
-  const average = stats?.average;
-  const divider = <View className="my-2 w-px bg-separator" />;
+/** Always about now, whichever day is shown. */
+export function StatsCard(): ReactElement {
+  const { data: stats, isError, refetch } = useStats(useClock((clock) => clock.today));
+  const isStacked = useIsLargeText();
+  if (isError) return <ReadFailed onRetry={refetch} />;
+
   return (
-    <Surface variant="secondary" className={isStacked ? undefined : 'flex-row px-1'}>
+    <View className={`rounded-3xl bg-surface py-3 ${isStacked ? '' : 'flex-row'}`}>
       <Stat
-        icon={Flame}
+        isFirst
         figure={stats?.current}
         caption="Day streak"
         spoken={stats && `Current streak: ${plural(stats.current, 'day')}`}
       />
-      {divider}
       <Stat
-        icon={Trophy}
         figure={stats?.best}
         caption="Best streak"
         spoken={stats && `Best streak: ${plural(stats.best, 'day')}`}
       />
-      {divider}
-      <Stat
-        icon={Gauge}
-        figure={average?.kcal}
-        caption={average ? `Avg kcal,\n${average.days} of 7 days` : 'Avg kcal,\nlast 7 days'}
-        spoken={
-          average
-            ? `Average: ${average.kcal} kcal, over ${average.days} of the last 7 days`
-            : 'Average: no calories in the last 7 days'
-        }
-      />
-    </Surface>
+      <Stat figure={stats?.average?.kcal} {...averageWords(stats?.average)} />
+    </View>
   );
-});
+}

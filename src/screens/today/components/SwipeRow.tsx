@@ -1,65 +1,85 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
+import { attempt } from '@/actions/attempt';
+import { deleteEntry } from '@/actions/delete.actions';
 import { FoodRow } from '@/components/FoodRow';
 import { Icon } from '@/components/Icon';
-import { memoRow } from '@/components/memoRow';
-import { eatenTimeLabel } from '@/lib/time/labels';
-import { useCalendar } from '@/stores/clock.store';
-import { DELETE_FAILED, deleteEntry } from '@/stores/delete.actions';
+import { SHIFT, useSlideIn } from '@/hooks/useSlideIn';
 import { useSettings } from '@/stores/settings.store';
-import { attempt } from '@/stores/toast.store';
 import type { Entry } from '@/types/journal.types';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
+const START_AT = 10;
+const DELETE_AT = 80;
+const OFF_SCREEN = -600;
 
-function DeleteSign(): ReactElement {
-  return (
-    <View aria-hidden className="w-full items-end justify-center bg-danger pr-6">
-      <Icon of={Trash} tone="background" />
-    </View>
-  );
+interface SwipeRowProps {
+  entry: Entry;
+  time?: string;
+  showsTime: boolean;
+  isFirst: boolean;
 }
 
-export const SwipeRow = memoRow(function SwipeRow({ entry }: { entry: Entry }): ReactElement {
+export function SwipeRow({ entry, time, showsTime, isFirst }: SwipeRowProps): ReactElement {
   const navigation = useNavigation();
-  const calendar = useCalendar();
   const columns = useSettings((settings) => settings.visibleColumns);
-  const swipeable = useRef<SwipeableMethods>(null);
-  // With a mouse, letting go after a swipe also counts as a press.
-  const isSwiping = useRef(false);
+  const entering = useSlideIn(entry.id);
+  const offset = useSharedValue(0);
+  // True until the row is back at rest: with a mouse, letting go also counts as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
 
+  const slideBack = (): void =>
+    offset.set(withTiming(0, { duration: 150 }, () => scheduleOnRN(setIsSwiping, false)));
   const remove = async (): Promise<void> => {
-    if (!(await attempt(() => deleteEntry(entry.id), DELETE_FAILED))) swipeable.current?.close();
+    if (!(await attempt('delete', () => deleteEntry(entry.id)))) slideBack();
+  };
+  const release = (isFarEnough: boolean): void => {
+    if (!isFarEnough) return slideBack();
+    offset.set(withTiming(OFF_SCREEN, { duration: 150 }));
+    void remove();
   };
 
+  const swipe = Gesture.Pan()
+    .activeOffsetX(-START_AT)
+    .failOffsetY([-START_AT, START_AT])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
+    .onEnd(({ translationX }, isReleased) =>
+      scheduleOnRN(release, isReleased && translationX < -DELETE_AT),
+    );
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
   return (
-    <Swipeable
-      ref={swipeable}
-      renderRightActions={() => <DeleteSign />}
-      rightThreshold={80}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableWillOpen={() => void remove()}
-    >
-      <View className="bg-surface" onTouchStart={() => (isSwiping.current = false)}>
-        <FoodRow
-          food={entry}
-          time={columns.includes('time') ? eatenTimeLabel(entry.eatenAt, calendar) : undefined}
-          showsPortion={columns.includes('portion')}
-          showsCalories={columns.includes('calories')}
-          accessibilityHint="Edits the entry"
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && void remove()
-          }
-          onPress={() => !isSwiping.current && navigation.navigate('Entry', { edited: entry })}
-        />
-      </View>
-    </Swipeable>
+    <Animated.View layout={SHIFT} entering={entering}>
+      {isSwiping && (
+        <View aria-hidden className="absolute inset-0 items-end justify-center bg-danger pr-6">
+          <Icon of={Trash} tone="background" />
+        </View>
+      )}
+      <GestureDetector gesture={swipe}>
+        <Animated.View style={slide}>
+          <FoodRow
+            food={entry}
+            time={columns.includes('time') ? time : undefined}
+            showsTime={showsTime}
+            showsPortion={columns.includes('portion')}
+            showsCalories={columns.includes('calories')}
+            className={`bg-surface ${isSwiping ? 'active:opacity-100' : ''} ${isFirst ? '' : 'border-t border-separator'}`}
+            accessibilityHint="Edits the entry"
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' && void remove()
+            }
+            onPress={() => !isSwiping && navigation.navigate('Entry', { edited: entry })}
+          />
+        </Animated.View>
+      </GestureDetector>
+    </Animated.View>
   );
-});
+}

@@ -1,9 +1,11 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+
+import { holdPage } from '@/services/page.service';
 
 import { useTask, type Task } from './useTask';
 
-export interface FormExit extends Omit<Task, 'run'> {
+export interface FormExit extends Task {
   /** Does the work once and closes the form, or keeps it open with the message. */
   finish: Task['run'];
   isAsking: boolean;
@@ -22,17 +24,22 @@ export function useFormExit(isDirty: boolean): FormExit {
     if (isFinished.current) navigation.dispatch(data.action);
     else if (!isBusy) setBlocked(data.action);
   });
+  useEffect(() => (isDirty ? holdPage() : undefined), [isDirty]);
+
+  const runUnlessFinished: Task['run'] = async (what, work) => {
+    if (!isFinished.current) await run(what, work);
+  };
 
   return {
     isBusy,
     failure,
-    finish: (work, failureMessage) =>
-      run(async () => {
-        if (isFinished.current) return;
+    run: runUnlessFinished,
+    finish: (what, work) =>
+      runUnlessFinished(what, async () => {
         await work();
         isFinished.current = true;
         navigation.goBack();
-      }, failureMessage),
+      }),
     isAsking: blocked !== null,
     stay: () => setBlocked(null),
     discard: () => blocked && navigation.dispatch(blocked),

@@ -1,0 +1,52 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { isScreenReaderOn } from '@/services/screenReader.service';
+
+import { AppText } from '../AppText';
+import { ErrorText, LiveText } from '../LiveText';
+import { IconTap, Tap } from '../Tap';
+import type { Toast } from './toasts';
+
+const LIFETIME = 5000;
+
+/** Its time runs only while it `isSeen`, so nothing expires behind a form. */
+export function ToastCard({ toast, isSeen }: { toast: Toast; isSeen: boolean }): ReactElement {
+  const { subject, message, note, action, isError, isRunning } = toast;
+  const isStacked = useIsLargeText();
+  const [isReading, setIsReading] = useState(false);
+  useEffect(() => void isScreenReaderOn().then(setIsReading), []);
+
+  const stays = toast.isLasting || (isReading && action !== undefined);
+  const close = useEffectEvent(toast.close);
+  useEffect(() => {
+    if (stays || isRunning || !isSeen) return;
+    const timer = setTimeout(() => close(), LIFETIME);
+    return () => clearTimeout(timer);
+  }, [stays, isRunning, isSeen, subject]);
+
+  return (
+    <View className="mt-2 min-h-13 flex-row flex-wrap content-center items-center justify-end rounded-3xl bg-raised py-1 pr-2 pl-5 shadow-raised">
+      <View className={`py-0.5 pr-2 ${isStacked ? 'w-full' : 'flex-1'}`}>
+        <LiveText kind="label" numberOfLines={4} className={isError ? 'text-danger' : undefined}>
+          {message}
+        </LiveText>
+        <ErrorText>{note}</ErrorText>
+      </View>
+      {action && (
+        <Tap
+          accessibilityHint={message}
+          onPress={action.run}
+          className="max-w-full justify-center px-3"
+        >
+          <AppText kind="label" className="font-bold text-accent">
+            {action.label}
+          </AppText>
+        </Tap>
+      )}
+      {stays && <IconTap icon={X} label="Dismiss" onPress={toast.close} />}
+    </View>
+  );
+}

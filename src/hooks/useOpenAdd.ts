@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { MAIN_MEALS } from '@/lib/meals';
+import { mealOn } from '@/lib/repeat';
+import { chooseWall, mealInstant } from '@/lib/time/choice';
+import { floorToMinute, wallAt } from '@/lib/time/zone';
+import { shownDays } from '@/queries/week.queries';
+import { refreshClock } from '@/stores/clock.store';
+import { useReminders } from '@/stores/reminders.store';
+import { useShownDay } from '@/stores/shownDay.store';
+import type { FormStart } from '@/types/form.types';
+import type { MealType } from '@/types/journal.types';
+
+function startFor(asked?: MealType): FormStart {
+  const clock = refreshClock();
+  const shown = useShownDay.getState().day;
+  const day = shown && shown < clock.today ? shown : clock.today;
+  const atUsualTime = (type: MealType, isOwn: boolean): FormStart => {
+    const instant = mealInstant(useReminders.getState()[type], day, clock);
+    const isNow = instant === floorToMinute(clock.now);
+    return { meal: { type, isOwn }, instant: isNow ? undefined : instant };
+  };
+  if (asked) return atUsualTime(asked, true);
+  if (day === clock.today) return {};
+
+  const days = shownDays();
+  const empty = MAIN_MEALS.find((meal) => mealOn(days, day, meal).length === 0);
+  if (empty) return atUsualTime(empty, false);
+  return { instant: chooseWall({ day, time: wallAt(clock.now, clock.zone).time }, clock).instant };
+}
+
+/** Opens the form on the day that Today shows, and for one of its meals if that is given. */
+export function useOpenAdd(): (mealType?: MealType) => void {
+  const navigation = useNavigation();
+  return (mealType) => navigation.navigate('Entry', startFor(mealType));
+}

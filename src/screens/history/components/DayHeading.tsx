@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tap } from '@/components/Tap';
+import { useTargets } from '@/hooks/useTargets';
+import { metTarget, totalLabel } from '@/lib/stats';
+import { targetOn } from '@/lib/targets';
+import { dayLabel } from '@/lib/time/labels';
+import { useCalendar } from '@/stores/clock.store';
+import { showDay } from '@/stores/shownDay.store';
+import type { DayTotal } from '@/types/journal.types';
+
+export function DayHeading({ total }: { total: DayTotal }): ReactElement {
+  const navigation = useNavigation();
+  const calendar = useCalendar();
+  const { dayKey } = total;
+  const isWithin = metTarget(total, targetOn(dayKey, calendar.today, useTargets()));
+  const open = (): void => {
+    showDay(dayKey < calendar.today ? dayKey : null);
+    navigation.navigate('Tabs', { screen: 'Today' });
+  };
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5 bg-background px-4 pt-1">
+      <Tap accessibilityHint="Opens the day" onPress={open} className="shrink grow justify-center">
+        <AppText kind="heading" role="heading" aria-level={2} className="text-base">
+          {dayLabel(dayKey, calendar)}
+        </AppText>
+      </Tap>
+      {isWithin && (
+        <View accessible role="img" aria-label="Within your target">
+          <Icon of={CircleCheck} tone="accent" size={14} />
+        </View>
+      )}
+      <AppText kind="note" className="tabular-nums">
+        {totalLabel(total.kcal)}
+      </AppText>
+    </View>
+  );
+}

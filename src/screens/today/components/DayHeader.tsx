@@ -1,0 +1,71 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { visitDay } from '@/actions/day.actions';
+import { AppText } from '@/components/AppText';
+import { PickerRow } from '@/components/picker/PickerRow';
+import { IconTap, Tap } from '@/components/Tap';
+import { PageTitle } from '@/layouts/Page.layout';
+import { EARLIEST_DAY, shiftDay } from '@/lib/time/days';
+import { bareDateLabel, dateLabel, nearDayName, weekdayName } from '@/lib/time/labels';
+import { showDay } from '@/stores/shownDay.store';
+
+import { WeekStrip } from './WeekStrip';
+import type { DayView } from '../hooks/useDayView';
+
+function PastBanner({ date }: { date: string }): ReactElement {
+  return (
+    <Tap
+      aria-label="Back to today"
+      onPress={() => showDay(null)}
+      className="mx-3 mb-2 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-3xl bg-accent-soft px-4"
+    >
+      <AppText kind="note" className="shrink text-foreground">{`Adding to ${date}`}</AppText>
+      <AppText kind="label" className="font-semibold text-accent-soft-foreground">
+        Back to today
+      </AppText>
+    </Tap>
+  );
+}
+
+export function DayHeader({ view, isLoaded }: { view: DayView; isLoaded: boolean }): ReactElement {
+  const { day, range, calendar, isPast } = view;
+  const name = nearDayName(day, calendar);
+  const text = name ? dateLabel(day, calendar) : bareDateLabel(day, calendar);
+  const page = (weeks: number): void => {
+    const next = shiftDay(day, 7 * weeks);
+    visitDay(next < EARLIEST_DAY ? EARLIEST_DAY : next > calendar.today ? calendar.today : next);
+  };
+
+  return (
+    <>
+      <View className="pt-2 pr-1 pl-4">
+        <PickerRow
+          look="bare"
+          before={<PageTitle>{name ?? weekdayName(day)}</PageTitle>}
+          fields={[{ mode: 'date', label: 'Day shown', value: day, text, onPick: visitDay }]}
+          after={
+            <View className="-ml-2 grow flex-row justify-end">
+              <IconTap
+                icon={ChevronLeft}
+                label="Previous week"
+                disabled={range.from <= EARLIEST_DAY}
+                onPress={() => page(-1)}
+              />
+              <IconTap
+                icon={ChevronRight}
+                label="Next week"
+                disabled={range.to >= calendar.today}
+                onPress={() => page(1)}
+              />
+            </View>
+          }
+        />
+      </View>
+      <WeekStrip view={view} isLoaded={isLoaded} onPage={page} />
+      {isPast && <PastBanner date={bareDateLabel(day, calendar)} />}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { visitDay } from '@/actions/day.actions';
+import { AppText } from '@/components/AppText';
+import { Tap } from '@/components/Tap';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useTargets } from '@/hooks/useTargets';
+import { caloriesLabel } from '@/lib/food';
+import { progressOf, totalOf } from '@/lib/stats';
+import { targetOn } from '@/lib/targets';
+import { daysIn } from '@/lib/time/days';
+import { dateLabel, weekdayName } from '@/lib/time/labels';
+import type { Calendar, DayKey } from '@/types/time.types';
+
+import { SmallRing } from './RingArc';
+import type { DayView } from '../hooks/useDayView';
+
+interface StripDayProps {
+  day: DayKey;
+  calendar: Calendar;
+  /** Undefined for a day with no entries. */
+  kcal: number | null | undefined;
+  target: number | null;
+  isShown: boolean;
+}
+
+function spokenTotal(kcal: StripDayProps['kcal'], target: number | null): string {
+  if (kcal === undefined) return 'no entries';
+  return kcal === null || target === null ? caloriesLabel(kcal) : `${kcal} of ${target} kcal`;
+}
+
+function StripDay({ day, calendar, kcal, target, isShown }: StripDayProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const progress = typeof kcal === 'number' && target !== null ? progressOf(kcal, target) : null;
+  const mark = progress ? (progress.isOver ? 'over' : undefined) : kcal === null ? 'dash' : 'dot';
+  return (
+    <Tap
+      aria-label={`Show ${dateLabel(day, calendar)}, ${spokenTotal(kcal, target)}`}
+      aria-current={isShown ? 'date' : undefined}
+      accessibilityState={{ selected: isShown }}
+      onPress={() => visitDay(day)}
+      className={`flex-1 items-center gap-0.5 rounded-2xl py-1.5 ${isShown ? 'bg-surface-secondary' : ''}`}
+    >
+      <AppText
+        kind="caption"
+        maxFontSizeMultiplier={2}
+        className={isShown ? 'font-bold text-foreground' : undefined}
+      >
+        {weekdayName(day).slice(0, isLargeText ? 1 : 3)}
+      </AppText>
+      <SmallRing progress={progress} mark={kcal === undefined ? 'empty' : mark} />
+    </Tap>
+  );
+}
+
+interface WeekStripProps {
+  view: DayView;
+  isLoaded: boolean;
+  onPage: (weeks: number) => void;
+}
+
+export function WeekStrip({ view, isLoaded, onPage }: WeekStripProps): ReactElement {
+  const { range, days, calendar } = view;
+  const targets = useTargets();
+  const fling = (direction: Directions, weeks: number): ReturnType<typeof Gesture.Fling> =>
+    Gesture.Fling()
+      .direction(direction)
+      .runOnJS(true)
+      .onStart(() => onPage(weeks));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(fling(Directions.RIGHT, -1), fling(Directions.LEFT, 1))}>
+      <View collapsable={false} className="min-h-16 flex-row px-1.5 pb-2">
+        {isLoaded &&
+          daysIn(range).map((day, place) => {
+            const entries = days[day];
+            return (
+              <StripDay
+                key={place}
+                day={day}
+                calendar={calendar}
+                kcal={entries && totalOf(entries).kcal}
+                target={targetOn(day, calendar.today, targets)}
+                isShown={day === view.day}
+              />
+            );
+          })}
+      </View>
+    </GestureDetector>
+  );
+}
