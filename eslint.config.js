@@ -1,6 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
+const noIteratorHelpers = require('./scripts/no-iterator-helpers.cjs');
+
 const SOURCE = ['index.ts', 'src/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}'];
 
@@ -41,6 +43,23 @@ const NO_LOCAL_TIME = [
   'NewExpression[callee.name="Date"][arguments.length>1]',
   'ImportDeclaration[source.value=/^date-fns/]',
 ].map((selector) => ({ selector, message: LOCAL_TIME }));
+
+// Node and the browser have these, so no test would notice.
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Iterator"]',
+  'MemberExpression[object.name="Intl"][property.name=/^(Segmenter|PluralRules|RelativeTimeFormat|ListFormat|DisplayNames|DurationFormat)$/]',
+  // valibot counts graphemes and words with Intl.Segmenter.
+  'MemberExpression[object.name="v"][property.name=/^(graphemes|words|(min|max|not)(Graphemes|Words))$/]',
+].map((selector) => ({ selector, message: 'Hermes lacks this, so it would throw on a phone.' }));
+
+const NO_DROPPED_CAUSE = {
+  selector: 'CatchClause[param=null]',
+  message: 'Keep the cause: report the error, or pass it on.',
+};
+const NEVER = [NO_NETWORK, NO_DROPPED_CAUSE, ...NOT_IN_HERMES];
 
 const EXPO_FETCH = {
   group: ['expo/fetch'],
@@ -83,7 +102,11 @@ module.exports = defineConfig([
   {
     files: SOURCE,
     ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    plugins: { hermes: { rules: { 'no-iterator-helpers': noIteratorHelpers } } },
     rules: {
+      'hermes/no-iterator-helpers': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': [
@@ -97,7 +120,7 @@ module.exports = defineConfig([
           ),
         },
       ],
-      'no-restricted-syntax': ['error', NO_NETWORK, ...NO_LOCAL_TIME],
+      'no-restricted-syntax': ['error', ...NEVER, ...NO_LOCAL_TIME],
       ...restrictImports(DEVICE),
     },
   },
@@ -106,7 +129,7 @@ module.exports = defineConfig([
   {
     files: ['src/lib/time/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', NO_NETWORK] },
+    rules: { 'no-restricted-syntax': ['error', ...NEVER] },
   },
   {
     files: ['*.js', '**/*.cjs', 'plugins/*.js'],

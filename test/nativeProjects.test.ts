@@ -1,16 +1,10 @@
-import { spawnSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-const run = (script, args, options) =>
-  spawnSync(process.execPath, [path.resolve('node_modules', script), ...args], {
-    encoding: 'utf8',
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    ...options,
-  });
+import { runTool } from './support/runTool';
 
 describe('the generated native projects', () => {
   let scratch;
@@ -34,7 +28,9 @@ describe('the generated native projects', () => {
     for (const item of ['package.json', 'app.json', 'plugins', 'src/assets'])
       cpSync(item, path.join(scratch, item), { recursive: true });
     symlinkSync(path.resolve('node_modules'), path.join(scratch, 'node_modules'), 'junction');
-    const { status, stderr } = run('expo/bin/cli', ['prebuild', '--no-install'], { cwd: scratch });
+    const { status, stderr } = runTool('expo/bin/cli', ['prebuild', '--no-install'], {
+      cwd: scratch,
+    });
     if (status !== 0) throw new Error(stderr);
   });
   afterAll(() => rmSync(scratch, { recursive: true, force: true }));
@@ -69,47 +65,26 @@ describe('the generated native projects', () => {
     );
   });
 
-  test('iOS has no push entitlement and shares no files', () => {
+  test('iOS has no entitlement, for push or iCloud, and shares no files', () => {
     expect(read('ios/FoodJournal/FoodJournal.entitlements')).not.toContain('<key>');
     expect(read('ios/FoodJournal/Info.plist')).not.toMatch(
-      /UIFileSharingEnabled|UIBackgroundModes/,
+      /UIFileSharingEnabled|UIBackgroundModes|NSUbiquitous/,
     );
   });
 
   test('iOS flags both data folders for no backup before the app starts', () => {
     expect(read('ios/FoodJournal/AppDelegate.swift')).toMatch(
-      /didFinishLaunching[^]*\["SQLite", "mmkv"\][^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/,
+      /didFinishLaunching[^]*\["SQLite", "mmkv"\][^]*isExcludedFromBackup = true[^]*setResourceValues[^]*return super\.application\(application, didFinishLaunching/,
     );
   });
-});
 
-test('lint refuses the network, push tokens, local time and imports against the grain', () => {
-  const lines = [
-    "import { getExpoPushTokenAsync } from 'expo-notifications';",
-    "import { useState } from 'react';",
-    "import { read } from '@/stores/journal.store';",
-    "void fetch('/');",
-    'void new globalThis.WebSocket();',
-    'void new Date().getHours();',
-  ];
-  const args = ['--stdin', '--stdin-filename', 'src/lib/probe.ts', '--format', 'json'];
-  const [{ messages }] = JSON.parse(
-    run('eslint/bin/eslint.js', args, { input: lines.join('\n') }).stdout,
-  );
-  const reasons = (line) =>
-    messages
-      .filter((m) => m.line === line && m.ruleId.includes('restricted'))
-      .map((m) => m.message)
-      .join();
-  const expected = [
-    'no network',
-    'pure rules',
-    'restricted zone',
-    'no network',
-    'no network',
-    'stale zone',
-  ];
-  expect(lines.map((_, index) => reasons(index + 1))).toEqual(
-    expected.map(expect.stringContaining),
-  );
+  test('iOS adopts scenes, without which iOS 27 stops the app at launch', () => {
+    expect(read('ios/FoodJournal/Info.plist')).toMatch(
+      /<key>UIApplicationSceneManifest<\/key>[^]*<string>EXExpoAppSceneDelegate<\/string>/,
+    );
+    const delegate = read('ios/FoodJournal/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    // The scene starts React Native, and it must start once.
+    expect(delegate).not.toContain('startReactNative');
+  });
 });
