@@ -14,6 +14,8 @@ export default defineConfig({
     launchOptions: LAUNCH,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // Only offline.spec.ts needs the app's files copied into each test's profile.
+    serviceWorkers: 'block',
     actionTimeout: 10_000,
   },
   projects: [

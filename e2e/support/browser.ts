@@ -6,12 +6,17 @@ import { findBrowser } from '../../scripts/browser.cjs';
 
 export const LAUNCH = { executablePath: findBrowser(), args: ['--disable-quic'] };
 
-/** Serves the web build on a free loopback port. */
-export async function serveBuild() {
-  const server = createServer(sirv('dist'));
+/** Serves a web build on a free loopback port. */
+export async function serveBuild(folder = 'dist') {
+  let files = sirv(folder);
+  const server = createServer((request, response) => files(request, response));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return {
     url: `http://127.0.0.1:${server.address().port}`,
+    /** Puts another build in its place. */
+    publish(next) {
+      files = sirv(next);
+    },
     close() {
       server.closeAllConnections();
       server.close();

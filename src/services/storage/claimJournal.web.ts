@@ -1,14 +1,15 @@
+import { keepOfflineCopy, takeUpdate } from './offlineCopy.web';
 import { OpenError } from './storage.types';
 
 /** Long enough for a page that is being reloaded to let go. */
 const PATIENCE = 1500;
+/** From the first screen's paint until its figures are there too. */
+const LAUNCH_TAIL = 1000;
 
 let isHeld = false;
 
-/** The browser lends the database file to one tab. Asking first lets a second tab retry later. */
-export async function claimJournal(): Promise<void> {
-  if (isHeld) return;
-  await new Promise<void>((resolve, reject) => {
+function holdLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
     navigator.locks
       .request('journal', { signal: AbortSignal.timeout(PATIENCE) }, () => {
         resolve();
@@ -16,5 +17,30 @@ export async function claimJournal(): Promise<void> {
       })
       .catch(() => reject(new OpenError('other-tab')));
   });
-  isHeld = true;
+}
+
+function afterLaunch(task: () => void): void {
+  new PerformanceObserver((paints) => {
+    if (paints.getEntriesByName('first-contentful-paint').length > 0) setTimeout(task, LAUNCH_TAIL);
+  }).observe({ type: 'paint', buffered: true });
+}
+
+/** Not an error: the journal works without these, and being offline is a usual cause. */
+function note(cause: unknown): void {
+  console.info('Left for the next launch:', cause);
+}
+
+/** The browser lends the database file to one tab. Asking first lets a second tab retry later. */
+export async function claimJournal(): Promise<void> {
+  if (!isHeld) {
+    await holdLock();
+    isHeld = true;
+    afterLaunch(() => {
+      // Otherwise the browser may clear the journal when the disk runs low.
+      navigator.storage.persist().catch(note);
+      keepOfflineCopy().catch(note);
+    });
+  }
+  // On a retry too, since a newer build may be what the journal needs.
+  await takeUpdate().catch(note);
 }
