@@ -1,3 +1,4 @@
+import { reportError } from '../log.service';
 import { keepOfflineCopy, takeUpdate } from './offlineCopy.web';
 import { OpenError } from './storage.types';
 
@@ -15,7 +16,7 @@ function holdLock(): Promise<void> {
         resolve();
         return new Promise<never>(() => {});
       })
-      .catch(() => reject(new OpenError('other-tab')));
+      .catch((cause) => reject(new OpenError('other-tab', { cause })));
   });
 }
 
@@ -25,11 +26,6 @@ function afterLaunch(task: () => void): void {
   }).observe({ type: 'paint', buffered: true });
 }
 
-/** Not an error: the journal works without these, and being offline is a usual cause. */
-function note(cause: unknown): void {
-  console.info('Left for the next launch:', cause);
-}
-
 /** The browser lends the database file to one tab. Asking first lets a second tab retry later. */
 export async function claimJournal(): Promise<void> {
   if (!isHeld) {
@@ -37,10 +33,10 @@ export async function claimJournal(): Promise<void> {
     isHeld = true;
     afterLaunch(() => {
       // Otherwise the browser may clear the journal when the disk runs low.
-      navigator.storage.persist().catch(note);
-      keepOfflineCopy().catch(note);
+      navigator.storage.persist().catch((cause) => reportError('ask for lasting storage', cause));
+      keepOfflineCopy().catch((cause) => reportError('refresh the offline copy', cause));
     });
   }
   // On a retry too, since a newer build may be what the journal needs.
-  await takeUpdate().catch(note);
+  await takeUpdate().catch((cause) => reportError('take an update', cause));
 }
