@@ -80,7 +80,7 @@ for (const colorScheme of ['light', 'dark']) {
 }
 
 for (const scale of [1, 2]) {
-  test(`R7: no text is clipped at ${scale * 100}% on a screen 320 wide`, async ({ app, page }) => {
+  test(`no text is clipped at ${scale * 100}% on a screen 320 wide`, async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await app.devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
     await tour(app, async (name) => {

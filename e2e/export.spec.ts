@@ -6,7 +6,7 @@ import { expect, test } from './support/test';
 const ago = (days, name = `Day ${days}`, calories = 100) =>
   entry(name, `${plusDays('2026-06-10', -days)}T12:00`, calories);
 
-test('check 9, X1 to X4: the CSV of last week, twice', async ({ app }) => {
+test('the CSV of last week, twice', async ({ app }) => {
   await app.start({
     entries: [ago(1, 'Müsli, "fein"'), ago(1, '=1+1'), ago(1, 'Water', null), ago(20)],
   });
@@ -20,7 +20,7 @@ test('check 9, X1 to X4: the CSV of last week, twice', async ({ app }) => {
   expect(await app.exportCsv('Last week')).toEqual(first);
 });
 
-test('X6: each range counts its own entries', async ({ app }) => {
+test('each range counts its own entries', async ({ app }) => {
   await app.start({ entries: [6, 7, 29, 30].map((days) => ago(days)) });
   await app.openExport('Last week', 'PDF');
   for (const [range, count] of Object.entries({
@@ -40,9 +40,7 @@ test('an empty range has nothing to export', async ({ app }) => {
   await expect(app.button('Generate')).toBeDisabled();
 });
 
-test('X2, X5: the report keeps names as text, and averages as the stats card does', async ({
-  app,
-}) => {
+test('the report keeps names as text, and averages as the stats card does', async ({ app }) => {
   await app.start({
     entries: [ago(2, '<img src=x>', 2000), ago(1, 'Soup', 1000), ago(0, 'Water', null)],
   });
@@ -55,12 +53,16 @@ test('X2, X5: the report keeps names as text, and averages as the stats card doe
     'Wed 10 Jun 2026',
     'Average: 1500 kcal per day',
   ]);
-  await expect(report.locator('.total')).toHaveText(['Total2000', 'Total1000', 'Total—']);
+  await expect(report.locator('.total')).toHaveText([
+    'Total2000',
+    'Total1000',
+    '1 of 1 food has no calories Total—',
+  ]);
   await expect(report).toContainText(/<img src=x>[^]*Over 2 days/);
   await expect(report.locator('img')).toHaveCount(0);
 });
 
-test('S6: entries of one instant cross page boundaries once each', async ({ app }) => {
+test('entries of one instant cross page boundaries once each', async ({ app }) => {
   const entries = Array.from({ length: 2100 }, (_, n) => ago(3, `Food ${n}`));
   await app.start({ entries });
   expect((await app.exportCsv('All data')).rows.map(({ name }) => name)).toEqual(
@@ -69,7 +71,7 @@ test('S6: entries of one instant cross page boundaries once each', async ({ app 
 });
 
 // The fixture fails every test on a request to another origin, or an error in the console.
-test('check 11: adding, searching and exporting work offline', async ({ app, page, context }) => {
+test('adding, searching and exporting work offline', async ({ app, page, context }) => {
   await app.start();
   await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
   await context.setOffline(true);

@@ -25,10 +25,7 @@ test('499 and 10001 are refused, and an empty target is off', async ({ app }) =>
   await expect(app.button('Set a daily target')).toBeVisible();
 });
 
-test('check 8: columns, order and theme show on Today and survive a restart', async ({
-  app,
-  page,
-}) => {
+test('columns, order and theme show on Today and survive a restart', async ({ app, page }) => {
   await app.start({ entries: [soup] });
   await app.tab('Settings');
   await app.tap(app.radio('Dark'));
@@ -46,7 +43,7 @@ test('check 8: columns, order and theme show on Today and survive a restart', as
   await app.tab('Today');
 
   for (const restart of [true, false]) {
-    await expect(sections(app)).toHaveText([/Day streak/, /kcal today/, 'Soup500kcal12:00']);
+    await expect(sections(app)).toHaveText([/Day streak/, /kcal today/, 'Soup12:00500 kcal']);
     await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(6, 6, 7)');
     if (restart) await app.open();
   }
@@ -89,7 +86,7 @@ test('the chosen theme is there before the app has loaded, and System follows th
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(244, 244, 245)');
 });
 
-test('check 10: the browser nudges once', async ({ app, page, context }) => {
+test('the browser nudges once', async ({ app, page, context }) => {
   await context.grantPermissions(['notifications']);
   await page.addInitScript(() => {
     window.sent = [];
@@ -129,8 +126,17 @@ test('deleting all data needs the word, and leaves no name in any database file'
   expect(await hasSecret()).toBe(true);
   await app.open();
   await app.add('Secret cake', '100');
+  await app.tab('History');
+  await app.type('Search entries', 'secret');
+  await app.tab('Today');
+  // With no toast timing out, only the erase can take the Undo away.
+  await page.evaluate(() => {
+    const { setTimeout: start } = window;
+    window.setTimeout = (run, delay, ...more) => start(run, delay >= 5000 ? 1e9 : delay, ...more);
+  });
   await app.swipe('Secret cake');
   await app.tab('Settings');
+  await expect(app.button('Undo')).toBeVisible();
   await app.tap('Delete all data');
   await app.type('Type DELETE to confirm', 'DELET');
   await expect(app.button('Delete everything')).toBeDisabled();
@@ -139,6 +145,28 @@ test('deleting all data needs the word, and leaves no name in any database file'
   await expect(app.text('All data deleted')).toBeVisible();
   await expect(app.button('Undo')).toHaveCount(0);
   await expect(app.field('Daily target')).toHaveValue('');
+  await app.tab('History');
+  await expect(app.field('Search entries')).toHaveValue('');
+  await expect(app.text('No entries yet')).toBeVisible();
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
   expect(await hasSecret()).toBe(false);
+});
+
+test('a target that was refused is told when the user leaves the tab', async ({ app }) => {
+  await app.start({ settings: { dailyTarget: 2000 } });
+  await app.tab('Settings');
+  await app.type('Daily target', '180');
+  await app.tab('Today');
+  await expect(app.text('Not saved. Target must be from 500 to 10000')).toBeInViewport();
+  await expect(app.ring()).toHaveAccessibleName(/of 2000/);
+});
+
+test('the reason for a refused permission is in view, wherever the switch is', async ({ app }) => {
+  await app.start();
+  await app.refuseNotifications();
+  await app.tab('Settings');
+  await app.toggle('Goal nudge').evaluate((row) => row.scrollIntoView({ block: 'end' }));
+  await app.tap(app.toggle('Goal nudge'));
+  await expect(app.text('Notifications are off in system settings')).toBeInViewport({ ratio: 1 });
+  await expect(app.toggle('Goal nudge')).not.toBeChecked();
 });

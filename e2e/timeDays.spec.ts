@@ -5,7 +5,7 @@ import { expect, test } from './support/test';
 const headings = (app) => app.page.getByRole('heading', { level: 2 });
 
 for (const how of ['on return to the app', 'with the screen on']) {
-  test(`T1: the day moves on ${how}`, async ({ app, page }) => {
+  test(`the day moves on ${how}`, async ({ app, page }) => {
     await app.start({
       now: '2026-06-10T23:50+02:00',
       entries: [entry('Soup', '2026-06-10T12:00', 500)],
@@ -25,7 +25,7 @@ for (const how of ['on return to the app', 'with the screen on']) {
   });
 }
 
-test('T2: the day is the local one, east and west of UTC', async ({ app }) => {
+test('the day is the local one, east and west of UTC', async ({ app }) => {
   await app.start({ now: '2026-06-10T00:30+08:00', zone: 'Asia/Shanghai' });
   await app.add('Noodles', '200');
   await app.resume({ now: '2026-06-10T12:30+08:00' });
@@ -37,7 +37,7 @@ test('T2: the day is the local one, east and west of UTC', async ({ app }) => {
   await expect(app.text('Wed 10 Jun')).toBeVisible();
 });
 
-test('T3: a flight moves the day, and the flight home moves it back', async ({ app }) => {
+test('a flight moves the day, and the flight home moves it back', async ({ app }) => {
   await app.start({ now: '2026-06-10T08:00+12:00', zone: 'Pacific/Auckland' });
   await app.add('Toast', '40', '100');
   await app.tab('History');
@@ -63,7 +63,7 @@ test('T3: a flight moves the day, and the flight home moves it back', async ({ a
   ]);
 });
 
-test('T4: a short day is still one day', async ({ app }) => {
+test('a short day is still one day', async ({ app }) => {
   const times = [
     '23T23:59+01:00',
     '24T00:00+01:00',
@@ -88,16 +88,16 @@ test('T4: a short day is still one day', async ({ app }) => {
   expect([name, rows.length]).toEqual(['food-journal-2026-03-24-to-2026-03-30.csv', 4]);
 });
 
-test('T5: the midnight after a clock change parts two days', async ({ app }) => {
+test('the midnight after a clock change parts two days', async ({ app }) => {
   await app.start({ now: '2026-03-08T23:30-04:00', zone: 'America/New_York' });
   await app.add('Toast', '40', '300');
   await app.resume({ now: '2026-03-09T00:30-04:00' });
   await app.add('Milk', '200', '400');
   await app.tab('History');
-  await expect(headings(app).locator('..')).toHaveText(['Today400 kcal', 'Yesterday300 kcal']);
+  await expect(headings(app).locator('../..')).toHaveText(['Today400 kcal', 'Yesterday300 kcal']);
 });
 
-test('T7: entries in a repeated hour keep their order through an edit', async ({ app }) => {
+test('entries in a repeated hour keep their order through an edit', async ({ app }) => {
   await app.start({ now: '2026-10-25T02:45+02:00' });
   await app.add('First', '1', '10');
   await app.resume({ now: '2026-10-25T02:15+01:00' });
@@ -110,7 +110,7 @@ test('T7: entries in a repeated hour keep their order through an edit', async ({
   expect(await app.rowNames()).toEqual(['First', 'Second']);
 });
 
-test('T16: with the clock set back a day, the newest entry can be edited and exported', async ({
+test('with the clock set back a day, the newest entry can be edited and exported', async ({
   app,
   page,
 }) => {

@@ -26,6 +26,7 @@ export const test = base.extend({
 
   async app({ page, context, server, engineZone }, provide) {
     const problems = [];
+    page.on('dialog', (dialog) => page.listenerCount('dialog') === 1 && dialog.accept());
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
     context.on('request', (request) => {
@@ -42,7 +43,17 @@ export const test = base.extend({
       await page.evaluate((name) => (window.deviceZone = name), zone);
     };
 
-    await provide(Object.assign(drive(page, server.url, setZone), { devtools, url: server.url }));
+    const refuseNotifications = async () => {
+      const { targetInfo } = await devtools.send('Target.getTargetInfo');
+      await devtools.send('Browser.setPermission', {
+        permission: { name: 'notifications' },
+        setting: 'denied',
+        browserContextId: targetInfo.browserContextId,
+      });
+    };
+
+    const extras = { devtools, url: server.url, refuseNotifications };
+    await provide(Object.assign(drive(page, server.url, setZone), extras));
     expect(problems).toEqual([]);
   },
 });

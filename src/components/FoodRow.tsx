@@ -33,7 +33,10 @@ export function FoodRow({
 }: FoodRowProps): ReactElement {
   const isStacked = useIsLargeText();
   const facts = [showsPortion && portionLabel(food), ...details];
-  const written = [...facts, showsTime && time].filter(Boolean).join(' · ');
+  const written = [...facts, showsTime && time]
+    // A line breaks between facts, never before "PM" or a unit.
+    .flatMap((fact) => (fact ? fact.replace(/(?<=\d) /g, '\u00a0') : []))
+    .join(' · ');
   const spoken = [food.name, ...facts, showsCalories && caloriesLabel(food.calories), time];
   return (
     <Tap

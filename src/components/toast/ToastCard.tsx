@@ -12,20 +12,23 @@ import type { Toast } from './toasts';
 
 const LIFETIME = 5000;
 
-/** Its time runs only while it `isSeen`, so nothing expires behind a form. */
+/** Its time starts once it `isSeen`, so that what a form has to tell waits for the form to close. */
 export function ToastCard({ toast, isSeen }: { toast: Toast; isSeen: boolean }): ReactElement {
   const { subject, message, note, action, isError, isRunning } = toast;
   const isStacked = useIsLargeText();
   const [isReading, setIsReading] = useState(false);
   useEffect(() => void isScreenReaderOn().then(setIsReading), []);
 
+  const [seen, setSeen] = useState<Toast['subject'] | null>(null);
+  if (isSeen && seen !== subject) setSeen(subject);
+
   const stays = toast.isLasting || (isReading && action !== undefined);
   const close = useEffectEvent(toast.close);
   useEffect(() => {
-    if (stays || isRunning || !isSeen) return;
+    if (stays || isRunning || seen !== subject) return;
     const timer = setTimeout(() => close(), LIFETIME);
     return () => clearTimeout(timer);
-  }, [stays, isRunning, isSeen, subject]);
+  }, [stays, isRunning, seen, subject]);
 
   return (
     <View className="mt-2 min-h-13 flex-row flex-wrap content-center items-center justify-end rounded-3xl bg-raised py-1 pr-2 pl-5 shadow-raised">
