@@ -126,10 +126,11 @@ export function suggest(
   );
 }
 
-/** The food with calories that has this very name, whatever its case and accents. */
+/** The food with calories that has this name. Accents decide only between two such foods. */
 export function knownFood({ favorites, habits }: SuggestionIndex, name: string): Food | undefined {
   const key = searchKey(name);
-  return [...favorites, ...habits].find(
-    (other) => other.key === key && other.food.calories !== null,
-  )?.food;
+  const foods = [...favorites, ...habits]
+    .filter((other) => other.key === key && other.food.calories !== null)
+    .map(({ food }) => food);
+  return foods.find((food) => nameKey(food) === nameKey({ name })) ?? foods[0];
 }

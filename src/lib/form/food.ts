@@ -44,6 +44,9 @@ export const NO_FOOD: FoodState = {
   picked: null,
 };
 
+/** An amount within this many times a food's own portion is taken for a portion of it. */
+const LIKELY_RATIO = 4;
+
 const isOwn = (origin: Origin): boolean => origin === 'typed' || origin === 'saved';
 
 export function isBlank({ text }: FoodState): boolean {
@@ -69,6 +72,8 @@ function follow(state: FoodState): FoodState {
   const { basis, text } = state;
   if (!basis) return state;
   const line = lineOf(state);
+  // The line's own figure is the one that is saved, so the field must not show another.
+  if (line?.calories) return { ...state, text: { ...text, calories: '' } };
   const unit = line?.unit ?? state.unit;
   const portion = parsePortion(line?.portion ?? text.portion);
   if (!state.isPer100 && !portion.ok) return state;
@@ -92,14 +97,15 @@ export function savedFood(food: Food): FoodState {
   });
 }
 
-/** The unit that makes a typed amount most like the food's own portion: 200 g, but 0.2 kg. */
-function likelyUnit(typed: string, food: Food): Unit {
-  const amount = parsePortion(typed);
-  if (!amount.ok) return food.unit;
-  const gap = (unit: Unit): number =>
-    Math.abs(Math.log(sizeOf(amount.value, unit) / sizeOf(food.portionAmount, food.unit)));
-  const units = UNITS.filter((unit) => isSameMeasure(unit, food.unit));
-  return units.reduce((best, unit) => (gap(unit) < gap(best) ? unit : best));
+/** The unit on show, in the food's measure, unless the amount is clearly in the other: 0.2 kg. */
+function likelyUnit({ text, unit: shown }: FoodState, food: Food): Unit {
+  const amount = parsePortion(text.portion);
+  const fits = (unit: Unit): boolean => {
+    if (!amount.ok || !isSameMeasure(unit, food.unit)) return false;
+    const ratio = sizeOf(amount.value, unit) / sizeOf(food.portionAmount, food.unit);
+    return ratio <= LIKELY_RATIO && ratio >= 1 / LIKELY_RATIO;
+  };
+  return UNITS.find(fits) ?? (isSameMeasure(shown, food.unit) ? shown : MEASURES[shown].twin);
 }
 
 function withoutPickedCalories(state: FoodState): FoodState {
@@ -125,7 +131,7 @@ function withPickedCalories(state: FoodState, food: Food): FoodState {
 /** Takes away what a suggestion brought. A unit stays with an amount that was typed for it. */
 function withoutPicked(before: FoodState): FoodState {
   const state = withoutPickedCalories(before);
-  if (state.origin.portion !== 'picked') return state;
+  if (isOwn(state.origin.portion)) return state;
   return {
     ...state,
     text: { ...state.text, portion: '' },
@@ -138,7 +144,7 @@ function withPicked(before: FoodState, food: Food): FoodState {
   const state = withoutPickedCalories(before);
   const { text, origin } = state;
   const filled: FoodState = isOwn(origin.portion)
-    ? { ...state, unit: isOwn(origin.unit) ? state.unit : likelyUnit(text.portion, food) }
+    ? { ...state, unit: isOwn(origin.unit) ? state.unit : likelyUnit(state, food) }
     : {
         ...state,
         text: { ...text, portion: String(food.portionAmount) },
@@ -178,6 +184,8 @@ function typed(state: FoodState, field: keyof FoodText, value: string): FoodStat
   if (field === 'portion') {
     return {
       ...next,
+      // The amount is typed beside the unit on show, which may be that of a line in Name.
+      unit: state.origin.unit === 'none' ? (lineOf(state)?.unit ?? state.unit) : state.unit,
       origin: { ...state.origin, portion: value.trim() === '' ? 'none' : 'typed' },
     };
   }

@@ -61,12 +61,14 @@ export function isStarOn({ star }: Pick<FormState, 'star'>, favorite?: Favorite)
   return star?.isOn !== false || star.favoriteId !== favorite.id;
 }
 
-function followingClock(state: FormState, { now }: Clock): FormState {
+function followingClock(state: FormState, { now, zone }: Clock): FormState {
+  const { when, edited, food } = state;
+  if (when.skipped && when.skippedIn !== zone) {
+    return { ...state, when: { ...when, skipped: undefined, skippedIn: undefined } };
+  }
   const instant = floorToMinute(now);
-  const isHeld = state.when.setBy === 'chosen' || state.edited || !isBlank(state.food);
-  return isHeld || state.when.instant === instant
-    ? state
-    : { ...state, when: { ...state.when, instant } };
+  const isHeld = when.setBy === 'chosen' || edited || !isBlank(food);
+  return isHeld || when.instant === instant ? state : { ...state, when: { ...when, instant } };
 }
 
 function apply(state: FormState, action: FormAction, clock: Clock): FormState {
@@ -113,7 +115,8 @@ export function isDirty(state: FormState, start: FormState): boolean {
   return (
     fingerprint(food) !== fingerprint(start.food) ||
     star !== null ||
-    (when.meal?.isOwn === true && when.meal.type !== start.when.meal?.type) ||
+    (when.meal?.isOwn === true &&
+      when.meal.type !== (start.when.meal?.type ?? start.edited?.mealType)) ||
     (start.when.meal?.isOwn === true && when.meal === null) ||
     (when.instant !== start.when.instant && (when.setBy === 'chosen' || state.edited !== undefined))
   );

@@ -37,11 +37,12 @@ function typedBasis(
 
 function fieldBasis(state: FoodState, amount: number, unit: Unit): Parsed<Basis | null> {
   const { text, basis, isPer100 } = state;
+  // The field only shows a rounded result of the basis, per 100 too.
+  if (basis) return accept(basisIn(basis, unit));
   if (isPer100) {
     const per = { amount: 100, unit: MEASURES[unit].base, isLabel: true };
     return typedBasis(parseLabelCalories(text.calories), per);
   }
-  if (basis) return accept(basisIn(basis, unit));
   return typedBasis(parseCalories(text.calories), { amount, unit, isLabel: false });
 }
 

@@ -14,6 +14,8 @@ export interface WhenState {
   setBy: 'clock' | 'now' | 'chosen';
   /** The time that was asked for, if the clocks skipped it. */
   skipped?: TimeOfDay;
+  /** The zone whose clocks skipped it. */
+  skippedIn?: string;
   /** A date that was typed and is out of range. It blocks Save until another is picked. */
   refusedDay?: DayKey;
   meal: MealChoice | null;
@@ -33,7 +35,13 @@ export function wantedTime({ skipped, instant }: WhenState, zone: string): TimeO
 
 function moved(state: WhenState, choice: TimeChoice, zone: string): WhenState {
   const { instant, skipped, mealType } = choice;
-  const next: WhenState = { instant, skipped, setBy: 'chosen', meal: state.meal };
+  const next: WhenState = {
+    instant,
+    skipped,
+    skippedIn: skipped && zone,
+    setBy: 'chosen',
+    meal: state.meal,
+  };
   if (state.meal?.isOwn) return next;
   if (mealType) return { ...next, meal: { type: mealType, isOwn: false } };
   return wantedTime(next, zone) === wantedTime(state, zone) ? next : { ...next, meal: null };
