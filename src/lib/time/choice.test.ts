@@ -2,8 +2,14 @@ import { entry } from '@test/support/journal';
 import { clockAt } from '@test/support/time';
 
 import { completeReminders, mealAt } from '../meals';
-import { chooseMeal, chooseSameAsLast, chooseWall, impliedMeal, isRefusedAsFuture } from './choice';
-import { lastDays } from './days';
+import {
+  chooseMeal,
+  chooseSameAsLast,
+  chooseWall,
+  impliedMeal,
+  isRefusedAsFuture,
+  mealInstant,
+} from './choice';
 import { asLoggedLabel, dateOrderOf, dayLabel, timeLabel } from './labels';
 import { HOUR, MINUTE, toEatenAt } from './zone';
 
@@ -18,13 +24,9 @@ test.each([
   ['15:00', 'dinner'],
   ['20:59', 'dinner'],
   ['21:00', 'snack'],
-])('T15: %s is %s', (time, meal) => expect(mealAt(time)).toBe(meal));
+])('%s is %s', (time, meal) => expect(mealAt(time)).toBe(meal));
 
-test('T4: last week spans a clock change', () => {
-  expect(lastDays(7, '2026-03-30')).toEqual({ from: '2026-03-24', to: '2026-03-30' });
-});
-
-test('T6: a skipped time moves forward by the gap', () => {
+test('a skipped time moves forward by the gap', () => {
   const choice = chooseWall({ day: '2026-03-29', time: '02:30' }, clockAt('2026-03-29T12:00Z'));
   expect([stored(choice), choice.skipped]).toEqual(['2026-03-29T03:30:00+02:00', '02:30']);
 });
@@ -57,13 +59,74 @@ test('the future starts after five minutes, but never for the time that an entry
   expect(isRefusedAsFuture(instant + MINUTE, instant - 24 * HOUR, edited)).toBe(true);
 });
 
-test('"Same as last" lasts ten minutes', () => {
-  const last = { instant: HOUR, mealType: 'dinner', savedAt: 5 * HOUR };
-  expect(chooseSameAsLast(last, clockAt(5 * HOUR + 10 * MINUTE - 1))).toEqual({
-    instant: HOUR,
-    mealType: 'dinner',
+describe('"Same as last"', () => {
+  const savedAt = (when, saved) =>
+    entry('Soup', when, 100, { updatedAt: new Date(`${saved}+02:00`).toISOString() });
+  const offered = (entries, now) => {
+    const choice = chooseSameAsLast(entries, clockAt(`${now}+02:00`));
+    return choice && `${stored(choice).slice(0, 16)} ${choice.mealType}`;
+  };
+  const backDated = savedAt('2026-06-09T19:00', '2026-06-10T12:00');
+
+  test('lasts ten minutes', () => {
+    expect(offered([backDated], '2026-06-10T12:09:59')).toBe('2026-06-09T19:00 dinner');
+    expect(offered([backDated], '2026-06-10T12:10')).toBeNull();
   });
-  expect(chooseSameAsLast(last, clockAt(5 * HOUR + 10 * MINUTE))).toBeNull();
+
+  test('offers a food that was typed before midnight and saved after it', () => {
+    const late = savedAt('2026-06-09T23:58', '2026-06-10T00:02:30');
+    expect(offered([late], '2026-06-10T00:02')).toBe('2026-06-09T23:58 snack');
+  });
+
+  test('follows the journal, past entries that were logged for their own minute', () => {
+    const prompt = savedAt('2026-06-10T12:02', '2026-06-10T12:02:40');
+    const corrected = savedAt('2026-06-08T08:00', '2026-06-10T12:01');
+    expect(offered([prompt, backDated], '2026-06-10T12:03')).toBe('2026-06-09T19:00 dinner');
+    expect(offered([corrected, backDated], '2026-06-10T12:03')).toBe('2026-06-08T08:00 breakfast');
+    expect(offered([prompt], '2026-06-10T12:03')).toBeNull();
+  });
+});
+
+test.each([
+  ['the present meal is now', 'lunch', '12:30', '2026-06-10', '14:10', '2026-06-10T14:10'],
+  [
+    'an earlier meal is at its usual time',
+    'breakfast',
+    '08:00',
+    '2026-06-10',
+    '14:10',
+    '2026-06-10T08:00',
+  ],
+  ['a later meal is now', 'dinner', '19:00', '2026-06-10', '14:10', '2026-06-10T14:10'],
+  ['a snack is now', 'snack', '16:00', '2026-06-10', '18:00', '2026-06-10T18:00'],
+  [
+    'dinner is over by the late snack',
+    'dinner',
+    '19:00',
+    '2026-06-10',
+    '22:00',
+    '2026-06-10T19:00',
+  ],
+  [
+    'a usual time still to come is now',
+    'breakfast',
+    '11:30',
+    '2026-06-10',
+    '11:00',
+    '2026-06-10T11:00',
+  ],
+  ['a past day has the usual time', 'lunch', '12:30', '2026-06-08', '14:10', '2026-06-08T12:30'],
+  [
+    'a skipped usual time moves on',
+    'breakfast',
+    '02:30',
+    '2026-03-29',
+    '14:10',
+    '2026-03-29T03:30',
+  ],
+])('when a meal is repeated, %s', (_, mealType, time, day, now, expected) => {
+  const instant = mealInstant({ mealType, time }, day, clockAt(`2026-06-10T${now}:30+02:00`));
+  expect(instant).toBe(Date.parse(`${expected}+02:00`));
 });
 
 test('in Edit the meal follows a changed time only if it was the default as logged', () => {

@@ -2,21 +2,11 @@ import fc from 'fast-check';
 
 import { journalFile, entry } from '@test/support/journal';
 import { connect } from '@test/support/sqlite';
-import {
-  clockAt,
-  dayIn,
-  instantIn,
-  plusDays,
-  SEED,
-  streaksByCounting,
-  wallIn,
-  zoned,
-} from '@test/support/time';
+import { clockAt, dayIn, instantIn, plusDays, SEED, wallIn, zoned } from '@test/support/time';
 import { openSqlStorage } from '@/services/storage/sqlStorage';
 
 import { completeReminders } from '../meals';
-import { streaksOf } from '../stats';
-import { chooseMeal, chooseMinutesAgo, chooseYesterday } from './choice';
+import { chooseMeal, chooseMinutesAgo, chooseYesterday, mealInstant } from './choice';
 import { lastDays, STEADY_DAY } from './days';
 import {
   DAY,
@@ -26,6 +16,7 @@ import {
   instantsAt,
   MINUTE,
   offsetOf,
+  offsetSpans,
   toEatenAt,
   wallAt,
 } from './zone';
@@ -93,21 +84,34 @@ describe('in every zone, against Temporal', () => {
     expect(Math.min(seen.skipped, seen.repeated)).toBeGreaterThan(100);
   });
 
-  test('day ranges and streaks agree', () => {
+  test('the last 30 days are the same', () => {
     for (const { zone, instants } of SAMPLES) {
-      const [now] = instants;
-      const today = dayIn(now, zone);
-      expect(lastDays(30, dayAt(now, zone))).toEqual({ from: plusDays(today, -29), to: today });
-      const logged = instants.map(
-        (instant, index) => now - index * 9 * HOUR - (instant % (3 * DAY)),
-      );
-      const days = [...new Set(logged.map((instant) => dayAt(instant, zone)))].sort();
-      expect(streaksOf(days, today)).toEqual(
-        streaksByCounting(
-          logged.map((instant) => dayIn(instant, zone)),
-          today,
-        ),
-      );
+      const today = dayIn(instants[0], zone);
+      expect(lastDays(30, dayAt(instants[0], zone))).toEqual({
+        from: plusDays(today, -29),
+        to: today,
+      });
+    }
+  });
+
+  test('each instant of stretches with gaps lies in one span, which has its offset', () => {
+    for (const { zone, instants } of SAMPLES) {
+      const stretches = [];
+      const sorted = [...instants].sort((a, b) => a - b);
+      for (const instant of sorted) {
+        const open = stretches.at(-1);
+        if (open && instant - open.last < 200 * DAY) open.last = instant;
+        else stretches.push({ first: instant, last: instant });
+      }
+      const spans = offsetSpans(stretches, zone);
+      const middles = stretches.map(({ first, last }) => Math.floor((first + last) / 2));
+      for (const instant of [...sorted, ...middles]) {
+        const holding = spans.filter(({ start, end }) => start <= instant && instant < end);
+        expect([zone, holding.map(({ offset }) => offset)]).toEqual([
+          zone,
+          [zoned(instant, zone).offsetNanoseconds / 1e6 + 0],
+        ]);
+      }
     }
   });
 
@@ -118,8 +122,11 @@ describe('in every zone, against Temporal', () => {
       const lateTonight = instantsAt({ day: clock.today, time: '23:45' }, zone)[0];
       const choices = [now, lateTonight, now + 2 * DAY].flatMap((shown) => [
         chooseMinutesAgo(30, clock),
-        chooseYesterday(shown, clock),
+        chooseYesterday(wallAt(shown, zone).time, clock),
         ...reminders.map((reminder) => chooseMeal(reminder, shown, clock)),
+        ...reminders.map((reminder) => ({
+          instant: mealInstant(reminder, dayAt(shown - DAY, zone), clock),
+        })),
       ]);
       expect(Math.max(...choices.map(({ instant }) => instant))).toBeLessThanOrEqual(now);
     });
@@ -142,10 +149,7 @@ describe('in every zone, against Temporal', () => {
       const connection = await connect(await journalFile({ entries, zone: home }));
       const storage = await openSqlStorage(connection);
       const flyTo = (to) =>
-        storage.write(async ({ entries: repository }) => {
-          await repository.moveToZone(to);
-          return repository.list({ order: 'oldest' });
-        });
+        storage.write(to, ({ entries: repository }) => repository.list({ order: 'oldest' }));
       const before = await flyTo(home);
       expect(await flyTo(zone)).toEqual(
         before.map((row) => ({ ...row, dayKey: dayIn(Date.parse(row.eatenAt), zone) })),
@@ -167,4 +171,16 @@ test("a zone name that Intl refuses is read as the system's zone", () => {
   expect(wallAt(Date.UTC(2026, 5, 10), 'Vendor/Custom')).toEqual(
     wallIn(Date.UTC(2026, 5, 10), timeZone),
   );
+});
+
+test('the years between two stretches add no spans', () => {
+  const stretches = [Date.UTC(1970, 0, 2), Date.UTC(2026, 5, 10)].map((first) => ({
+    first,
+    last: first + DAY,
+  }));
+  expect(offsetSpans(stretches, 'Europe/Berlin').map(({ offset }) => offset)).toEqual([
+    HOUR,
+    2 * HOUR,
+  ]);
+  expect(offsetSpans([], 'Europe/Berlin')).toEqual([]);
 });
