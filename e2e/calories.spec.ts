@@ -70,7 +70,7 @@ test('four known foods take 9 actions, each in view when its turn comes', async 
   await app.save();
   expect(app.actions).toBe(9);
   await expect.poll(app.rowNames).toEqual(['Oats', 'Milk', 'Banana', 'Coffee']);
-  await expect(app.text('Oats').locator('..')).toContainText('08:10');
+  await expect(app.row('Oats')).toContainText('08:10');
   await expect(app.page.getByText(/08:1\d/)).toHaveCount(1);
 });
 

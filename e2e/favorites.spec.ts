@@ -56,10 +56,11 @@ test('a long press edits or removes, and logs nothing', async ({ app }) => {
   await app.tap(app.radio('Any'));
   await app.save();
   await expect(app.row('Greek yogurt')).toContainText('200 g');
+  await expect(app.text('Updated favorite Greek yogurt, 200 g')).toBeVisible();
   await app.tap('Edit or remove Greek yogurt');
   await app.tap('Remove');
   await expect(app.text('No favorites yet')).toBeVisible();
-  await app.tap('Undo');
+  await app.tap(app.undoOf('Removed Greek yogurt'));
   await expect(app.row('Greek yogurt')).toBeVisible();
   expect(await app.stored()).toMatchObject({
     entries: [],
@@ -78,7 +79,7 @@ test('an edit that merges two favorites says so, and can be undone', async ({ ap
   await app.type('Portion', '200');
   await app.save();
   await expect(app.text('Merged two favorites into Pizza, 200 g')).toBeVisible();
-  await expect(app.row('Pizza')).toHaveAccessibleName('Pizza, 200 g, 500 kcal');
+  await expect(app.row('Pizza')).toHaveText(['Pizza200 g500 kcal']);
   await app.tap('Undo');
   await expect(app.row('Pizza')).toHaveCount(2);
   expect(await app.stored()).toEqual(before);

@@ -60,7 +60,7 @@ test('no calories show a dash, and zero shows 0', async ({ app }) => {
   await app.tap(app.radio('ml'));
   await app.save();
   await app.add('Tea', '200', '0');
-  await expect(app.row('Water')).toHaveText('Water500 ml · 12:40—');
+  await expect(app.row('Water')).toHaveText('Water500 ml—12:40');
   await expect(app.row('Tea')).toHaveText('Tea200 g0 kcal');
   await expect(app.ring()).toHaveAccessibleName(/^500 of 2000/);
 });

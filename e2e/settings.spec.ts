@@ -43,7 +43,7 @@ test('columns, order and theme show on Today and survive a restart', async ({ ap
   await app.tab('Today');
 
   for (const restart of [true, false]) {
-    await expect(sections(app)).toHaveText([/Day streak/, /kcal today/, 'Soup12:00500 kcal']);
+    await expect(sections(app)).toHaveText([/Day streak/, /kcal today/, 'Soup500 kcal12:00']);
     await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(6, 6, 7)');
     if (restart) await app.open();
   }

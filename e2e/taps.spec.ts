@@ -5,7 +5,6 @@ import { expect, test } from './support/test';
 const favorites = ['Apple', 'Coffee', 'Pizza'].map((name) => favorite(name, 100, 50));
 const many = (make) => Array.from({ length: 20 }, (_, n) => make(`Food ${n + 10}`));
 const logged = async (app) => (await app.stored()).entries.map(({ name }) => name).sort();
-const undoOf = (app, message) => app.text(message).locator('../..').getByRole('button');
 
 async function tapEverySecond(app, control, times) {
   const spot = await app.spotOf(control);
@@ -95,8 +94,8 @@ test('each Undo undoes what its toast says, and no toast moves', async ({ app })
   await app.tap(app.row('Pizza'));
   expect((await app.text('Logged Pizza to Lunch').boundingBox()).y).toBeLessThan(place.y);
   expect(await app.text('Deleted Burger').boundingBox()).toEqual(place);
-  await app.tap(undoOf(app, 'Logged Pizza to Lunch'));
-  await app.tap(undoOf(app, 'Deleted Burger'));
+  await app.tap(app.undoOf('Logged Pizza to Lunch'));
+  await app.tap(app.undoOf('Deleted Burger'));
   await expect(app.button('Undo')).toHaveCount(0);
   expect(await logged(app)).toEqual(['Burger']);
 });
@@ -127,7 +126,7 @@ test('two removed favorites share one Undo', async ({ app }) => {
     await app.tap(`Edit or remove ${name}`);
     await app.tap('Remove');
   }
-  await app.tap(undoOf(app, 'Removed 2 favorites'));
+  await app.tap(app.undoOf('Removed 2 favorites'));
   await expect.poll(app.rowNames).toEqual(['Apple', 'Coffee', 'Pizza']);
 });
 

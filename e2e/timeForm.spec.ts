@@ -30,7 +30,7 @@ test('an entry for yesterday stays there, and leaves the ring alone', async ({ a
   await shows(app, '2026-06-10', '19:30', 'Dinner');
   await app.type('Calories', '250');
   await app.save();
-  await expect(app.row('Soup')).toHaveAccessibleName('Soup, 300 g, 19:30, 250 kcal');
+  await expect(app.row('Soup')).toHaveAccessibleName('Soup, 300 g, 19:30, 250 kcal, Dinner');
   await expect(app.heading('Yesterday')).toBeVisible();
 });
 

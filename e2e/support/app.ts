@@ -25,6 +25,7 @@ export function drive(page, url, setZone?) {
     /** A row or suggestion, whose name starts with the food's. */
     row: (name) =>
       page.getByRole('button', { name: new RegExp(`^${name.replace(/\W/g, '\\$&')},`) }),
+    undoOf: (message) => app.text(message).locator('../..').getByRole('button'),
     /** A day of the strip. */
     day: (date) => app.row(`Show ${date}`),
     ring: () => page.getByRole('img', { name: /kcal eaten/ }),

@@ -4,6 +4,7 @@ import { twMerge } from 'tailwind-merge';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { caloriesLabel, portionLabel } from '@/lib/food';
+import { totalLabel } from '@/lib/stats';
 import type { Food } from '@/types/journal.types';
 
 import { AppText } from './AppText';
@@ -11,36 +12,34 @@ import { Tap, type TapProps } from './Tap';
 
 interface FoodRowProps extends TapProps {
   food: Food;
-  /** Follow the portion. */
-  details?: (string | false | undefined)[];
-  /** Read out last. */
-  time?: string;
-  /** False where the row above has the same. */
-  showsTime?: boolean;
+  /** Follows the portion. */
+  detail?: string;
+  /** Stands under the calories. */
+  footnote?: string;
+  /** False where the row above has the same. It is still read out. */
+  showsFootnote?: boolean;
   showsPortion?: boolean;
   showsCalories?: boolean;
 }
 
 export function FoodRow({
   food,
-  details = [],
-  time,
-  showsTime = true,
+  detail,
+  footnote,
+  showsFootnote = true,
   showsPortion = true,
   showsCalories = true,
   className,
   ...props
 }: FoodRowProps): ReactElement {
   const isStacked = useIsLargeText();
-  const facts = [showsPortion && portionLabel(food), ...details];
-  const written = [...facts, showsTime && time]
-    // A line breaks between facts, never before "PM" or a unit.
-    .flatMap((fact) => (fact ? fact.replace(/(?<=\d) /g, '\u00a0') : []))
-    .join(' · ');
-  const spoken = [food.name, ...facts, showsCalories && caloriesLabel(food.calories), time];
+  const facts = [showsPortion && portionLabel(food), detail].filter(Boolean);
+  const energy = showsCalories && caloriesLabel(food.calories);
+  // What is written comes first and in its order, so that voice control can match it.
+  const ending = food.calories === null ? [footnote, energy] : [energy, footnote];
   return (
     <Tap
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={[food.name, ...facts, ...ending].filter(Boolean).join(', ')}
       className={twMerge(
         'min-h-14 px-4 py-2',
         !isStacked && 'flex-row items-center gap-3',
@@ -50,14 +49,16 @@ export function FoodRow({
     >
       <View className={isStacked ? undefined : 'flex-1'}>
         <AppText kind="strong">{food.name}</AppText>
-        {written ? <AppText kind="note">{written}</AppText> : null}
+        {facts.length > 0 && <AppText kind="note">{facts.join(' · ')}</AppText>}
       </View>
-      {showsCalories && (
-        <AppText kind="figure">
-          {food.calories ?? '—'}
-          {food.calories !== null && <AppText kind="caption"> kcal</AppText>}
-        </AppText>
-      )}
+      <View className={isStacked ? undefined : 'items-end'}>
+        {showsCalories && (
+          <AppText kind="strong" className="tabular-nums">
+            {totalLabel(food.calories)}
+          </AppText>
+        )}
+        {showsFootnote && footnote ? <AppText kind="note">{footnote}</AppText> : null}
+      </View>
     </Tap>
   );
 }

@@ -24,6 +24,9 @@ export const MEAL_OPTIONS: Option<MealType>[] = MEAL_TYPES.map((meal) => ({
   label: MEALS[meal].name,
 }));
 
+/** Typing replaces a figure that the form put there. */
+const isOffered = (origin: string): boolean => origin === 'picked' || origin === 'saved';
+
 /** The figure to offer back, once the calories of a saved food have followed its portion. */
 function oldFigure({ origin }: FoodState, { total }: Reading, saved?: Food): number | null {
   const old = saved?.calories ?? null;
@@ -85,7 +88,7 @@ export function FoodFields({
         label="Portion"
         placeholder={line?.portion}
         inputMode="decimal"
-        selectTextOnFocus={origin.portion !== 'typed'}
+        selectTextOnFocus={isOffered(origin.portion)}
         returnKeyType="next"
         onSubmitEditing={() => caloriesRef.current?.focus()}
         beside={
@@ -118,7 +121,7 @@ export function FoodFields({
         }
         placeholder={line && total !== null ? String(total) : 'Optional'}
         inputMode={isPer100 ? 'decimal' : 'numeric'}
-        selectTextOnFocus={origin.calories !== 'typed'}
+        selectTextOnFocus={isOffered(origin.calories)}
         returnKeyType="done"
         onSubmitEditing={onSubmit}
         beside={

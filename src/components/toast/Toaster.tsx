@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { placeToasts, type Slots } from '@/lib/toastSlots';
-import { useIsInView } from '@/queries/useIsInView';
 import { lastTap } from '@/stores/lastTap.store';
 
 import { ToastCard } from './ToastCard';
@@ -49,7 +49,7 @@ export function Toaster({ above }: { above: number }): ReactElement {
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height + 8 : 0));
   const bottom = Math.max(above, keyboard);
   const floor = useWindowDimensions().height - bottom;
-  const isSeen = useIsInView();
+  const isSeen = useIsFocused();
 
   // An Undo that came up under the finger would take the next tap on the same food.
   const isUnderFinger = useEffectEvent((place: number): boolean => {

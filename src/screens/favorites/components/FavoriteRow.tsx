@@ -25,7 +25,7 @@ export const FavoriteRow = memo(function FavoriteRow({
     <ListCell {...cell}>
       <FoodRow
         food={favorite}
-        details={[favorite.useCount > 0 && `used ${plural(favorite.useCount, 'time')}`]}
+        detail={favorite.useCount > 0 ? `used ${plural(favorite.useCount, 'time')}` : undefined}
         className="flex-1 pr-1"
         accessibilityHint="Logs it now"
         isOnce

@@ -24,7 +24,8 @@ export const HistoryRow = memo(function HistoryRow({ entry, ...cell }: EntryItem
     <ListCell {...cell}>
       <FoodRow
         food={entry}
-        details={[MEALS[entry.mealType].name, eatenTimeLabel(entry.eatenAt, calendar)]}
+        detail={eatenTimeLabel(entry.eatenAt, calendar)}
+        footnote={MEALS[entry.mealType].name}
         className="flex-1 pr-1"
         accessibilityHint="Edits the entry"
         onPress={() => navigation.navigate('Entry', { edited: entry })}

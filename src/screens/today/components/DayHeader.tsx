@@ -17,16 +17,14 @@ import type { DayView } from '../hooks/useDayView';
 
 function PastBanner({ date }: { date: string }): ReactElement {
   return (
-    <Tap
-      aria-label="Back to today"
-      onPress={() => showDay(null)}
-      className="mx-3 mb-2 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-3xl bg-accent-soft px-4"
-    >
-      <AppText kind="note" className="shrink text-foreground">{`Adding to ${date}`}</AppText>
-      <AppText kind="label" className="font-semibold text-accent-soft-foreground">
-        Back to today
-      </AppText>
-    </Tap>
+    <View className="mx-3 mb-2 flex-row flex-wrap items-center justify-between rounded-3xl bg-accent-soft">
+      <AppText kind="note" className="shrink px-4 text-foreground">{`Adding to ${date}`}</AppText>
+      <Tap onPress={() => showDay(null)} className="justify-center px-4">
+        <AppText kind="label" className="font-semibold text-accent-soft-foreground">
+          Back to today
+        </AppText>
+      </Tap>
+    </View>
   );
 }
 

@@ -66,8 +66,8 @@ export function SwipeRow({ entry, time, showsTime, isFirst }: SwipeRowProps): Re
         <Animated.View style={slide}>
           <FoodRow
             food={entry}
-            time={columns.includes('time') ? time : undefined}
-            showsTime={showsTime}
+            footnote={columns.includes('time') ? time : undefined}
+            showsFootnote={showsTime}
             showsPortion={columns.includes('portion')}
             showsCalories={columns.includes('calories')}
             className={`bg-surface ${isSwiping ? 'active:opacity-100' : ''} ${isFirst ? '' : 'border-t border-separator'}`}
