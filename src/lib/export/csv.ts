@@ -4,10 +4,17 @@ import type { DocumentWriter } from '@/types/export.types';
 
 import { instantOf, wallAt } from '../time/zone';
 
+export const CSV_COLUMNS = ['date', 'time', 'meal', 'name', 'portion', 'unit', 'calories'] as const;
+
 /** Without the byte-order mark, Excel garbles accents. */
-const HEADER = '\ufeffdate,time,meal,name,portion,unit,calories';
-const FORMULA_START = /^[=+\-@＝＋－＠]/;
+const HEADER = `\ufeff${CSV_COLUMNS.join(',')}`;
+/** A name that already looks escaped is escaped too, so that reading it back is never in doubt. */
+const FORMULA_START = /^'*[=+\-@＝＋－＠]/;
 const CRLF = '\r\n';
+
+export function unescapeFormula(cell: string): string {
+  return cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+}
 
 export function createCsvWriter(zone: string): DocumentWriter {
   const chunks = [HEADER];

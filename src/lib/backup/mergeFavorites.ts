@@ -1,0 +1,46 @@
+import isEqual from 'fast-deep-equal';
+
+import type { RestorePlan } from '@/types/backup.types';
+import type { Favorite } from '@/types/journal.types';
+
+import { mergeFavorite } from '../favorites';
+import { isSameFavorite } from '../food';
+
+type FavoritePlan = Pick<RestorePlan, 'newFavorites' | 'mergedFavorites'>;
+
+const isUsedLater = (a: Favorite, b: Favorite): boolean =>
+  (a.lastUsedAt ?? '') > (b.lastUsedAt ?? '');
+
+/** Uses are not added up, or restoring twice would count them twice. */
+function update(own: Favorite, other: Favorite): Favorite {
+  return {
+    ...mergeFavorite(own, other),
+    id: own.id,
+    useCount: Math.max(own.useCount, other.useCount),
+    lastUsedAt: (isUsedLater(other, own) ? other : own).lastUsedAt,
+  };
+}
+
+export function mergeFavorites(stored: Favorite[], incoming: Favorite[]): FavoritePlan {
+  const byId = new Map(stored.map((favorite) => [favorite.id, favorite]));
+  const incomingIds = new Set(incoming.map(({ id }) => id));
+  const merged = new Map<string, Favorite>();
+  const newFavorites: Favorite[] = [];
+
+  for (const favorite of incoming) {
+    const own = byId.get(favorite.id);
+    if (own) {
+      // A favorite has no time of edit, so only a later use shows that the file's is the newer.
+      const isNewer = isUsedLater(favorite, own) && isSameFavorite(own, favorite);
+      if (isNewer) merged.set(own.id, update(own, favorite));
+      continue;
+    }
+    const twin = stored.find((other) => isSameFavorite(other, favorite));
+    if (!twin) newFavorites.push(favorite);
+    else if (!incomingIds.has(twin.id)) {
+      merged.set(twin.id, update(merged.get(twin.id) ?? twin, favorite));
+    }
+  }
+  const mergedFavorites = [...merged.values()].filter((one) => !isEqual(one, byId.get(one.id)));
+  return { newFavorites, mergedFavorites };
+}

@@ -1,0 +1,99 @@
+import isEqual from 'fast-deep-equal';
+import * as v from 'valibot';
+
+import type {
+  BackupContents,
+  Pace,
+  PortableSettings,
+  Refusal,
+  Unreadable,
+} from '@/types/backup.types';
+
+import { parseSettings } from '../settings';
+import { excerpt } from './excerpt';
+import { FORMAT, GARBLED, refuseFile, VERSION } from './format';
+import { inPages } from './inPages';
+import { createRowSchemas, type Schema } from './rowSchemas';
+
+const json = v.pipe(v.string(), v.parseJson());
+const stamp = v.object({
+  format: v.literal(FORMAT),
+  version: v.pipe(v.union([v.number(), v.string()]), v.toNumber(), v.minValue(1)),
+});
+const list = v.array(v.unknown());
+const named = v.object({ name: v.pipe(v.string(), v.nonEmpty()) });
+
+function readSettings(written: Record<string, unknown>, faults: Unreadable[]): PortableSettings {
+  const { lastNudgeDay: _, ...settings } = parseSettings(JSON.stringify(written));
+  for (const [key, value] of Object.entries(settings)) {
+    if (key in written && !isEqual(written[key], value)) {
+      faults.push({ place: `Setting ${key}`, cause: 'Its value is not one that the app offers' });
+    }
+  }
+  return settings;
+}
+
+export async function readBackup(text: string, pace: Pace): Promise<BackupContents | Refusal> {
+  if (text.includes(GARBLED)) {
+    return refuseFile('This backup has garbled letters. Use the original, or save it as UTF-8.');
+  }
+  const parsed = v.safeParse(json, text);
+  if (!parsed.success) {
+    return refuseFile('This backup is cut short or damaged: it is not whole JSON. Copy it again.');
+  }
+  const stamped = v.safeParse(stamp, parsed.output);
+  if (!stamped.success) return refuseFile('This JSON file is not a backup from this app.');
+  if (stamped.output.version > VERSION) {
+    return refuseFile('This backup is from a newer version of the app. Update the app first.');
+  }
+
+  const schemas = createRowSchemas();
+  const outline = v.object({
+    madeOn: schemas.day,
+    settings: v.record(v.string(), v.unknown()),
+    pastTargets: list,
+    reminders: list,
+    favorites: list,
+    entries: list,
+  });
+  const whole = v.safeParse(outline, parsed.output, { abortEarly: true });
+  if (!whole.success) {
+    return refuseFile(`This backup is damaged: "${v.getDotPath(whole.issues[0])}" can't be read.`);
+  }
+  const file = whole.output;
+  if (file.entries.length === 0) return refuseFile('This backup has no entries.');
+
+  const unreadable: Unreadable[] = [];
+  async function readRows<Row>(
+    noun: string,
+    rows: unknown[],
+    schema: Schema<Row>,
+    key: keyof Row & string,
+    rowPace: Pace = () => pace(1),
+  ): Promise<Row[]> {
+    const read = new Map<unknown, Row>();
+    await inPages(rows, rowPace, (page, start) =>
+      page.forEach((row, index) => {
+        const { success, output, issues } = v.safeParse(schema, row, { abortEarly: true });
+        if (success && !read.has(output[key])) return void read.set(output[key], output);
+        const name = v.is(named, row) ? `, ${excerpt(row.name)}` : '';
+        const cause = issues?.[0].message ?? `An earlier one has the same "${key}"`;
+        unreadable.push({ place: `${noun} ${start + index + 1}${name}`, cause });
+      }),
+    );
+    return [...read.values()];
+  }
+
+  return {
+    kind: 'backup',
+    madeOn: file.madeOn,
+    entries: await readRows('Entry', file.entries, schemas.entry, 'id', pace),
+    favorites: await readRows('Favorite', file.favorites, schemas.favorite, 'id'),
+    pastTargets: (
+      await readRows('Past target', file.pastTargets, schemas.pastTarget, 'until')
+    ).sort((a, b) => (a.until < b.until ? -1 : 1)),
+    reminders: await readRows('Reminder', file.reminders, schemas.reminder, 'mealType'),
+    settings: readSettings(file.settings, unreadable),
+    unreadable,
+  };
+}

@@ -1,0 +1,158 @@
+// The rows of a backup. Each figure passes the rule of the field in which it was typed.
+import * as v from 'valibot';
+
+import type { PortableReminder } from '@/types/backup.types';
+import {
+  MEAL_TYPES,
+  UNITS,
+  type EntryRecord,
+  type Favorite,
+  type Food,
+  type PastTarget,
+} from '@/types/journal.types';
+
+import { scaleCalories } from '../food';
+import {
+  parseCalories,
+  parseLabelCalories,
+  parsePortion,
+  parseStoredName,
+  parseTarget,
+  type Parsed,
+} from '../validation';
+import { isDayKey, YEAR_LIMITS } from './calendar';
+import { remember } from './remember';
+
+export type Schema<Row> = v.GenericSchema<unknown, Row>;
+
+export const UNIT_RULE = 'Unit must be g, kg, ml or l';
+export const MEAL_RULE = 'Meal must be breakfast, lunch, dinner or snack';
+
+const CLOCK = '(?:[01]\\d|2[0-3]):[0-5]\\d';
+const MOMENT = new RegExp(
+  `^(.{10})[T ](${CLOCK})(:[0-5]\\d)?(\\.\\d{1,9})?(?:Z|([+-](?:0\\d|1[0-4])):?([0-5]\\d))$`,
+);
+
+function byRule<In, Out>(rule: (input: In) => Parsed<Out>): v.RawTransformAction<In, Out> {
+  return v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    const parsed = rule(dataset.value);
+    if (parsed.ok) return parsed.value;
+    addIssue({ message: parsed.message });
+    return NEVER;
+  });
+}
+
+/** JSON's point is never a thousands mark, so 1.234 must not reach a rule as it is typed. */
+const asTyped = (figure: number | string): string =>
+  typeof figure === 'string' ? figure : String(figure).replace(/\.\d{3}$/, '$&0');
+
+function figure<Out>(label: string, rule: (text: string) => Parsed<Out>): Schema<Out> {
+  return v.pipe(
+    v.union([v.number(), v.pipe(v.string(), v.nonEmpty())], `${label} must be a number`),
+    byRule(remember((input: number | string) => rule(asTyped(input)))),
+  );
+}
+
+/** Calories that are not those of the basis were edited in the file, and are the new basis. */
+function withTrueBasis<Row extends Food>(food: Row): Row {
+  const { basis, portionAmount, unit, calories } = food;
+  const isTrue = basis === null || scaleCalories(basis, portionAmount, unit) === calories;
+  return isTrue ? food : { ...food, basis: null };
+}
+
+interface RowSchemas {
+  day: Schema<string>;
+  entry: Schema<EntryRecord>;
+  favorite: Schema<Favorite>;
+  pastTarget: Schema<PastTarget>;
+  reminder: Schema<PortableReminder>;
+}
+
+/** Made for each file, since they remember what they have read. */
+export function createRowSchemas(): RowSchemas {
+  const isDay = remember(isDayKey);
+  const DAY_RULE = `Date must be a day ${YEAR_LIMITS}`;
+  const day = v.pipe(v.string(DAY_RULE), v.check(isDay, DAY_RULE));
+
+  const moment = (key: string, form: 'local' | 'utc'): Schema<string> => {
+    const message = `${key} must be a date ${YEAR_LIMITS}, with a time and its offset`;
+    const read = (text: string): Parsed<string> => {
+      const [, date, time, seconds = ':00', fraction = '', hours = '+00', minutes = '00'] =
+        MOMENT.exec(text) ?? [];
+      if (date === undefined || !isDay(date)) return { ok: false, message };
+      const offset = `${hours}:${minutes}`;
+      if (form === 'local') return { ok: true, value: `${date}T${time}:00${offset}` };
+      if (text.length === 24 && text[10] === 'T' && fraction.length === 4 && text.endsWith('Z')) {
+        return { ok: true, value: text };
+      }
+      const milliseconds = (fraction || '.').padEnd(4, '0').slice(0, 4);
+      const instant = Date.parse(`${date}T${time}${seconds}${milliseconds}${offset}`);
+      return { ok: true, value: new Date(instant).toISOString() };
+    };
+    return v.pipe(v.string(message), byRule(read));
+  };
+
+  const row = <Fields extends v.ObjectEntries>(
+    fields: Fields,
+  ): v.ObjectSchema<Fields, v.ErrorMessage<v.ObjectIssue>> =>
+    v.object(fields, ({ expected }) =>
+      expected === 'Object' ? 'Its fields are missing' : `${expected} is missing`,
+    );
+
+  const ID_RULE = 'Its id is not one that the app makes';
+  const unit = v.picklist(UNITS, UNIT_RULE);
+  const mealType = v.picklist(MEAL_TYPES, MEAL_RULE);
+  const portion = figure('Portion', parsePortion);
+  const calories = figure('Calories', parseCalories);
+  const basis = (isLabel: boolean, typed: Schema<number | null>): Schema<Food['basis']> =>
+    row({
+      calories: v.pipe(typed, v.number('Calories must be a number')),
+      amount: isLabel ? v.pipe(portion, v.value(100, 'A label is for 100 g or ml')) : portion,
+      unit: isLabel ? v.picklist(['g', 'ml'], 'A label is for 100 g or ml') : unit,
+      isLabel: v.literal(isLabel, 'isLabel must be true or false'),
+    });
+  const labelBasis = basis(true, figure('Calories', parseLabelCalories));
+  const typedBasis = basis(false, calories);
+  const isOfLabel = (input: unknown): boolean => Object(input).isLabel === true;
+  const food = {
+    id: v.pipe(v.string(ID_RULE), v.regex(/^[\w-]{1,64}$/, ID_RULE)),
+    name: v.pipe(v.string('Name required'), byRule(remember(parseStoredName))),
+    portionAmount: portion,
+    unit,
+    calories: v.nullable(calories),
+    basis: v.nullish(
+      v.lazy((input) => (isOfLabel(input) ? labelBasis : typedBasis)),
+      null,
+    ),
+  };
+  const COUNT_RULE = 'useCount must be a whole number';
+
+  return {
+    day,
+    entry: v.pipe(
+      row({
+        ...food,
+        mealType,
+        eatenAt: moment('eatenAt', 'local'),
+        createdAt: moment('createdAt', 'utc'),
+        updatedAt: moment('updatedAt', 'utc'),
+      }),
+      v.transform((entry) => withTrueBasis(entry)),
+    ),
+    favorite: v.pipe(
+      row({
+        ...food,
+        mealType: v.nullable(mealType),
+        useCount: v.pipe(v.number(COUNT_RULE), v.safeInteger(COUNT_RULE)),
+        lastUsedAt: v.nullable(moment('lastUsedAt', 'utc')),
+      }),
+      v.transform((favorite) => withTrueBasis(favorite)),
+    ),
+    pastTarget: row({ until: day, target: v.nullable(figure('Target', parseTarget)) }),
+    reminder: row({
+      mealType,
+      enabled: v.boolean('enabled must be true or false'),
+      time: v.pipe(v.string(), v.regex(new RegExp(`^${CLOCK}$`), 'Time must be like 08:00')),
+    }),
+  };
+}
