@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import type { Refusal } from '@/types/backup.types';
 
 import { CSV_COLUMNS } from '../export/csv';
-import { refuseFile } from './format';
+import { MAX_ROWS, refuseFile, TOO_MANY_ROWS } from './format';
 
 export type CsvColumn = (typeof CSV_COLUMNS)[number];
 
@@ -67,7 +67,13 @@ export function readTable(file: string): CsvTable | Refusal {
 
   const below = text.slice(text.split('\n', index + 1).join('\n').length + 1);
   const body = header.includes(`${separator} `) ? closeUp(below, separator) : below;
-  const { data, errors } = Papa.parse<string[]>(body, { delimiter: separator, newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(body, {
+    delimiter: separator,
+    newline: '\n',
+    preview: MAX_ROWS + 2,
+  });
+  // The last line end is followed by one empty row.
+  if (data.length > MAX_ROWS + 1) return refuseFile(TOO_MANY_ROWS);
   const misquoted = new Set(errors.map(({ row }) => row));
   const namedWidth = names.findLastIndex((name) => name !== '') + 1;
 
@@ -91,7 +97,7 @@ export function readTable(file: string): CsvTable | Refusal {
     lastLine = line + (content.includes('\n') ? content.split('\n').length - 1 : 0);
     // An open quote runs to the end of the file, and takes its last line end along.
     if (position === data.length - 1 && content.endsWith('\n')) lastLine--;
-    if (content.trim() === '' || isHeader(cells)) return;
+    if (!/[\p{L}\p{N}]/u.test(content) || isHeader(cells)) return;
     rows.push({ line, lastLine, cells, fault: faultOf(cells, position) });
   });
   const cell: CsvTable['cell'] = ({ cells }, column) => cells[names.indexOf(column)]?.trim() ?? '';

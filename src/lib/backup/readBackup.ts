@@ -11,7 +11,7 @@ import type {
 
 import { parseSettings } from '../settings';
 import { excerpt } from './excerpt';
-import { FORMAT, GARBLED, refuseFile, VERSION } from './format';
+import { FORMAT, GARBLED, MAX_ROWS, refuseFile, TOO_MANY_ROWS, VERSION } from './format';
 import { inPages } from './inPages';
 import { createRowSchemas, type Schema } from './rowSchemas';
 
@@ -20,7 +20,7 @@ const stamp = v.object({
   format: v.literal(FORMAT),
   version: v.pipe(v.union([v.number(), v.string()]), v.toNumber(), v.minValue(1)),
 });
-const list = v.array(v.unknown());
+const list = v.custom<unknown[]>(Array.isArray);
 const named = v.object({ name: v.pipe(v.string(), v.nonEmpty()) });
 
 function readSettings(written: Record<string, unknown>, faults: Unreadable[]): PortableSettings {
@@ -62,6 +62,8 @@ export async function readBackup(text: string, pace: Pace): Promise<BackupConten
   }
   const file = whole.output;
   if (file.entries.length === 0) return refuseFile('This backup has no entries.');
+  const lists = [file.entries, file.favorites, file.pastTargets, file.reminders];
+  if (lists.some(({ length }) => length > MAX_ROWS)) return refuseFile(TOO_MANY_ROWS);
 
   const unreadable: Unreadable[] = [];
   async function readRows<Row>(

@@ -37,6 +37,7 @@ test.each([
   ['with a 12-hour clock', timed('8:10:00 a.m.', '7:05\u202fPM')],
   ['with times as shares of a day', timed('0.340277778', '0.795138889')],
   ['with formatted numbers', swap(['0.25', '2.5E-01'], ['1310', '"1,310.00"'])],
+  ['with thousands marks that its decimals explain', swap(['1500', '"1,500"'])],
   ['in other letter case', swap([HEADER, HEADER.toUpperCase()], ['snack', 'Snacks'], ['kg', 'KG'])],
   [
     'with columns moved and added',
@@ -142,6 +143,10 @@ test.each([
   [`${HEADER}\r\n`, 'no entries'],
 ])('the table %j is refused, with the cause', async (content, cause) => {
   expect(await read(content)).toEqual({ kind: 'refused', message: expect.stringContaining(cause) });
+});
+
+test('more rows than the limit are refused', async () => {
+  expect((await read(`${HEADER}\n${'x\n'.repeat(500_001)}`)).message).toContain('500000 rows');
 });
 
 test('any export reads back as what it showed', () => {

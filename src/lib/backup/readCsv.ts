@@ -9,6 +9,7 @@ import { parseCalories, parseName, parsePortion, type Parsed } from '../validati
 import { YEAR_LIMITS } from './calendar';
 import { readDay, readTime, settleDateOrder } from './csvDates';
 import { asCsvId } from './csvIds';
+import { decimalMarkOf, plainNumber } from './csvNumbers';
 import { readTable, type CsvColumn } from './csvTable';
 import { excerpt } from './excerpt';
 import { GARBLED, refuseFile } from './format';
@@ -26,14 +27,6 @@ export interface CsvOptions {
 }
 
 const NOT_UTF8 = 'Its letters are garbled. Save the file as “CSV UTF-8”';
-
-/** Undoes a spreadsheet's number formats, where they can mean only one thing. */
-function plainNumber(text: string): string {
-  if (text.length > 30) return text;
-  if (/^\d([.,]\d+)?e[+-]?\d\d?$/i.test(text)) return String(Number(text.replace(',', '.')));
-  const [, mark] = /^\d{1,3}([.,])\d{3}(?!\1)[.,]\d+$/.exec(text) ?? [];
-  return mark ? text.replace(mark, '') : text;
-}
 
 const found = <T>(value: T | null | undefined, message: string): Parsed<T> =>
   value === null || value === undefined ? { ok: false, message } : { ok: true, value };
@@ -59,9 +52,11 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
   const { rows, cell } = table;
   if (rows.length === 0) return refuseFile('This CSV has no entries.');
 
-  const order = options.dateOrder ?? settleDateOrder(new Set(rows.map((row) => cell(row, 'date'))));
+  const column = (name: CsvColumn): Set<string> => new Set(rows.map((row) => cell(row, name)));
+  const order = options.dateOrder ?? settleDateOrder(column('date'));
   if (typeof order !== 'string') return order;
 
+  const mark = decimalMarkOf(column('portion'));
   const rules = {
     date: cellRule((date) =>
       found(readDay(date, order), `Date must be a day ${YEAR_LIMITS}, like 2027-01-31`),
@@ -69,14 +64,14 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
     time: cellRule((time) => found(readTime(time), 'Time must be like 19:05 or 7:05 PM')),
     meal: cellRule((meal) => found(mealOf(meal), MEAL_RULE)),
     name: cellRule((name) => parseName(unescapeFormula(name))),
-    portion: cellRule((portion) => parsePortion(plainNumber(portion))),
+    portion: cellRule((portion) => parsePortion(plainNumber(portion, mark))),
     unit: cellRule((unit) =>
       found(
         UNITS.find((known) => known === unit.toLowerCase()),
         UNIT_RULE,
       ),
     ),
-    calories: cellRule((calories) => parseCalories(plainNumber(calories))),
+    calories: cellRule((calories) => parseCalories(plainNumber(calories, mark))),
   } satisfies Record<CsvColumn, unknown>;
 
   const { zone, now, newId } = options;
@@ -99,7 +94,7 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
         row.fault ||
         !(day.ok && time.ok && meal.ok && name.ok && portion.ok && unit.ok && calories.ok)
       ) {
-        const failed = CSV_COLUMNS.map((column) => rules[column](cell(row, column))).find(
+        const failed = CSV_COLUMNS.map((key) => rules[key](cell(row, key))).find(
           (parsed) => !parsed.ok,
         );
         const { line, lastLine } = row;
