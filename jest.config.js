@@ -5,7 +5,7 @@ const supportsReactCompiler = require('./app.json').expo.experiments.reactCompil
 
 const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 const UNCOMPILED =
-  '(jest-)?react-native|@react-native|@react-navigation|expo|@expo|heroui-native|uniwind|p-timeout|react-error-boundary';
+  '(jest-)?react-native|@react-native|@react-navigation|expo|@expo|heroui-native|uniwind|p-timeout|@exodus/bytes|react-error-boundary';
 const PURE = ['src/lib/**', 'src/services/storage', 'test'].map(
   (dir) => `<rootDir>/${dir}/*.test.ts`,
 );
@@ -44,7 +44,7 @@ module.exports = {
       displayName: 'rules',
       testMatch: PURE,
       moduleNameMapper: ALIASES,
-      transformIgnorePatterns: ['node_modules/(?!expo/)'],
+      transformIgnorePatterns: ['node_modules/(?!expo/|@exodus/bytes)'],
     },
     phone('ios', 'android'),
     phone('android', 'ios'),

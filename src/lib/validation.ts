@@ -14,7 +14,7 @@ export const CALORIE_LIMITS: Limits = { min: 0, max: 10_000 };
 const MAX_PORTION = 100_000;
 /** Pure fat has 900 kcal in 100 g, so more than this is a figure in kJ or for a whole pack. */
 const MAX_LABEL_CALORIES = 1000;
-const MAX_NAME_LENGTH = 80;
+export const MAX_NAME_LENGTH = 80;
 const MAX_SEARCH_LENGTH = 200;
 /** In UTF-16 units. The longest emoji take about half of it. */
 const MAX_CHARACTER_SIZE = 32;

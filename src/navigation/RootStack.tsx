@@ -6,13 +6,12 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useUniwind } from 'uniwind';
 
 import { followDevice } from '@/actions/device.actions';
 import { useTone } from '@/components/Icon';
 import { EntryScreen } from '@/screens/entry/Entry.screen';
-import { ExportScreen } from '@/screens/export/Export.screen';
 import { EditFavoriteScreen } from '@/screens/favorites/EditFavorite.screen';
 import { FavoritesScreen } from '@/screens/favorites/Favorites.screen';
 import { HistoryScreen } from '@/screens/history/History.screen';
@@ -27,6 +26,12 @@ import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+/* eslint-disable @typescript-eslint/no-require-imports -- keeps their parsers out of the launch */
+const exportScreen = (): ComponentType => require('@/screens/export/Export.screen').ExportScreen;
+const restoreScreen = (): ComponentType =>
+  require('@/screens/restore/Restore.screen').RestoreScreen;
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** Leaving the tab leaves a past day. A form that opens over the tab does not. */
 const RETURN_TO_TODAY = {
@@ -67,7 +72,8 @@ export function RootStack(): ReactElement {
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Entry" component={EntryScreen} />
           <Stack.Screen name="Favorite" component={EditFavoriteScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Export" getComponent={exportScreen} />
+          <Stack.Screen name="Restore" getComponent={restoreScreen} />
           <Stack.Screen name="Erase" component={EraseScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -65,3 +65,19 @@ export interface RestorePlan {
   reminders: PortableReminder[];
   settings: Partial<PortableSettings>;
 }
+
+export interface Summary {
+  canRestore: boolean;
+  headline: string;
+  /** With the year, since a misread date shows here. */
+  span: string | null;
+  details: string[];
+}
+
+export interface Preview extends Summary {
+  kind: 'preview';
+  contents: FileContents;
+}
+
+/** What is known of a picked file before anything is written. */
+export type Finding = Preview | Refusal | DateQuestion;

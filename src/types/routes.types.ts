@@ -15,6 +15,7 @@ export type RootRoutes = {
   Entry: FormStart;
   Favorite: { favorite: Favorite };
   Export: undefined;
+  Restore: undefined;
   Erase: undefined;
 };
 

@@ -4,6 +4,9 @@ export const cache = {};
 export function resetFiles() {
   Object.assign(cache, {
     files: new Map(),
+    /** The user's own files, by the content URI that Android's picker gives. */
+    documents: new Map(),
+    reads: 0,
     folders: new Set(),
     shared: [],
     printJobs: [],
@@ -44,6 +47,15 @@ class File {
   }
   create({ overwrite } = {}) {
     put(this.uri, '', overwrite);
+  }
+  get size() {
+    return (cache.files.get(this.uri) ?? cache.documents.get(this.uri))?.length ?? null;
+  }
+  async bytes() {
+    const content = cache.files.get(this.uri) ?? cache.documents.get(this.uri);
+    if (content === undefined) throw new Error('No such file');
+    cache.reads++;
+    return new Uint8Array(Buffer.from(content));
   }
   write(content) {
     put(this.uri, content, true);

@@ -4,6 +4,7 @@ import { version } from 'react-native/package.json';
 import { resetDialogs } from './androidDialogs';
 import { resetDevice } from './device';
 import { resetDisk } from './disk';
+import { resetPicker } from './documentPicker';
 import { resetFiles } from './files';
 import { resetNotifications } from './notifications';
 
@@ -12,6 +13,15 @@ jest.mock('react-native-mmkv', () => jest.requireActual('./disk').mmkv);
 jest.mock('expo-localization', () => jest.requireActual('./device').localization);
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').notifications);
 jest.mock('expo-file-system', () => jest.requireActual('./files').fileSystem);
+jest.mock('expo-document-picker', () => jest.requireActual('./documentPicker').documentPicker);
+// A phone has no Buffer, and with one this library takes Expo's TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
 jest.mock('expo-print', () => jest.requireActual('./files').print);
 jest.mock('expo-sharing', () => jest.requireActual('./files').sharing);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -55,6 +65,7 @@ beforeEach(async () => {
   resetDevice();
   resetNotifications();
   resetFiles();
+  resetPicker();
   resetDialogs();
   await resetDisk();
   jest.useFakeTimers({

@@ -1,6 +1,7 @@
 import { currentToasts } from '@/components/toast/toasts';
 import { queryClient } from '@/queries/client';
 import { useArrivals } from '@/stores/arrivals.store';
+import { useBackup } from '@/stores/backup.store';
 import { useClock, refreshClock } from '@/stores/clock.store';
 import { useJournal } from '@/stores/journal.store';
 import { lastTap } from '@/stores/lastTap.store';
@@ -19,6 +20,7 @@ import { journalFile } from './journal';
 const STORES = [
   lastTap,
   useArrivals,
+  useBackup,
   useClock,
   useJournal,
   useNotices,

@@ -3,22 +3,13 @@ import isEqual from 'fast-deep-equal';
 import type { RestorePlan } from '@/types/backup.types';
 import type { Favorite } from '@/types/journal.types';
 
-import { mergeFavorite } from '../favorites';
-import { isSameFavorite } from '../food';
+import { isSameFavorite, mergeFavorite } from '../favorites';
 
 type FavoritePlan = Pick<RestorePlan, 'newFavorites' | 'mergedFavorites'>;
 
-const isUsedLater = (a: Favorite, b: Favorite): boolean =>
-  (a.lastUsedAt ?? '') > (b.lastUsedAt ?? '');
-
 /** Uses are not added up, or restoring twice would count them twice. */
 function update(own: Favorite, other: Favorite): Favorite {
-  return {
-    ...mergeFavorite(own, other),
-    id: own.id,
-    useCount: Math.max(own.useCount, other.useCount),
-    lastUsedAt: (isUsedLater(other, own) ? other : own).lastUsedAt,
-  };
+  return { ...mergeFavorite(own, other), useCount: Math.max(own.useCount, other.useCount) };
 }
 
 export function mergeFavorites(stored: Favorite[], incoming: Favorite[]): FavoritePlan {
@@ -31,8 +22,8 @@ export function mergeFavorites(stored: Favorite[], incoming: Favorite[]): Favori
     const own = byId.get(favorite.id);
     if (own) {
       // A favorite has no time of edit, so only a later use shows that the file's is the newer.
-      const isNewer = isUsedLater(favorite, own) && isSameFavorite(own, favorite);
-      if (isNewer) merged.set(own.id, update(own, favorite));
+      const isNewer = (favorite.lastUsedAt ?? '') > (own.lastUsedAt ?? '');
+      if (isNewer && isSameFavorite(own, favorite)) merged.set(own.id, update(own, favorite));
       continue;
     }
     const twin = stored.find((other) => isSameFavorite(other, favorite));

@@ -3,7 +3,7 @@ import type { PastTarget } from '@/types/journal.types';
 import type { DayKey } from '@/types/time.types';
 
 import { targetOn } from '../targets';
-import { DAY } from '../time/zone';
+import { shiftDay } from '../time/days';
 
 interface Days {
   today: DayKey;
@@ -11,9 +11,6 @@ interface Days {
   logged: Set<DayKey>;
   inFile: Set<DayKey>;
 }
-
-const dayBefore = (day: DayKey): DayKey =>
-  new Date(Date.parse(day) - DAY).toISOString().slice(0, 10);
 
 /**
  * The past targets to store, so that each day keeps the target of the journal in which it was
@@ -23,7 +20,7 @@ export function mergeTargets(own: Journal, file: BackupContents, days: Days): Pa
   const { today, logged, inFile } = days;
   const [firstLogged = today] = [...logged].sort();
   const targetIn = ({ pastTargets, settings }: Journal, day: DayKey): number | null =>
-    targetOn(day, pastTargets, settings.dailyTarget);
+    targetOn(day, today, { past: pastTargets, present: settings.dailyTarget });
 
   const targetOf = (day: DayKey): number | null => {
     const here = targetIn(own, day);
@@ -36,7 +33,7 @@ export function mergeTargets(own: Journal, file: BackupContents, days: Days): Pa
   const ends = new Set([
     ...stored.keys(),
     ...file.pastTargets.map(({ until }) => until),
-    ...[...logged, ...inFile, today].flatMap((day) => [dayBefore(day), day]),
+    ...[...logged, ...inFile, today].flatMap((day) => [shiftDay(day, -1), day]),
     file.madeOn,
   ]);
   return [...ends]

@@ -114,7 +114,7 @@ test('a journal that came over as a CSV is not doubled by its backup, in either 
   }));
 
 describe('favorites', () => {
-  const pizza = favorite('Pizza', 400, 1000, { basis: null, useCount: 5 });
+  const pizza = favorite('Pizza', 400, 1000, { useCount: 5 });
   const merge = async (own, other) => {
     const entries = [entry('Tea', '2026-06-10T12:00')];
     const file = await backupOf(journalOf({ entries, favorites: [other] }));

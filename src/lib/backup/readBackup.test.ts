@@ -7,7 +7,7 @@ import { SEED } from '@test/support/time';
 import { refusalOfSize } from './readFile';
 import { writeBackup } from './writeBackup';
 
-const record = (...parts) => ({ basis: null, ...entry(...parts), dayKey: undefined });
+const record = (...parts) => ({ ...entry(...parts), dayKey: undefined });
 const oats = record('Müsli', '2026-06-10T08:00', 310);
 const rice = record('Rice', '2026-06-10T12:00', 130);
 const WHOLE = writeBackup(journalOf({ entries: [oats, rice] }), TODAY);

@@ -16,12 +16,12 @@ import {
   parseCalories,
   parseLabelCalories,
   parsePortion,
-  parseStoredName,
   parseTarget,
   type Parsed,
 } from '../validation';
 import { isDayKey, YEAR_LIMITS } from './calendar';
 import { remember } from './remember';
+import { parseStoredName } from './storedName';
 
 export type Schema<Row> = v.GenericSchema<unknown, Row>;
 
@@ -112,7 +112,8 @@ export function createRowSchemas(): RowSchemas {
       isLabel: v.literal(isLabel, 'isLabel must be true or false'),
     });
   const labelBasis = basis(true, figure('Calories', parseLabelCalories));
-  const typedBasis = basis(false, calories);
+  // A figure over the limit becomes a basis when the form goes from weight to volume.
+  const typedBasis = basis(false, v.pipe(v.number(), v.safeInteger(), v.minValue(0)));
   const isOfLabel = (input: unknown): boolean => Object(input).isLabel === true;
   const food = {
     id: v.pipe(v.string(ID_RULE), v.regex(/^[\w-]{1,64}$/, ID_RULE)),

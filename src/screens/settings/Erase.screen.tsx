@@ -18,8 +18,8 @@ export function EraseScreen(): ReactElement {
   return (
     <ModalLayout title="Delete all data" failure={failure}>
       <AppText kind="note" className="px-1 text-base">
-        This deletes every entry, favorite, reminder and setting. There is no backup, so it cannot
-        be undone.
+        This deletes every entry, favorite, reminder and setting. Only a backup file that you have
+        kept can bring them back.
       </AppText>
       <Field
         label="Type DELETE to confirm"

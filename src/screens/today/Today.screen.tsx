@@ -7,6 +7,7 @@ import { SHIFT } from '@/hooks/useSlideIn';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 import { useSettings } from '@/stores/settings.store';
 
+import { BackupLine } from './components/BackupLine';
 import { DayHeader } from './components/DayHeader';
 import { MealGroups } from './components/MealGroups';
 import { RingCard } from './components/RingCard';
@@ -32,6 +33,7 @@ export function TodayScreen(): ReactElement {
               {sections[section]}
             </Animated.View>
           ))}
+        {isLoaded && <BackupLine />}
       </ScrollView>
     </PageLayout>
   );

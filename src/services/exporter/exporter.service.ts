@@ -1,13 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
 import { PAGE_MARGIN, type Exporter } from './exporter.types';
 
 const FOLDER = 'exports';
-const LIBRARY_FOLDERS = ['Print', 'expo-sharing-tmp'];
+const LIBRARY_FOLDERS = ['Print', 'expo-sharing-tmp', 'DocumentPicker'];
 const A4 = { width: 595, height: 842 };
 /** expo-print never answers if its web view dies. */
 const PRINT_TIMEOUT = 180_000;
@@ -18,17 +18,23 @@ function exportFile(fileName: string): File {
   return new File(folder, fileName);
 }
 
+async function shareText(fileName: string, text: string, options: SharingOptions): Promise<void> {
+  const file = exportFile(fileName);
+  file.create({ overwrite: true });
+  // Synchronous in this SDK, and a promise from the next.
+  await file.write(text);
+  await shareAsync(file.uri, options);
+}
+
 export const exporter: Exporter = {
   // iOS takes margins only as an option, and Android only from CSS.
   cssPageMargin: Platform.OS === 'ios' ? 0 : PAGE_MARGIN,
 
-  async shareCsv(fileName, text) {
-    const file = exportFile(fileName);
-    file.create({ overwrite: true });
-    // Synchronous in this SDK, and a promise from the next.
-    await file.write(text);
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
-  },
+  shareCsv: (fileName, text) =>
+    shareText(fileName, text, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }),
+
+  shareBackup: (fileName, text) =>
+    shareText(fileName, text, { mimeType: 'application/json', UTI: 'public.json' }),
 
   async sharePdf(fileName, html, signal) {
     const margins = {

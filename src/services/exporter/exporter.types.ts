@@ -4,8 +4,9 @@ export const PAGE_MARGIN = 42;
 export interface Exporter {
   /** The margin that the report's own CSS must set on this platform. */
   cssPageMargin: number;
-  /** Both resolve alike whether the user sends the file or cancels. */
+  /** All resolve alike whether the user sends the file or cancels. */
   shareCsv(fileName: string, text: string): Promise<void>;
+  shareBackup(fileName: string, text: string): Promise<void>;
   sharePdf(fileName: string, html: string, signal: AbortSignal): Promise<void>;
   removeFiles(): Promise<void>;
 }

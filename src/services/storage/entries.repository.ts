@@ -25,6 +25,11 @@ const RUNS = `
     FROM (SELECT DISTINCT dayKey FROM entries)
   ) GROUP BY run ORDER BY run`;
 
+/** One seek in the index for each gap, however long the journal is. */
+const DAYS_IN_GAPS = `
+  SELECT DISTINCT dayKey FROM json_each(?) AS gap CROSS JOIN entries
+  WHERE dayKey > gap.value ->> 0 AND dayKey < gap.value ->> 1 LIMIT ?`;
+
 type Condition = [sql: string, ...params: SqlValue[]];
 
 function where(conditions: Condition[]): { clause: string; params: SqlValue[] } {
@@ -97,6 +102,12 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
     totalsOn: (days) => totals([[`dayKey ${IN_LIST}`, JSON.stringify(days)]]),
 
     runs: () => sql.query<DayRange>(RUNS),
+
+    async countDaysOutside(ranges, limit) {
+      const starts = ['', ...ranges.map(({ to }) => to)];
+      const gaps = starts.map((start, index) => [start, ranges[index]?.from ?? '~']);
+      return (await sql.query(DAYS_IN_GAPS, [JSON.stringify(gaps), limit])).length;
+    },
 
     async put(records) {
       if (zone === undefined) throw new Error('Entries are stored only in a write');

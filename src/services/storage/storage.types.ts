@@ -31,6 +31,8 @@ export interface EntryRepository {
   totalsOn(days: DayKey[]): Promise<DayTotal[]>;
   /** The unbroken stretches of logged days, oldest first. */
   runs(): Promise<DayRange[]>;
+  /** How many logged days lie in none of `ranges`, which are in order. It stops at `limit`. */
+  countDaysOutside(ranges: DayRange[], limit: number): Promise<number>;
   /** Adds, edits and restores alike. */
   put(records: EntryRecord[]): Promise<void>;
   /** Resolves to the entries that were there. */
