@@ -26,6 +26,8 @@ export interface FoodState {
   origin: Record<'portion' | 'unit' | 'calories', Origin>;
   /** The suggestion last picked, which counts for as long as the name is its name. */
   picked: Suggestion | null;
+  /** It held its calories back, since the unit was of the other measure. */
+  isHeldBack?: boolean;
 }
 
 export type FoodAction =
@@ -121,9 +123,8 @@ function withoutPickedCalories(state: FoodState): FoodState {
 
 function withPickedCalories(state: FoodState, food: Food): FoodState {
   const basis = basisOf(food);
-  if (state.origin.calories !== 'none' || !basis || !isSameMeasure(basis.unit, state.unit)) {
-    return state;
-  }
+  if (state.origin.calories !== 'none' || !basis) return state;
+  if (!isSameMeasure(basis.unit, state.unit)) return { ...state, isHeldBack: true };
   const isPer100 = state.isPer100 || basis.isLabel;
   return { ...state, isPer100, basis, origin: { ...state.origin, calories: 'picked' } };
 }
@@ -159,6 +160,7 @@ function withTypedCalories(state: FoodState, calories: string): FoodState {
     ...state,
     text: { ...state.text, calories },
     basis: null,
+    isHeldBack: false,
     origin: { ...state.origin, calories: calories.trim() === '' ? 'none' : 'typed' },
   };
 }
@@ -206,10 +208,8 @@ function apply(state: FoodState, action: FoodAction): FoodState {
         unit: action.unit,
         origin: { ...spread.origin, unit: 'typed' },
       };
-      // A suggestion held its calories back while the unit was of the other measure.
       const picked = pickedFood(next);
-      const wasHeldBack = picked && !isSameMeasure(picked.unit, spread.unit);
-      return wasHeldBack ? withPickedCalories(next, picked) : next;
+      return picked && next.isHeldBack ? withPickedCalories(next, picked) : next;
     }
 
     case 'pickedSuggestion': {
