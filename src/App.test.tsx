@@ -30,7 +30,7 @@ test('a failed read is not shown as an empty journal', async () => {
 
 test('a render error shows a way back', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(stats, 'sumCalories').mockImplementation(() => {
+  const broken = jest.spyOn(stats, 'totalOf').mockImplementation(() => {
     throw new Error('A bug');
   });
   await launch({ entries });

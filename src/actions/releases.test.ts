@@ -1,25 +1,44 @@
 // Each folder of test/releases was written by that release, and is never written again.
 import { readFileSync } from 'node:fs';
 
+import { stored } from '@test/fakes/disk';
+import { connect } from '@test/support/sqlite';
 import { prepare } from '@test/support/stores';
+import { loadFavorites } from '@/queries/favorites.queries';
+import { loadHistoryPage } from '@/queries/history.queries';
+import { useReminders } from '@/stores/reminders.store';
+import { useSettings } from '@/stores/settings.store';
+import { useStartup } from '@/stores/startup.store';
 
-import { loadHistory } from './history.queries';
-import { loadFavorites } from './journal.queries';
-import { useNotificationState } from './notifications.store';
-import { useSettings } from './settings.store';
-import { startUp } from './startup.store';
+import { startUp } from './startup.actions';
+
+const FIRST = readFileSync('test/releases/1.0.0/journal.db');
+const found = async (search) => (await loadHistoryPage(search)).entries;
+
+/** 1.0.0's file after some plain SQL. */
+async function firstWith(sql) {
+  const { db } = await connect(FIRST);
+  db.exec(sql);
+  return db.export();
+}
 
 test('what 1.0.0 stored opens whole', async () => {
   await prepare({
-    file: readFileSync('test/releases/1.0.0/journal.db'),
+    file: FIRST,
     settings: readFileSync('test/releases/1.0.0/settings.json', 'utf8'),
   });
   await startUp();
 
-  const muesli = { name: 'Müsli, "fein" 🥣', portionAmount: 0.25, unit: 'kg', calories: 310 };
+  const muesli = {
+    name: 'Müsli, "fein" 🥣',
+    portionAmount: 0.25,
+    unit: 'kg',
+    calories: 310,
+    basis: null,
+  };
   const water = { name: 'Water', portionAmount: 500, unit: 'ml', calories: null };
   const made = (id, at) => ({ id, createdAt: at, updatedAt: at });
-  expect((await loadHistory('', 10)).entries).toMatchObject([
+  expect(await found('')).toMatchObject([
     {
       ...muesli,
       ...made('bd363ee0-f432-4fcb-af8d-57c059b36103', '2026-06-10T10:40:02.562Z'),
@@ -42,11 +61,11 @@ test('what 1.0.0 stored opens whole', async () => {
       dayKey: '2026-06-08',
     },
   ]);
-  expect((await loadHistory('musli', 10)).entries).toHaveLength(2);
+  expect(await found('musli')).toHaveLength(2);
   expect(await loadFavorites()).toMatchObject([
     { ...muesli, mealType: 'snack', useCount: 1, lastUsedAt: '2026-06-10T10:40:02.562Z' },
   ]);
-  expect(useNotificationState.getState().reminders.dinner).toMatchObject({
+  expect(useReminders.getState().dinner).toMatchObject({
     enabled: false,
     time: '20:15',
   });
@@ -59,4 +78,36 @@ test('what 1.0.0 stored opens whole', async () => {
     goalNudgePercent: 60,
     lastNudgeDay: '2026-06-10',
   });
+});
+
+test('names that 1.0.0 stored with punctuation are found, in a long journal too', async () => {
+  // Each name is given with the folded form that 1.0.0 made of it.
+  const file = await firstWith(`
+    WITH RECURSIVE counter(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counter WHERE n < 5001),
+    names(id, name, folded) AS (
+      SELECT 'tea ' || n, 'Tea, no. ' || n, 'tea, no. ' || n FROM counter
+      UNION ALL VALUES ('a', 'Ben & Jerry’s', 'ben & jerry''s'), ('b', '2% milk', '2% milk'),
+        ('c', 'Oats (daily breakfast)', 'oats (daily breakfast)'), ('d', 'Coca-Cola', 'coca-cola')
+    )
+    INSERT INTO entries SELECT id, name, folded, 100, 'g', 100, 'lunch', '2026-06-01T12:00:00+02:00',
+      1780308000000, '2026-06-01', '2026-06-01T10:00:00.000Z', '2026-06-01T10:00:00.000Z' FROM names`);
+  await prepare({ file });
+  await startUp();
+
+  for (const [search, name] of [
+    ['jerrys', 'Ben & Jerry’s'],
+    ["jerry's", 'Ben & Jerry’s'],
+    ['breakfast,', 'Oats (daily breakfast)'],
+    ['cocacola', 'Coca-Cola'],
+    ['coca cola', 'Coca-Cola'],
+    ['%', '2% milk'],
+  ])
+    expect([search, await found(search)]).toMatchObject([search, [{ name }]]);
+});
+
+test("a later release's journal is refused, and left as it is", async () => {
+  await prepare({ file: await firstWith('PRAGMA user_version = 99') });
+  const before = stored();
+  await startUp();
+  expect([useStartup.getState().status, stored()]).toEqual(['newer-version', before]);
 });

@@ -1,4 +1,6 @@
 // Follows expo-file-system, expo-print and expo-sharing 57, including what they refuse.
+import { disk } from './disk';
+
 export const cache = {};
 
 export function resetFiles() {
@@ -57,8 +59,14 @@ class File {
     cache.reads++;
     return new Uint8Array(Buffer.from(content));
   }
-  write(content) {
+  /** Asynchronous, as it is from SDK 58 on. */
+  async write(content) {
+    await Promise.resolve();
+    if (disk.isFull) throw new Error('write failed: ENOSPC (No space left on device)');
     put(this.uri, content, true);
+  }
+  delete() {
+    if (!cache.files.delete(this.uri)) throw new Error('It does not exist');
   }
   async move(destination, { overwrite } = {}) {
     await Promise.resolve();
@@ -73,7 +81,7 @@ export const fileSystem = { Directory, File, Paths: { cache: new Directory(ROOT)
 export const print = {
   async printToFileAsync(options) {
     if (cache.printer === 'fails') throw new Error('Printing did not complete');
-    if (cache.printer === 'hangs') await new Promise(() => {});
+    if (cache.printer === 'hangs') await new Promise((end) => (cache.endPrint = end));
     const uri = `${ROOT}/Print/${cache.printJobs.push(options)}.pdf`;
     cache.folders.add(`${ROOT}/Print`);
     put(uri, options.html);

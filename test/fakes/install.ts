@@ -2,10 +2,12 @@ import { Platform } from 'react-native';
 import { version } from 'react-native/package.json';
 
 import { resetDialogs } from './androidDialogs';
+import { captureConsole, output } from './console';
 import { resetDevice } from './device';
 import { resetDisk } from './disk';
 import { resetPicker } from './documentPicker';
 import { resetFiles } from './files';
+import { setKeyboard } from './keyboard';
 import { resetNotifications } from './notifications';
 
 jest.mock('expo-sqlite', () => jest.requireActual('./disk').sqlite);
@@ -43,8 +45,9 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => ({}),
 );
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
+jest.mock(
+  'react-native-keyboard-controller',
+  () => jest.requireActual('./keyboard').keyboardController,
 );
 jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -61,7 +64,11 @@ jest.mock('uniwind', () => {
 const [major, minor] = version.split('.').map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
+afterEach(() => expect(output.noise).toEqual([]));
+
 beforeEach(async () => {
+  captureConsole();
+  setKeyboard();
   resetDevice();
   resetNotifications();
   resetFiles();

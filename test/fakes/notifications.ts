@@ -1,4 +1,5 @@
-// Follows expo-notifications 57: src/scheduleNotificationAsync.ts and its Android delegate.
+// Follows expo-notifications 57: src/scheduleNotificationAsync.ts, SchedulerModule.swift
+// and the Android delegate.
 import { Platform } from 'react-native';
 
 export const system = {};
@@ -10,6 +11,7 @@ export function resetNotifications() {
     answer: 'granted',
     prompts: 0,
     isBroken: false,
+    requests: 0,
     channels: new Set(),
     scheduled: new Map(),
     shown: [],
@@ -32,7 +34,9 @@ export const notifications = {
     return { granted: system.isGranted };
   },
   async scheduleNotificationAsync({ identifier = `id-${Math.random()}`, content, trigger }) {
+    system.requests++;
     if (system.isBroken) throw new Error('Failed to schedule the notification');
+    if (Platform.OS === 'ios' && !system.isGranted) throw new Error('Source is not authorized');
     if (needsChannel(trigger?.channelId)) throw new Error('It would land in the fallback channel');
     if (trigger?.type === 'daily') {
       system.scheduled.set(identifier, {

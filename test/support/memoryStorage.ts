@@ -1,8 +1,10 @@
 // The repository interface in plain arrays: the obvious version, against which the SQL is held.
-import { fold, searchWords } from '@/lib/fold';
+import { searchKey, searchWords } from '@/lib/fold';
 
-import { dayIn } from './time';
+import { dayIn, plusDays } from './time';
 
+const FOOD = ['id', 'name', 'portionAmount', 'unit', 'calories', 'basis', 'mealType'];
+const only = (row, ...keys) => Object.fromEntries([...FOOD, ...keys].map((key) => [key, row[key]]));
 const sortKey = (row) => `${new Date(row.eatenAt).toISOString()} ${row.createdAt} ${row.id}`;
 const inRange = (range) => (row) => !range || (row.dayKey >= range.from && row.dayKey <= range.to);
 const daysOf = (rows) => [...new Set(rows.map((row) => row.dayKey))].sort();
@@ -10,62 +12,76 @@ const daysOf = (rows) => [...new Set(rows.map((row) => row.dayKey))].sort();
 function totalsOf(rows) {
   return daysOf(rows).map((dayKey) => {
     const day = rows.filter((row) => row.dayKey === dayKey);
-    const totalKcal = day.reduce((sum, row) => sum + row.calories, 0);
+    const known = day.filter((row) => row.calories !== null);
     return {
       dayKey,
-      totalKcal,
+      kcal: known.length > 0 ? known.reduce((sum, row) => sum + row.calories, 0) : null,
       entryCount: day.length,
-      hasCalories: day.some((row) => row.calories !== null),
+      withoutCalories: day.length - known.length,
     };
   });
 }
 
-function repositoriesOver({ entries, favorites, reminders }) {
-  const all = () => [...entries.values()];
+function entriesOver(entries, zone) {
+  const all = () =>
+    [...entries.values()].map((row) => ({ ...row, dayKey: dayIn(Date.parse(row.eatenAt), zone) }));
   return {
-    entries: {
-      get: async (id) => entries.get(id),
-      async list({ order, range, search = '', after, limit }) {
-        const precedes = (a, b) =>
-          order === 'oldest' ? sortKey(a) < sortKey(b) : sortKey(a) > sortKey(b);
-        return all()
-          .filter(inRange(range))
-          .filter((row) => searchWords(search).every((word) => fold(row.name).includes(word)))
-          .filter((row) => !after || precedes(after, row))
-          .sort((a, b) => (precedes(a, b) ? -1 : 1))
-          .slice(0, limit);
-      },
-      count: async (range) => all().filter(inRange(range)).length,
-      totals: async (range) => totalsOf(all().filter(inRange(range))),
-      totalsOn: async (days) => totalsOf(all().filter((row) => days.includes(row.dayKey))),
-      loggedDays: async (after, limit) =>
-        daysOf(all())
-          .filter((day) => day > (after ?? ''))
-          .slice(0, limit),
-      async insert(row) {
-        if (entries.has(row.id)) throw new Error('That id is taken');
-        entries.set(row.id, row);
-      },
-      update: async (row) => void entries.set(row.id, row),
-      remove: async (id) => void entries.delete(id),
-      async moveToZone(zone) {
-        for (const row of all())
-          entries.set(row.id, { ...row, dayKey: dayIn(Date.parse(row.eatenAt), zone) });
-      },
+    get: async (id) => all().find((row) => row.id === id),
+    async list({ order, range, search = '', after, limit }) {
+      const precedes = (a, b) =>
+        order === 'oldest' ? sortKey(a) < sortKey(b) : sortKey(a) > sortKey(b);
+      return all()
+        .filter(inRange(range))
+        .filter((row) => searchWords(search).every((word) => searchKey(row.name).includes(word)))
+        .filter((row) => !after || precedes(after, row))
+        .sort((a, b) => (precedes(a, b) ? -1 : 1))
+        .slice(0, limit);
     },
+    lastChanged: async (limit) =>
+      all()
+        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+        .slice(0, limit),
+    count: async (range) => all().filter(inRange(range)).length,
+    totals: async (range) => totalsOf(all().filter(inRange(range))),
+    totalsOn: async (days) => totalsOf(all().filter((row) => days.includes(row.dayKey))),
+    async runs() {
+      const days = daysOf(all());
+      const ends = days.filter((day) => !days.includes(plusDays(day, 1)));
+      const starts = days.filter((day) => !days.includes(plusDays(day, -1)));
+      return starts.map((from, index) => ({ from, to: ends[index] }));
+    },
+    countDaysOutside: async (ranges, limit) =>
+      daysOf(all().filter((row) => !ranges.some((range) => inRange(range)(row)))).slice(0, limit)
+        .length,
+    put: async (rows) =>
+      rows.forEach((row) => entries.set(row.id, only(row, 'eatenAt', 'createdAt', 'updatedAt'))),
+    remove: async (ids) => all().filter(({ id }) => ids.includes(id) && entries.delete(id)),
+  };
+}
+
+function repositoriesOver({ entries, favorites, reminders, targets, meta }, zone) {
+  return {
+    entries: entriesOver(entries, zone),
     favorites: {
       list: async () => [...favorites.values()],
       get: async (id) => favorites.get(id),
-      put: async (row) => void favorites.set(row.id, row),
+      put: async (rows) =>
+        rows.forEach((row) => favorites.set(row.id, only(row, 'useCount', 'lastUsedAt'))),
       remove: async (id) => void favorites.delete(id),
-      async countUse(id, change, lastUsedAt) {
-        const row = favorites.get(id);
-        if (row) favorites.set(id, { ...row, useCount: row.useCount + change, lastUsedAt });
-      },
     },
     reminders: {
       list: async () => [...reminders.values()],
-      put: async (row) => void reminders.set(row.mealType, row),
+      put: async (rows) => rows.forEach((row) => reminders.set(row.mealType, row)),
+    },
+    targets: {
+      list: async () => [...targets.keys()].sort().map((until) => targets.get(until)),
+      put: async (rows) => rows.forEach((row) => targets.set(row.until, row)),
+      removeFrom: async (day) =>
+        targets.forEach((_, until) => until >= day && targets.delete(until)),
+    },
+    meta: {
+      get: async (key) => meta.get(key),
+      set: async (key, value) => void meta.set(key, value),
     },
   };
 }
@@ -73,18 +89,21 @@ function repositoriesOver({ entries, favorites, reminders }) {
 export function createMemoryStorage() {
   const copy = (from) =>
     Object.fromEntries(
-      ['entries', 'favorites', 'reminders'].map((name) => [name, new Map(from?.[name])]),
+      ['entries', 'favorites', 'reminders', 'targets', 'meta'].map((name) => [
+        name,
+        new Map(from?.[name]),
+      ]),
     );
-  let tables = copy();
+  let [tables, keyedZone] = [copy(), 'UTC'];
   let last = Promise.resolve();
   const inTurn = (work) => (last = last.then(work, work));
   return {
-    read: (work) => inTurn(() => work(repositoriesOver(tables))),
-    write: (work) =>
+    read: (work) => inTurn(() => work(repositoriesOver(tables, keyedZone))),
+    write: (zone, work) =>
       inTurn(async () => {
         const draft = copy(tables);
-        const result = await work(repositoriesOver(draft));
-        tables = draft;
+        const result = await work(repositoriesOver(draft, zone));
+        [tables, keyedZone] = [draft, zone];
         return result;
       }),
     erase: () => inTurn(() => void (tables = copy())),

@@ -5,10 +5,13 @@ import { App } from '@/App';
 
 import { dialogs } from '../fakes/androidDialogs';
 import { device } from '../fakes/device';
-import { prepare, returnToApp } from './stores';
+import { leaveApp, prepare, returnToApp } from './stores';
 import { instantIn, wallIn } from './time';
 
-export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** React draws at the end of each round, and what it draws may start another read. */
+export async function wait(ms = 0) {
+  for (const time of [ms, 0, 0]) await act(() => jest.advanceTimersByTimeAsync(time));
+}
 
 /** Starts the whole app. With no arguments after an earlier launch, that is a restart. */
 export async function launch(setup?) {
@@ -16,6 +19,13 @@ export async function launch(setup?) {
   await prepare(setup);
   render(<App />);
   await wait();
+}
+
+/** As when Android recreates the activity: React starts again, in the same JavaScript runtime. */
+export async function remount(meanwhile?) {
+  await cleanupAsync();
+  meanwhile?.();
+  render(<App />);
   await wait();
 }
 
@@ -46,7 +56,22 @@ export async function add(name, portion, calories = '') {
   await tap('Save');
 }
 
+/** Deletes a row of Today as a screen reader does, which ends as a swipe does. */
+export async function swipeAway(name) {
+  fireEvent(control(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await wait();
+}
+
+/** From the Settings tab. */
+export async function eraseAll() {
+  await tap('Delete all data');
+  await type('Type DELETE to confirm', 'DELETE');
+  await tap('Delete everything');
+}
+
+/** Leaves the app, and comes back at this time and in this zone. */
 export async function resume({ now, zone } = {}) {
+  act(leaveApp);
   if (now) jest.setSystemTime(new Date(now));
   if (zone) device.zone = zone;
   act(returnToApp);

@@ -2,29 +2,64 @@ import initSqlJs from 'sql.js';
 
 const engine = initSqlJs();
 
+/** As in SQLiteModule.kt: a run binds and takes one step, and reading the rows takes the rest. */
+function keep(statement, attempt) {
+  let failure;
+  return {
+    executeAsync: (params) =>
+      attempt(() => {
+        statement.bind(params);
+        const rows = statement.step() ? [statement.getAsObject()] : [];
+        return {
+          async getAllAsync() {
+            while (rows.length > 0 && statement.step()) rows.push(statement.getAsObject());
+            return rows;
+          },
+        };
+      }).catch((error) => Promise.reject((failure = error))),
+    async finalizeAsync() {
+      statement.free();
+      if (failure) throw failure;
+    },
+  };
+}
+
 /**
  * Real SQLite behind expo-sqlite's async API. `beforeStatement` sees each statement first, and may
  * delay it or throw.
  */
 export async function connect(bytes?) {
   const db = new (await engine).Database(bytes);
+  const statements = [];
+  const ifOpen = (run) => {
+    if (connection.isClosed) throw new Error('Access to closed resource');
+    return run();
+  };
   const step = async (sql, run) => {
     await connection.beforeStatement?.(sql);
-    return run();
+    return ifOpen(run);
   };
   const connection = {
     db,
     beforeStatement: undefined,
+    isClosed: false,
+    /** The text of each statement that was prepared, in order. */
+    prepared: [],
     execAsync: (sql) => step(sql, () => void db.exec(sql)),
-    prepareAsync: async (sql) => ({
-      executeAsync: (params) =>
-        step(sql, () => {
-          const rows = select(db, sql, params);
-          return { getAllAsync: async () => rows };
-        }),
-      finalizeAsync: async () => {},
-    }),
-    closeAsync: async () => {},
+    async prepareAsync(sql) {
+      statements.push(ifOpen(() => db.prepare(sql)));
+      connection.prepared.push(sql);
+      return keep(statements.at(-1), (run) => step(sql, run));
+    },
+    async closeAsync() {
+      ifOpen(() => connection.drop());
+    },
+    /** As when the process ends: statements are freed, and an open transaction is lost. */
+    drop() {
+      statements.splice(0).forEach((statement) => statement.free());
+      db.exec('SAVEPOINT any; ROLLBACK');
+      connection.isClosed = true;
+    },
   };
   return connection;
 }

@@ -1,3 +1,5 @@
+import { notifyManager } from '@tanstack/react-query';
+
 import { currentToasts } from '@/components/toast/toasts';
 import { queryClient } from '@/queries/client';
 import { useArrivals } from '@/stores/arrivals.store';
@@ -14,8 +16,11 @@ import { usePastTargets } from '@/stores/targets.store';
 import { useUndos } from '@/stores/undo.store';
 
 import { device } from '../fakes/device';
-import { disk, resetDisk } from '../fakes/disk';
+import { disk, endProcess, resetDisk } from '../fakes/disk';
 import { journalFile } from './journal';
+
+// Under fake timers, a timeout of 0 that is set while time passes would wait for the next advance.
+notifyManager.setScheduler(queueMicrotask);
 
 const STORES = [
   lastTap,
@@ -38,6 +43,7 @@ export async function prepare({ now, zone, settings, file, ...journal } = {}) {
   if (zone) device.zone = zone;
   if (file || journal.entries || journal.favorites)
     await resetDisk(file ?? (await journalFile({ ...journal, zone: device.zone })));
+  endProcess();
   if (settings)
     disk.mmkv.set('settings', typeof settings === 'string' ? settings : JSON.stringify(settings));
   for (const store of STORES) store.setState(store.getInitialState(), true);
@@ -49,6 +55,8 @@ export const toast = () => currentToasts().at(-1);
 
 export const idle = () => jest.advanceTimersByTimeAsync(0);
 
-export function returnToApp() {
-  device.appListeners.forEach((listener) => listener('active'));
-}
+const tell = (state) => device.appListeners.forEach((listener) => listener(state));
+
+export const leaveApp = () => tell('background');
+
+export const returnToApp = () => tell('active');

@@ -11,7 +11,7 @@ async function openAdd(setup?) {
   await tap('Add entry');
 }
 
-test('T17: cancelling changes nothing, and the dialog opens again', async () => {
+test('cancelling changes nothing, and the dialog opens again', async () => {
   await openAdd();
   await tap('Time');
   dialogs.time.shown = '08:00';
@@ -53,7 +53,7 @@ test('the date dialog shows the day in the device zone, and ends at today', asyn
   expect(dialogs.date).toMatchObject({ shown: '2026-06-11', lastDay: '2026-06-11' });
 });
 
-test.each([true, false])("T8: the dialog follows the phone's 24-hour switch (%s)", async (isOn) => {
+test.each([true, false])("the dialog follows the phone's 24-hour switch (%s)", async (isOn) => {
   Object.assign(device, { region: 'US', uses24hourClock: isOn });
   await openAdd();
   await tap('Time');

@@ -35,7 +35,7 @@ test('the wheel reports every change and stays open, and no stray seconds are st
   ]);
 });
 
-test('T17: folding it again changes nothing', async () => {
+test('folding it again changes nothing', async () => {
   await unfold('Date');
   await tap('Date');
   expect(iosPicker()).toBeUndefined();

@@ -32,7 +32,7 @@ test('a meal moves the ring, and is there after a restart', async () => {
   expect(control('Soup, 300 g, 500 kcal, 12:40')).toBeOnTheScreen();
 });
 
-test('R1: two taps on Save during a slow write store one entry', async () => {
+test('two taps on Save during a slow write store one entry', async () => {
   await fillIn();
   disk.connection.beforeStatement = (sql) =>
     sql === 'COMMIT' && new Promise((done) => setTimeout(done, 500));
@@ -45,7 +45,7 @@ test('R1: two taps on Save during a slow write store one entry', async () => {
   expect(screen.queryByLabelText('Portion')).toBeNull();
 });
 
-test('R4: a failed write keeps the form filled and stores neither row, and a retry stores each once', async () => {
+test('a failed write keeps the form filled and stores neither row, and a retry stores each once', async () => {
   await fillIn();
   await tap('Save as favorite');
   failOnce(/INTO favorites/);
@@ -71,7 +71,7 @@ test('the date picker keeps the time, the time picker keeps the day, and a short
   expect(announced().at(-1)).toBe('Set to today 12:10');
 });
 
-test("T6: a skipped time is explained, though the system's picker would move it silently", async () => {
+test("a skipped time is explained, though the system's picker would move it silently", async () => {
   await fillIn({ now: '2026-03-29T12:00+02:00' });
   await pick('Time', '02:30');
   expect(
@@ -81,7 +81,7 @@ test("T6: a skipped time is explained, though the system's picker would move it 
   expect(stored().entries[0].eatenAt).toBe('2026-03-29T03:30:00+02:00');
 });
 
-test("T8: rows and the form follow the phone's 24-hour switch, without a restart", async () => {
+test("rows and the form follow the phone's 24-hour switch, without a restart", async () => {
   device.region = 'US';
   await launch({ now: '2026-06-10T20:00+02:00', entries: [entry('Soup', '2026-06-10T19:05')] });
   await tap('Soup, 100 g, 100 kcal, 19:05');
@@ -135,7 +135,7 @@ test('an Undo that fails can be tried again, for as long as it takes', async () 
   await tap(/^Soup,/);
   await tap('Delete');
   await tap('Delete');
-  failOnce(/INSERT/);
+  failOnce(/INTO entries/);
   await tap('Undo');
   await wait(60_000);
   await tap('Try again');

@@ -22,7 +22,7 @@ async function openExport(format, setup?) {
   await tap(format);
 }
 
-test('check 9: the CSV of last week goes to the share sheet', async () => {
+test('the CSV of last week goes to the share sheet', async () => {
   await openExport('CSV');
   await tap('Generate');
   const [{ content, ...file }] = cache.shared;
@@ -51,7 +51,7 @@ test('the PDF has a readable name, and margins set once in the way of this platf
 });
 
 test.each(['CSV', 'PDF'])(
-  'X4: %s exports twice, says nothing of sending, and is swept at the next launch',
+  '%s exports twice, says nothing of sending, and is swept at the next launch',
   async (format) => {
     await openExport(format);
     await tap('Generate');
