@@ -29,7 +29,8 @@ function keep(statement, attempt) {
  * delay it or throw.
  */
 export async function connect(bytes?) {
-  const db = new (await engine).Database(bytes);
+  // A copy, since the engine would write into a Buffer that it is given.
+  const db = new (await engine).Database(bytes && Uint8Array.from(bytes));
   const statements = [];
   const ifOpen = (run) => {
     if (connection.isClosed) throw new Error('Access to closed resource');
