@@ -1,5 +1,6 @@
 import { isStorageFull } from '@/lib/failure';
 
+import { reportError } from '../log.service';
 import type { Sql } from './sql';
 
 /** Asks SQLite for the tables, so that one added later can't be missed. */
@@ -21,7 +22,8 @@ export async function eraseDatabase(sql: Sql): Promise<void> {
     await sql.exec('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
     try {
       await emptyTables(sql);
-      await sql.exec('VACUUM');
+      // The data is gone by now, whether or not its room can be given back.
+      await sql.exec('VACUUM').catch((cause) => reportError('shrink the journal', cause));
     } finally {
       await sql.exec('PRAGMA journal_mode = DELETE');
     }
