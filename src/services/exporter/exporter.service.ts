@@ -43,11 +43,16 @@ export const exporter: Exporter = {
       bottom: PAGE_MARGIN,
       left: PAGE_MARGIN,
     };
-    const printing = printToFileAsync({ html, ...A4, margins, textZoom: 100 });
-    const { uri } = await pTimeout(printing, { milliseconds: PRINT_TIMEOUT });
-    const printed = new File(uri);
-    // Printing can't be stopped, and by now the journal may have been erased.
-    if (signal.aborted) return printed.delete();
+    let isLate = false;
+    const print = async (): Promise<File | void> => {
+      const { uri } = await printToFileAsync({ html, ...A4, margins, textZoom: 100 });
+      // Printing can't be stopped, and by now the journal may have been erased.
+      return signal.aborted || isLate ? new File(uri).delete() : new File(uri);
+    };
+    const printed = await pTimeout(print(), { milliseconds: PRINT_TIMEOUT }).finally(
+      () => (isLate = true),
+    );
+    if (!printed) return;
     const file = exportFile(fileName);
     await printed.move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
