@@ -5,7 +5,7 @@ import { usePermission } from '@/stores/permission.store';
 import { useReminders } from '@/stores/reminders.store';
 import type { MealType, Reminder } from '@/types/journal.types';
 
-import { attempt } from './attempt';
+import { attempt, tryTo } from './attempt';
 import { commit } from './commit';
 import { notificationQueue, obtainPermission, refreshPermission } from './permission.actions';
 
@@ -40,7 +40,7 @@ export async function changeReminder(
       after.notificationId = await schedule(after);
       await commit(({ reminders }) => reminders.put([after]));
     } catch (error) {
-      await schedule(before);
+      await tryTo('set the reminder back', () => schedule(before));
       throw error;
     }
     useReminders.setState({ [mealType]: after });
@@ -51,8 +51,12 @@ export async function changeReminder(
 /** For launch, a new zone (Android keeps an alarm at the old zone's time) and a new permission. */
 export async function rescheduleReminders(): Promise<void> {
   const setAll = async (): Promise<void> => {
-    await refreshPermission();
-    await Promise.all(Object.values(useReminders.getState()).map(schedule));
+    const isAllowed = await refreshPermission();
+    // What is on is left with the system, to ring if permission returns while the app is closed.
+    const settable = Object.values(useReminders.getState()).filter(
+      ({ enabled }) => isAllowed || !enabled,
+    );
+    await Promise.all(settable.map(schedule));
   };
   await attempt('set your reminders', () => notificationQueue.runExclusive(setAll));
 }
