@@ -1,9 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
-import { disk, failOnce, stored } from '@test/fakes/disk';
-import { entry } from '@test/support/journal';
-import { control, launch, resume, tap, wait } from '@test/support/phone';
+import { output } from '@test/fakes/console';
+import { device } from '@test/fakes/device';
+import { disk, failOnce, slowDown, stored } from '@test/fakes/disk';
+import { cache } from '@test/fakes/files';
+import { system } from '@test/fakes/notifications';
+import { entry, favorite } from '@test/support/journal';
+import {
+  add,
+  control,
+  launch,
+  remount,
+  resume,
+  swipeAway,
+  tap,
+  type,
+  wait,
+} from '@test/support/phone';
 import * as stats from '@/lib/stats';
 
 const entries = [entry('Soup', '2026-06-10T12:00')];
@@ -15,6 +29,10 @@ test('a database that does not open waits behind an error screen, and Retry open
   await launch();
   expect(screen.getByText("Couldn't open your journal")).toBeOnTheScreen();
   expect(stored()).toEqual(before);
+  expect(disk.connection.isClosed).toBe(true);
+  await tap('Show details');
+  expect(screen.getByText(/disk I\/O error/)).toBeOnTheScreen();
+  expect(output.reports.at(-1)).toMatch(/open the journal.*disk I\/O error/);
   await tap('Retry');
   expect(control(/^Soup,/)).toBeOnTheScreen();
 });
@@ -35,6 +53,8 @@ test('a render error shows a way back', async () => {
   });
   await launch({ entries });
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  await tap('Show details');
+  expect(screen.getByText('Error: A bug')).toBeOnTheScreen();
   broken.mockRestore();
   logged.mockRestore();
   await tap('Back to Today');
@@ -66,4 +86,82 @@ test('a failed zone change is told, and tried again on the next minute', async (
   expect(screen.getByText(/Couldn't move your days/)).toBeOnTheScreen();
   await wait(60_000);
   expect(stored().entries[0].dayKey).toBe('2026-06-11');
+});
+
+describe('when Android recreates the activity', () => {
+  test('the database is not opened again, and nothing else runs twice', async () => {
+    await launch({ entries });
+    await tap('Settings');
+    await tap('Lunch reminder');
+    await tap('Export');
+    await tap('Generate');
+    const counts = () => [disk.opens, system.requests, cache.files.size, device.appListeners.size];
+    const before = counts();
+    await remount();
+    // The app that it was shared with may still be reading the export.
+    expect([counts(), disk.opens, cache.files.size]).toEqual([before, 1, 1]);
+
+    await add('Cake', '100', '400');
+    expect(stored().entries).toHaveLength(2);
+    await resume({ zone: 'Asia/Tokyo' });
+    expect(system.requests).toBe(before[1] + 1);
+  });
+
+  test('an open that is under way is waited for', async () => {
+    await launch({ entries });
+    slowDown(/user_version/, 1000);
+    await launch();
+    await remount();
+    await wait(1000);
+    expect(disk.opens).toBe(1);
+    expect(control(/^Soup,/)).toBeOnTheScreen();
+  });
+
+  test('a pending Undo still works', async () => {
+    await launch({ entries });
+    await swipeAway(/^Soup,/);
+    await remount();
+    await tap('Undo');
+    expect(control(/^Soup,/)).toBeOnTheScreen();
+  });
+
+  test('a past day that was left open does not take the next entry', async () => {
+    await launch({ entries });
+    await tap(/^Show Mon 8 Jun/);
+    await remount(() => jest.setSystemTime(new Date('2026-06-11T08:00+02:00')));
+    await add('Toast', '40');
+    expect(stored().entries).toContainEqual(
+      expect.objectContaining({ name: 'Toast', eatenAt: '2026-06-11T08:00:00+02:00' }),
+    );
+  });
+
+  test('a new zone and a new permission are noticed', async () => {
+    await launch({ entries });
+    await tap('Settings');
+    await tap('Lunch reminder');
+    system.requests = 0;
+    await remount(() => (device.zone = 'Pacific/Kiritimati'));
+    expect([stored().entries[0].dayKey, system.requests]).toEqual(['2026-06-11', 1]);
+    await remount(() => (system.isGranted = false));
+    await tap('Settings');
+    expect(screen.getByText('Notifications are off in system settings')).toBeOnTheScreen();
+  });
+});
+
+test('failures reach the console with their cause, and without a food or a search', async () => {
+  await launch({ entries, favorites: [favorite('Kefir', 150, 90)] });
+  disk.connection.beforeStatement = (sql) => {
+    if (/^(REPLACE|DELETE)|instr/.test(sql)) throw new Error(`disk I/O error in ${sql}`);
+  };
+  await swipeAway(/^Soup,/);
+  await tap('Favorites');
+  await tap(/^Kefir,/);
+  await tap('History');
+  await type('Search entries', 'lentil');
+  await wait(200);
+  await add('Haggis', '100', '400');
+
+  const causes = output.reports.map((line) => line.match(/^Couldn't (.*?): .*disk I\/O/)?.[1]);
+  expect(causes).toEqual(expect.arrayContaining(['delete', 'save', 'read history']));
+  expect(output.reports.join()).not.toMatch(/soup|kefir|lentil|haggis/i);
 });

@@ -40,7 +40,9 @@ export function followDevice(): () => void {
       void refreshPermission();
     }),
   ];
-  // The zone may have changed while Android was recreating the activity.
+  // Android may have ended the activity long ago, and no return to the app is heard without one.
+  showDay(null);
   refreshClock();
+  void refreshPermission();
   return () => stops.forEach((stop) => stop());
 }
