@@ -17,6 +17,23 @@ export function newFavorite(food: Food, mealType: MealType | null): Favorite {
   return { id: newId(), ...foodOf(food), mealType, useCount: 0, lastUsedAt: null };
 }
 
+/** Puts back what `after` replaced. Uses that were counted since then stay counted. */
+async function revertFavorite(
+  favorites: FavoriteRepository,
+  after: Favorite,
+  replaced: Favorite[],
+): Promise<void> {
+  const { useCount, lastUsedAt } = (await favorites.get(after.id)) ?? after;
+  const since = useCount - after.useCount;
+  await favorites.put(
+    replaced.map((row) =>
+      row.id === after.id && since !== 0
+        ? { ...row, useCount: Math.max(0, row.useCount + since), lastUsedAt }
+        : row,
+    ),
+  );
+}
+
 /** Stores a favorite. If another has its name and portion, that one is updated instead. */
 export async function keepFavorite(
   favorites: FavoriteRepository,
@@ -33,7 +50,8 @@ export async function keepFavorite(
   if (replaced.every((row) => isEqual(row, after))) return undefined;
   const what = `${after.name}, ${portionLabel(after)}`;
   const message = before && twin ? `Merged two favorites into ${what}` : `Updated favorite ${what}`;
-  return () => offerUndo('change', message, (undoing) => undoing.favorites.put(replaced));
+  return () =>
+    offerUndo('change', message, (undoing) => revertFavorite(undoing.favorites, after, replaced));
 }
 
 export async function dropFavorite(favorites: FavoriteRepository, id: string): Promise<Telling> {
