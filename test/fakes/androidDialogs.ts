@@ -27,7 +27,8 @@ export const nativeDialog = (mode) => ({
       dialogs[mode] = {
         resolve,
         shown,
-        is24Hour: options.is24Hour ?? device.uses24hourClock,
+        // With none, the dialog follows the phone's own switch.
+        askedFor24Hour: options.is24Hour,
         // The time dialog is never given a limit.
         lastDay:
           mode === 'date' && options.maximumDate

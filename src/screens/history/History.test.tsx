@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
-import { disk } from '@test/fakes/disk';
+import { slowDown } from '@test/fakes/disk';
+import { setKeyboard } from '@test/fakes/keyboard';
 import { entry } from '@test/support/journal';
-import { launch, tap, type, wait } from '@test/support/phone';
+import { control, launch, tap, type, wait } from '@test/support/phone';
 
 const shown = () => ['Oatmeal', 'Soup'].filter((name) => screen.queryByText(name));
 
@@ -22,8 +24,7 @@ test('search waits 200 ms for the next letter', async () => {
 });
 
 test('a late answer is never shown', async () => {
-  disk.connection.beforeStatement = (sql) =>
-    sql.includes('instr') && new Promise((done) => setTimeout(done, 1000));
+  slowDown(/instr/, 1000);
   await type('Search entries', 'oat');
   await wait(200);
   await type('Search entries', 'soup');
@@ -32,4 +33,21 @@ test('a late answer is never shown', async () => {
   expect(shown()).toEqual(['Oatmeal', 'Soup']);
   await wait(1000);
   expect(shown()).toEqual(['Soup']);
+});
+
+test('the search field has no elevation, which on Android would cover its icon and button', () => {
+  expect(screen.getByPlaceholderText('Search')).toHaveStyle({ elevation: 0 });
+});
+
+test("a toast's Undo stands above the keyboard, and comes down with it", async () => {
+  const heightOf = (node) =>
+    node
+      ? (StyleSheet.flatten(node.type === 'View' && node.props.style)?.bottom ?? 0) +
+        heightOf(node.parent)
+      : 0;
+  act(() => setKeyboard(300));
+  await tap('Log again: Soup');
+  expect(heightOf(control('Undo'))).toBeGreaterThanOrEqual(300);
+  act(() => setKeyboard());
+  expect(heightOf(control('Undo'))).toBeLessThan(100);
 });

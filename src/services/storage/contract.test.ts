@@ -82,6 +82,8 @@ describe.each([
     expect(await ask('totals', range)).toEqual(totals);
     expect(await ask('totalsOn', ['2026-06-10', '2026-06-09', '2026-06-08'])).toEqual(totals);
     expect(await ask('totalsOn', [])).toEqual([]);
+    expect(await ask('countDaysOutside', [range], 9)).toBe(2);
+    expect(await ask('countDaysOutside', [], 3)).toBe(3);
     expect(await ask('runs')).toEqual([
       { from: '2026-06-07', to: '2026-06-08' },
       { from: '2026-06-10', to: '2026-06-11' },
@@ -206,4 +208,19 @@ describe.each([
     expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
     expect(await names()).toEqual(['One', 'Two']);
   });
+});
+
+test('a statement is prepared once, and anew after it has failed', async () => {
+  const connection = await connect();
+  const storage = await openSqlStorage(connection);
+  const count = () => storage.read(({ entries }) => entries.count());
+  const prepared = () => connection.prepared.filter((sql) => sql.includes('count(*)')).length;
+  expect([await count(), await count(), prepared()]).toEqual([0, 0, 1]);
+
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  connection.beforeStatement = () => Promise.reject(new Error('disk I/O error'));
+  await expect(count()).rejects.toThrow('disk I/O error');
+  warn.mockRestore();
+  connection.beforeStatement = undefined;
+  expect([await count(), prepared()]).toEqual([0, 2]);
 });
