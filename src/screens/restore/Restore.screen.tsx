@@ -37,13 +37,12 @@ export function RestoreScreen(): ReactElement {
       {shown?.kind === 'preview' && (
         <PreviewCard preview={shown} onConfirm={() => void confirm(shown.contents)} />
       )}
-      {!progress && (
-        <PillButton
-          label="Choose another file"
-          variant="tertiary"
-          onPress={() => void pickFile()}
-        />
-      )}
+      <PillButton
+        label="Choose another file"
+        variant="tertiary"
+        onPress={() => void pickFile()}
+        isDisabled={progress !== null}
+      />
     </ModalLayout>
   );
 }
