@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { entry, favorite } from '@test/support/journal';
+import { plusDays } from '@test/support/time';
 
 import { replaceDatabase } from './browser';
+import { chooseFile } from './restore';
 
 /** Visits every screen, dialog, error and toast, and calls `look` at each. */
 export async function tour(app, look) {
@@ -88,6 +90,27 @@ export async function tour(app, look) {
   await app.tap('Delete all data');
   await app.type('Type DELETE to confirm', 'DELETE');
   await stop('Delete all data', app.button('Delete everything'));
+  await app.tap('Cancel');
+
+  await chooseFile(app, 'Day,Food Name,Energy', {
+    name: 'Donaudampfschifffahrtskapitänsfrühstück.csv',
+  });
+  await stop('a refused file', app.text('Nothing was changed.'));
+  const dates = Array.from({ length: 14 }, (_, n) => plusDays('2026-05-01', n));
+  const rows = [...dates, '1/2/2026', 'Total', 'a', 'b', 'c'].map(
+    (date) => `${date},08:00,lunch,Tea,1,l,`,
+  );
+  await chooseFile(app, ['date,time,meal,name,portion,unit,calories', ...rows].join('\n'), {
+    button: 'Choose another file',
+  });
+  await stop('a question about dates', app.text('Which day is 1/2/2026?'));
+  await app.tap('Day first: Sun 1 Feb 2026');
+  await stop('a restore preview', app.text('15 entries to add'));
+  await app.tap('Restore');
+  await stop('Settings after a restore', app.text('Restored 15 entries'));
+  await app.tab('Today');
+  await app.row('Back up').scrollIntoViewIfNeeded();
+  await stop('Today with the backup line', app.button('Dismiss for 30 days'));
 
   await replaceDatabase(page, Buffer.alloc(4096, 7));
   await page.goto(app.url);

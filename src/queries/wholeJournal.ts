@@ -1,7 +1,7 @@
 import type { Repositories } from '@/services/storage/storage.types';
 import { useSettings } from '@/stores/settings.store';
 import type { Journal, Pace } from '@/types/backup.types';
-import type { Entry } from '@/types/journal.types';
+import type { EntryRecord } from '@/types/journal.types';
 
 const PAGE_SIZE = 5000;
 
@@ -12,10 +12,12 @@ export async function loadWholeJournal(
 ): Promise<Journal> {
   const { lastNudgeDay: _, ...settings } = useSettings.getState();
   const count = await entries.count();
-  const all: Entry[] = [];
+  const all: EntryRecord[] = [];
   for (let start = 0; start < count; start += PAGE_SIZE) {
     await pace?.(start / count);
-    all.push(...(await entries.list({ order: 'oldest', after: all.at(-1), limit: PAGE_SIZE })));
+    all.push(
+      ...(await entries.listRecords({ order: 'oldest', after: all.at(-1), limit: PAGE_SIZE })),
+    );
   }
   return {
     entries: all,

@@ -16,6 +16,10 @@ const OWN_COLUMNS: Columns<EntryRecord> = {
   updatedAt: (entry) => entry.updatedAt,
 };
 const FIELDS = `${Object.keys(OWN_COLUMNS).join(', ')}, dayKey`;
+/** An aggregate such as this one takes its subquery's rows in their order. */
+const PACKED = `json_group_array(json_object(${Object.keys(OWN_COLUMNS)
+  .map((column) => `'${column}', ${column === 'basis' ? 'json(basis)' : column}`)
+  .join(', ')})) AS json`;
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /** The days of one run are all as far from their rank as each other. */
@@ -58,6 +62,18 @@ function conditionsOf({ order, range, search = '', after }: EntryQuery): Conditi
   return conditions;
 }
 
+function listing(query: EntryQuery): [statement: string, params: SqlValue[]] {
+  const { clause, params } = where(conditionsOf(query));
+  const way = query.order === 'newest' ? 'DESC' : 'ASC';
+  // Named, since the planner may otherwise walk ten years in time order to find one week.
+  const index = query.range ? 'entriesByDay' : 'entriesByTime';
+  return [
+    `SELECT ${FIELDS} FROM entries INDEXED BY ${index} ${clause}
+     ORDER BY instant ${way}, createdAt ${way}, id ${way} LIMIT ?`,
+    [...params, query.limit ?? -1],
+  ];
+}
+
 /** `zone` is the one that the day keys are in. Only a write has one. */
 export function createEntryRepository(sql: Sql, zone?: string): EntryRepository {
   const select = async (statement: string, params: SqlValue[]): Promise<Entry[]> =>
@@ -76,16 +92,15 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
   return {
     get: async (id) => (await select(`SELECT ${FIELDS} FROM entries WHERE id = ?`, [id]))[0],
 
-    list(query) {
-      const { clause, params } = where(conditionsOf(query));
-      const way = query.order === 'newest' ? 'DESC' : 'ASC';
-      // Named, since the planner may otherwise walk ten years in time order to find one week.
-      const index = query.range ? 'entriesByDay' : 'entriesByTime';
-      return select(
-        `SELECT ${FIELDS} FROM entries INDEXED BY ${index} ${clause}
-         ORDER BY instant ${way}, createdAt ${way}, id ${way} LIMIT ?`,
-        [...params, query.limit ?? -1],
+    list: (query) => select(...listing(query)),
+
+    async listRecords(query) {
+      const [statement, params] = listing(query);
+      const [row] = await sql.query<{ json: string }>(
+        `SELECT ${PACKED} FROM (${statement})`,
+        params,
       );
+      return JSON.parse(row?.json ?? '[]') as EntryRecord[];
     },
 
     lastChanged: (limit) =>

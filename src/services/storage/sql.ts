@@ -69,7 +69,10 @@ export async function putRows<Row>(
   const fillers = Object.values(columns);
   const values = fillers.map((_, index) => `value ->> ${index}`).join(', ');
   await sql.run(
-    `REPLACE INTO ${table} (${Object.keys(columns).join(', ')}) SELECT ${values} FROM json_each(?)`,
+    // As jsonb, a row is parsed once and not again for each of its columns.
+    `REPLACE INTO ${table} (${Object.keys(columns).join(', ')})
+     WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     SELECT ${values} FROM parsed`,
     [JSON.stringify(rows.map((row) => fillers.map((fill) => fill(row))))],
   );
 }

@@ -27,6 +27,8 @@ export async function openSqlStorage(connection: SqlConnection): Promise<Journal
   try {
     // secure_delete overwrites what is deleted, so that it can't be read out of the file.
     await sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
+    // Up to 32 MB, taken only as needed. A restore that outgrows the cache writes pages many times.
+    await sql.exec('PRAGMA cache_size = -32000');
     await migrate(sql);
   } catch (error) {
     await connection.closeAsync();
