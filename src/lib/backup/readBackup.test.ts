@@ -52,6 +52,7 @@ test.each([
   ],
   ['with a byte-order mark', `\ufeff${WHOLE}`],
   ['as UTF-16', Buffer.from(`\ufeff${WHOLE}`, 'utf16le')],
+  ['with retyped words', withRice({ mealType: ' Lunch', unit: 'G' })],
   ['with numbers as text', withRice({ portionAmount: '100', calories: '130' })],
   [
     'with times spelled another way',

@@ -44,6 +44,8 @@ test.each([
     'Calories,Notes,Unit,Portion,Name,Meal,Time,Date\n1310,ok,kg,0.25,"Müsli, ""fein""",breakfast,08:10,2027-01-06\n,,ml,1500,Water,snack,19:05,2027-01-26',
   ],
   ['under a title, with empty rows', `sep=,\nMy food; January\n\n${CLEAN},,,,,,\n  \n`],
+  ['with a row of sums', `${CLEAN}Total,,,,1500.25,,1310\n`],
+  ['with retyped words', swap(['snack', ' ｓｎａｃｋ'], [',ml', ',mL.'])],
   ['with mixed line ends', swap(['\n', '\r\n'], ['1310\n', '1310\r'])],
   ['with a space after each separator', CLEAN.replace(/,(?! )/g, ', ')],
   ['joined from two exports', swap(['1310\n', `1310\n\ufeff${HEADER}\n`])],

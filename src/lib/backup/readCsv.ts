@@ -1,11 +1,10 @@
 import type { Pace, Reading, Unreadable } from '@/types/backup.types';
-import { MEAL_TYPES, UNITS, type EntryRecord } from '@/types/journal.types';
+import type { EntryRecord } from '@/types/journal.types';
 import type { DateOrder, Instant } from '@/types/time.types';
 
 import { CSV_COLUMNS, unescapeFormula } from '../export/csv';
-import { MEALS } from '../meals';
 import { instantsAt, toEatenAt } from '../time/zone';
-import { parseCalories, parseName, parsePortion, type Parsed } from '../validation';
+import { accept, parseCalories, parseName, parsePortion, refuse, type Parsed } from '../validation';
 import { YEAR_LIMITS } from './calendar';
 import { readDay, readTime, settleDateOrder } from './csvDates';
 import { asCsvId } from './csvIds';
@@ -15,7 +14,7 @@ import { excerpt } from './excerpt';
 import { GARBLED, refuseFile } from './format';
 import { inPages } from './inPages';
 import { remember } from './remember';
-import { MEAL_RULE, UNIT_RULE } from './rowSchemas';
+import { parseMeal, parseUnit } from './words';
 
 export interface CsvOptions {
   /** A CSV's times are taken as those of this zone's clocks. */
@@ -26,30 +25,28 @@ export interface CsvOptions {
   dateOrder?: DateOrder;
 }
 
+const TOTAL = /\b(total|sum)\b/i;
 const NOT_UTF8 = 'Its letters are garbled. Save the file as “CSV UTF-8”';
 
-const found = <T>(value: T | null | undefined, message: string): Parsed<T> =>
-  value === null || value === undefined ? { ok: false, message } : { ok: true, value };
+const found = <T>(value: T | null, message: string): Parsed<T> =>
+  value === null ? refuse(message) : accept(value);
 
 /** Adds the cell's text to a rule's message. */
 function cellRule<T>(rule: (text: string) => Parsed<T>): (text: string) => Parsed<T> {
   return remember((text) => {
-    const parsed = text.includes(GARBLED) ? found<T>(null, NOT_UTF8) : rule(text);
-    return parsed.ok || text === ''
-      ? parsed
-      : found<T>(null, `${excerpt(text)}: ${parsed.message}`);
+    const parsed = text.includes(GARBLED) ? refuse(NOT_UTF8) : rule(text);
+    return parsed.ok || text === '' ? parsed : refuse(`${excerpt(text)}: ${parsed.message}`);
   });
-}
-
-function mealOf(text: string): EntryRecord['mealType'] | undefined {
-  const word = text.toLowerCase();
-  return MEAL_TYPES.find((meal) => word === meal || word === MEALS[meal].column);
 }
 
 export async function readCsv(text: string, options: CsvOptions, pace: Pace): Promise<Reading> {
   const table = readTable(text);
   if (table.kind === 'refused') return table;
-  const { rows, cell } = table;
+  const { cell } = table;
+  // A row of sums that was added in a spreadsheet is no entry.
+  const rows = table.rows.filter(
+    (row) => row.fault || cell(row, 'name') !== '' || !TOTAL.test(row.cells.join(' ')),
+  );
   if (rows.length === 0) return refuseFile('This CSV has no entries.');
 
   const column = (name: CsvColumn): Set<string> => new Set(rows.map((row) => cell(row, name)));
@@ -62,15 +59,10 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
       found(readDay(date, order), `Date must be a day ${YEAR_LIMITS}, like 2027-01-31`),
     ),
     time: cellRule((time) => found(readTime(time), 'Time must be like 19:05 or 7:05 PM')),
-    meal: cellRule((meal) => found(mealOf(meal), MEAL_RULE)),
+    meal: cellRule(parseMeal),
     name: cellRule((name) => parseName(unescapeFormula(name))),
     portion: cellRule((portion) => parsePortion(plainNumber(portion, mark))),
-    unit: cellRule((unit) =>
-      found(
-        UNITS.find((known) => known === unit.toLowerCase()),
-        UNIT_RULE,
-      ),
-    ),
+    unit: cellRule(parseUnit),
     calories: cellRule((calories) => parseCalories(plainNumber(calories, mark))),
   } satisfies Record<CsvColumn, unknown>;
 

@@ -2,31 +2,24 @@
 import * as v from 'valibot';
 
 import type { PortableReminder } from '@/types/backup.types';
-import {
-  MEAL_TYPES,
-  UNITS,
-  type EntryRecord,
-  type Favorite,
-  type Food,
-  type PastTarget,
-} from '@/types/journal.types';
+import type { EntryRecord, Favorite, Food, PastTarget } from '@/types/journal.types';
 
 import { scaleCalories } from '../food';
 import {
+  accept,
   parseCalories,
   parseLabelCalories,
   parsePortion,
   parseTarget,
+  refuse,
   type Parsed,
 } from '../validation';
 import { isDayKey, YEAR_LIMITS } from './calendar';
 import { remember } from './remember';
 import { parseStoredName } from './storedName';
+import { parseMeal, parseUnit } from './words';
 
 export type Schema<Row> = v.GenericSchema<unknown, Row>;
-
-export const UNIT_RULE = 'Unit must be g, kg, ml or l';
-export const MEAL_RULE = 'Meal must be breakfast, lunch, dinner or snack';
 
 const CLOCK = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 const MOMENT = new RegExp(
@@ -52,6 +45,13 @@ function figure<Out>(label: string, rule: (text: string) => Parsed<Out>): Schema
     byRule(remember((input: number | string) => rule(asTyped(input)))),
   );
 }
+
+const anyWhole = (label: string): Schema<number> =>
+  figure(label, (text) =>
+    /^-?\d{1,15}$/.test(text)
+      ? accept(Math.max(0, Number(text)))
+      : refuse(`${label} must be a whole number`),
+  );
 
 /** Calories that are not those of the basis were edited in the file, and are the new basis. */
 function withTrueBasis<Row extends Food>(food: Row): Row {
@@ -79,15 +79,16 @@ export function createRowSchemas(): RowSchemas {
     const read = (text: string): Parsed<string> => {
       const [, date, time, seconds = ':00', fraction = '', hours = '+00', minutes = '00'] =
         MOMENT.exec(text) ?? [];
-      if (date === undefined || !isDay(date)) return { ok: false, message };
+      if (date === undefined || !isDay(date)) return refuse(message);
       const offset = `${hours}:${minutes}`;
-      if (form === 'local') return { ok: true, value: `${date}T${time}:00${offset}` };
+      if (form === 'local') return accept(`${date}T${time}:00${offset}`);
+      // As the app writes it, which spares a long journal the conversion.
       if (text.length === 24 && text[10] === 'T' && fraction.length === 4 && text.endsWith('Z')) {
-        return { ok: true, value: text };
+        return accept(text);
       }
       const milliseconds = (fraction || '.').padEnd(4, '0').slice(0, 4);
       const instant = Date.parse(`${date}T${time}${seconds}${milliseconds}${offset}`);
-      return { ok: true, value: new Date(instant).toISOString() };
+      return accept(new Date(instant).toISOString());
     };
     return v.pipe(v.string(message), byRule(read));
   };
@@ -100,8 +101,8 @@ export function createRowSchemas(): RowSchemas {
     );
 
   const ID_RULE = 'Its id is not one that the app makes';
-  const unit = v.picklist(UNITS, UNIT_RULE);
-  const mealType = v.picklist(MEAL_TYPES, MEAL_RULE);
+  const unit = v.pipe(v.string('Unit required'), byRule(remember(parseUnit)));
+  const mealType = v.pipe(v.string('Meal required'), byRule(remember(parseMeal)));
   const portion = figure('Portion', parsePortion);
   const calories = figure('Calories', parseCalories);
   const basis = (isLabel: boolean, typed: Schema<number | null>): Schema<Food['basis']> =>
@@ -113,7 +114,7 @@ export function createRowSchemas(): RowSchemas {
     });
   const labelBasis = basis(true, figure('Calories', parseLabelCalories));
   // A figure over the limit becomes a basis when the form goes from weight to volume.
-  const typedBasis = basis(false, v.pipe(v.number(), v.safeInteger(), v.minValue(0)));
+  const typedBasis = basis(false, anyWhole('Calories'));
   const isOfLabel = (input: unknown): boolean => Object(input).isLabel === true;
   const food = {
     id: v.pipe(v.string(ID_RULE), v.regex(/^[\w-]{1,64}$/, ID_RULE)),
@@ -126,7 +127,6 @@ export function createRowSchemas(): RowSchemas {
       null,
     ),
   };
-  const COUNT_RULE = 'useCount must be a whole number';
 
   return {
     day,
@@ -144,7 +144,7 @@ export function createRowSchemas(): RowSchemas {
       row({
         ...food,
         mealType: v.nullable(mealType),
-        useCount: v.pipe(v.number(COUNT_RULE), v.safeInteger(COUNT_RULE)),
+        useCount: anyWhole('useCount'),
         lastUsedAt: v.nullable(moment('lastUsedAt', 'utc')),
       }),
       v.transform((favorite) => withTrueBasis(favorite)),
@@ -153,7 +153,10 @@ export function createRowSchemas(): RowSchemas {
     reminder: row({
       mealType,
       enabled: v.boolean('enabled must be true or false'),
-      time: v.pipe(v.string(), v.regex(new RegExp(`^${CLOCK}$`), 'Time must be like 08:00')),
+      time: v.pipe(
+        v.string('Time required'),
+        v.regex(new RegExp(`^${CLOCK}$`), 'Time must be like 08:00'),
+      ),
     }),
   };
 }
