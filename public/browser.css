@@ -31,12 +31,8 @@ body * {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
-.input__input--variant-primary {
-  box-shadow: var(--field-shadow);
-}
-.input__input[aria-invalid='true'] {
-  outline: 2px solid var(--danger);
-  outline-offset: -2px;
+input[aria-invalid='true'] {
+  outline-color: var(--danger);
 }
 
 /* The real input lies unseen over the app's own button, until someone types into it. */

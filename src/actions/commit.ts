@@ -1,4 +1,4 @@
-import { queryClient } from '@/queries/client';
+import { readAgain } from '@/queries/client';
 import type { Repositories } from '@/services/storage/storage.types';
 import { refreshClock } from '@/stores/clock.store';
 import { openedStorage, useJournal } from '@/stores/journal.store';
@@ -13,6 +13,6 @@ export async function commit<T>(
     work(repositories, clock),
   );
   useJournal.setState({ keyedZone: clock.zone });
-  void queryClient.invalidateQueries();
+  void readAgain();
   return result;
 }

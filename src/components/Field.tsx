@@ -1,11 +1,11 @@
-import { Input } from 'heroui-native/input';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
+import { useTone } from './Icon';
 import { ErrorText } from './LiveText';
 
 interface LabelledProps {
@@ -52,15 +52,21 @@ export function BareField({
   className,
   ...props
 }: FieldProps): ReactElement {
+  const [muted, accent] = [useTone('muted'), useTone('accent')];
   return (
-    <Input
+    <TextInput
       aria-label={label}
       aria-invalid={error !== undefined}
-      isInvalid={error !== undefined}
       accessibilityHint={error ?? hint}
       autoComplete="off"
-      variant={isOnCard ? 'secondary' : 'primary'}
-      className={twMerge('w-full rounded-3xl px-4 text-(length:--text-base)', className)}
+      placeholderTextColor={muted}
+      cursorColor={accent}
+      className={twMerge(
+        'min-h-12 w-full rounded-3xl border px-4 font-normal text-(length:--text-base) text-foreground',
+        isOnCard ? 'border-default bg-default' : 'border-separator bg-field',
+        error === undefined ? 'focus:border-accent' : 'border-danger',
+        className,
+      )}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Tap } from './Tap';
 
@@ -13,9 +13,6 @@ export interface ToggleProps {
 
 /** Drawn like heroui's switch, which is only 24 high and sets an ARIA attribute that is invalid. */
 export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): ReactElement {
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? 16 : 0, { duration: 150 }) }],
-  }));
   return (
     <Tap
       role="switch"
@@ -26,7 +23,13 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
       className="justify-center"
     >
       <View className={`w-12 rounded-full p-0.5 ${isOn ? 'bg-accent' : 'bg-switch-off'}`}>
-        <Animated.View style={slide}>
+        <Animated.View
+          style={{
+            transform: [{ translateX: isOn ? 16 : 0 }],
+            transitionProperty: 'transform',
+            transitionDuration: 150,
+          }}
+        >
           <View className="h-5 w-7 rounded-full bg-white" />
         </Animated.View>
       </View>

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
+import { urgentAnswers } from '@/queries/client';
 import { holdPage } from '@/services/page.service';
 
 import { useTask, type Task } from './useTask';
@@ -37,6 +38,8 @@ export function useFormExit(isDirty: boolean): FormExit {
     finish: (what, work) =>
       runUnlessFinished(what, async () => {
         await work();
+        // So that the screen beneath is never uncovered with its old figures.
+        await urgentAnswers();
         isFinished.current = true;
         navigation.goBack();
       }),

@@ -53,7 +53,7 @@ test('the next food of the usual breakfast comes first, and those eaten last', (
   const meal = ['Oats', 'Milk', 'Banana', 'Coffee'].map((name) => entry(name, '2026-06-09T08:00'));
   const rare = Array.from({ length: 20 }, (_, n) => entry(`Bun ${n}`, '2026-06-08T08:00'));
   const names = (entries, eaten) =>
-    suggest(indexOf([], entries), '', 'breakfast', eaten).map(({ name }) => name);
+    suggest(indexOf([], [...entries].reverse()), '', 'breakfast', eaten).map(({ name }) => name);
   for (const [count, { name }] of meal.entries()) {
     expect(names([...rare, ...meal, ...meal], meal.slice(0, count))[0]).toBe(name);
   }

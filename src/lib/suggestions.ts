@@ -1,8 +1,10 @@
 import type { Entry, Favorite, Food, MealType } from '@/types/journal.types';
+import type { DayKey } from '@/types/time.types';
 
 import { isSameFavorite, sortFavorites } from './favorites';
 import { searchKey, searchWords } from './fold';
 import { basisOf, foodFrom, foodOf, isSameMeasure, nameKey } from './food';
+import { dayNumber } from './time/days';
 
 /** Suggestions come from this many of the newest entries. */
 export const SUGGESTION_WINDOW = 2000;
@@ -22,6 +24,7 @@ export interface Habit {
   /** Its name as it is searched. */
   key: string;
   counts: Record<MealType, number>;
+  lastDay: DayKey;
 }
 
 export interface SuggestionIndex {
@@ -45,6 +48,7 @@ export function habitsOf(newestFirst: Entry[]): Habit[] {
     const habit = habits.get(nameKey(entry)) ?? {
       food: foodOf(entry),
       key: searchKey(entry.name),
+      lastDay: entry.dayKey,
       counts: { breakfast: 0, lunch: 0, dinner: 0, snack: 0 },
     };
     habit.food = completed(habit.food, entry);
@@ -82,10 +86,17 @@ export function indexSuggestions(
 
 function usualFor({ favorites, habits }: SuggestionIndex, mealType: MealType): Suggestion[] {
   const saved = favorites.map(({ food }) => food);
-  return habits
-    .filter(({ counts }) => counts[mealType] > 0)
-    .sort((a, b) => b.counts[mealType] - a.counts[mealType])
-    .map(({ food }) => saved.find((other) => isSameFavorite(other, food)) ?? food);
+  return (
+    habits
+      .filter(({ counts }) => counts[mealType] > 0)
+      // Foods of one day stand in the order in which they were logged.
+      .reverse()
+      .sort(
+        (a, b) =>
+          b.counts[mealType] - a.counts[mealType] || dayNumber(b.lastDay) - dayNumber(a.lastDay),
+      )
+      .map(({ food }) => saved.find((other) => isSameFavorite(other, food)) ?? food)
+  );
 }
 
 /** Names that hold every word, with those where each begins a word first. */
@@ -114,7 +125,7 @@ export function suggest(
   index: SuggestionIndex,
   typed: string,
   mealType: MealType,
-  eaten: Food[] = [],
+  eaten: Pick<Food, 'name'>[] = [],
 ): Suggestion[] {
   const words = searchWords(typed);
   const foods = words.length === 0 ? usualFor(index, mealType) : matchesFor(index, words);

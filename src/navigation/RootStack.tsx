@@ -6,15 +6,17 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useUniwind } from 'uniwind';
 
 import { followDevice } from '@/actions/device.actions';
 import { useTone } from '@/components/Icon';
 import { EntryScreen } from '@/screens/entry/Entry.screen';
+import { ExportScreen } from '@/screens/export/Export.screen';
 import { EditFavoriteScreen } from '@/screens/favorites/EditFavorite.screen';
 import { FavoritesScreen } from '@/screens/favorites/Favorites.screen';
 import { HistoryScreen } from '@/screens/history/History.screen';
+import { RestoreScreen } from '@/screens/restore/Restore.screen';
 import { EraseScreen } from '@/screens/settings/Erase.screen';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
 import { TodayScreen } from '@/screens/today/Today.screen';
@@ -26,12 +28,6 @@ import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-/* eslint-disable @typescript-eslint/no-require-imports -- keeps their parsers out of the launch */
-const exportScreen = (): ComponentType => require('@/screens/export/Export.screen').ExportScreen;
-const restoreScreen = (): ComponentType =>
-  require('@/screens/restore/Restore.screen').RestoreScreen;
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** Leaving the tab leaves a past day. A form that opens over the tab does not. */
 const RETURN_TO_TODAY = {
@@ -50,9 +46,9 @@ function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Favorites" component={FavoritesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Favorites" getComponent={() => FavoritesScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -71,10 +67,10 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Entry" component={EntryScreen} />
-          <Stack.Screen name="Favorite" component={EditFavoriteScreen} />
-          <Stack.Screen name="Export" getComponent={exportScreen} />
-          <Stack.Screen name="Restore" getComponent={restoreScreen} />
-          <Stack.Screen name="Erase" component={EraseScreen} />
+          <Stack.Screen name="Favorite" getComponent={() => EditFavoriteScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+          <Stack.Screen name="Erase" getComponent={() => EraseScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

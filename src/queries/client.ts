@@ -1,6 +1,9 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 
 import { reportError } from '@/services/log.service';
+
+// With its default timer, an answer would be drawn a frame after the form that waited for it closed.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   // A key may hold a search, so only its subject is logged.
@@ -17,3 +20,25 @@ export const queryClient = new QueryClient({
     },
   },
 });
+
+/** Marks the queries that show a write as it happens: the day, and a favorite's count. */
+export const URGENT = { isUrgent: true };
+
+const isUrgent = ({ meta }: Query): boolean => meta?.isUrgent === true;
+
+/** Resolves once the urgent queries that are under way have their answers. */
+export function urgentAnswers(): Promise<void> {
+  return queryClient.refetchQueries(
+    { fetchStatus: 'fetching', predicate: isUrgent },
+    { cancelRefetch: false },
+  );
+}
+
+/** Makes every answer stale. The urgent ones are read and drawn before the rest are asked for. */
+export async function readAgain(): Promise<void> {
+  void queryClient.invalidateQueries({ refetchType: 'none' });
+  await queryClient.refetchQueries({ type: 'active', predicate: isUrgent });
+  requestAnimationFrame(() =>
+    setTimeout(() => void queryClient.refetchQueries({ type: 'active', stale: true })),
+  );
+}

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { sortFavorites } from '@/lib/favorites';
 import type { Favorite } from '@/types/journal.types';
 
+import { URGENT } from './client';
 import { read } from './read';
 import { useIsInView } from './useIsInView';
 
@@ -11,5 +12,10 @@ export async function loadFavorites(): Promise<Favorite[]> {
 }
 
 export function useFavorites(): UseQueryResult<Favorite[]> {
-  return useQuery({ queryKey: ['favorites'], queryFn: loadFavorites, enabled: useIsInView() });
+  return useQuery({
+    queryKey: ['favorites'],
+    queryFn: loadFavorites,
+    meta: URGENT,
+    enabled: useIsInView(),
+  });
 }

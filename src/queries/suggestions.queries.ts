@@ -8,9 +8,7 @@ import {
   type SuggestionIndex,
 } from '@/lib/suggestions';
 import type { Entry, Favorite } from '@/types/journal.types';
-import type { DayKey } from '@/types/time.types';
 
-import { queryClient } from './client';
 import { read, readPages } from './read';
 
 /** Enough to reach past a repeated meal and a few one-tap logs. */
@@ -23,13 +21,14 @@ const usualQuery = queryOptions({
     read(async ({ entries, favorites }) => {
       const newest = await entries.list({ order: 'newest', limit: USUAL_WINDOW });
       return {
+        newest,
         habits: habitsOf(newest),
-        isAll: newest.length < USUAL_WINDOW,
         favorites: await favorites.list(),
         lastChanged: await entries.lastChanged(LAST_CHANGED),
       };
     }),
-  gcTime: Infinity,
+  // One new entry shifts all the others, so nothing could be shared.
+  structuralSharing: false,
 });
 
 const olderQuery = queryOptions({
@@ -45,14 +44,15 @@ const olderQuery = queryOptions({
   gcTime: 0,
 });
 
-/** Reads what the form shows first, so that it is ready before the tap. */
-export function prefetchSuggestions(): Promise<void> {
-  return queryClient.prefetchQuery(usualQuery);
+/** Keeps what the form shows first up to date, so that it is ready before the tap. */
+export function useUsualFoodsKept(enabled: boolean): void {
+  useQuery({ ...usualQuery, enabled, notifyOnChangeProps: [] });
 }
 
 export interface KnownFoods {
   index: SuggestionIndex;
   favorites: Favorite[];
+  newest: Entry[];
   /** Latest first. */
   lastChanged: Entry[];
 }
@@ -62,22 +62,14 @@ export function useKnownFoods(isOlderWanted: boolean): KnownFoods | undefined {
   const { data: usual } = useQuery(usualQuery);
   const { data: older } = useQuery({
     ...olderQuery,
-    enabled: isOlderWanted && usual?.isAll === false,
+    enabled: isOlderWanted && usual?.newest.length === USUAL_WINDOW,
   });
   return (
     usual && {
       index: indexSuggestions(usual.favorites, usual.habits, older),
       favorites: usual.favorites,
+      newest: usual.newest,
       lastChanged: usual.lastChanged,
     }
   );
-}
-
-export function useDayEntries(day: DayKey): Entry[] | undefined {
-  return useQuery({
-    queryKey: ['day', day],
-    queryFn: () =>
-      read(({ entries }) => entries.list({ order: 'oldest', range: { from: day, to: day } })),
-    gcTime: 0,
-  }).data;
 }

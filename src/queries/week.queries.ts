@@ -4,7 +4,7 @@ import { REPEAT_DAYS, type EntriesByDay } from '@/lib/repeat';
 import { shiftDay } from '@/lib/time/days';
 import type { Calendar, DayRange } from '@/types/time.types';
 
-import { queryClient } from './client';
+import { queryClient, URGENT } from './client';
 import { read } from './read';
 import { useIsInView } from './useIsInView';
 
@@ -34,6 +34,7 @@ export function useWeek(range: DayRange, calendar: Calendar): UseQueryResult<Wee
     placeholderData: keepPreviousData,
     // A week that was left is not kept: it would show its old rows first on the next visit.
     gcTime: 0,
+    meta: URGENT,
     enabled: useIsInView(),
   });
 }

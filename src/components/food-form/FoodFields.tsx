@@ -54,7 +54,7 @@ export function FoodFields({
   belowName,
 }: FoodFieldsProps): ReactElement {
   const { isPer100, basis, origin } = state.food;
-  const { line, unit, total } = reading;
+  const { line, lender, unit, total } = reading;
   const old = oldFigure(state.food, reading, saved);
   const per100 = `Per 100 ${MEASURES[unit].base}`;
   // Focused directly: the form's setFocus waits a turn, and fast typing would go astray.
@@ -96,7 +96,7 @@ export function FoodFields({
             label="Unit"
             options={UNIT_OPTIONS}
             value={unit}
-            onChange={(picked) => dispatch({ type: 'pickedUnit', unit: picked })}
+            onChange={(picked) => dispatch({ type: 'pickedUnit', unit: picked, lender })}
           />
         }
       />
@@ -139,7 +139,7 @@ export function FoodFields({
               aria-checked={isPer100}
               look={isPer100 ? 'chosen' : 'outlined'}
               className="min-w-24"
-              onPress={() => dispatch({ type: 'flippedPer100' })}
+              onPress={() => dispatch({ type: 'flippedPer100', lender })}
             />
           </>
         }

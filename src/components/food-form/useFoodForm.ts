@@ -48,7 +48,9 @@ export function useFoodForm(start: FormStart): FoodForm {
 
   const dispatch: Dispatch = (action) => {
     const before = latest.current.food.text;
-    latest.current = reduceForm(latest.current, action, refreshClock());
+    // Asking the device is too slow for every letter, and the minute's tick keeps the store right.
+    const clock = action.type === 'typed' ? useClock.getState() : refreshClock();
+    latest.current = reduceForm(latest.current, action, clock);
     setState(latest.current);
     const { text } = latest.current.food;
     if (action.type === 'savedAndStayed') return reset(text);

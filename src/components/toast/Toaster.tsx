@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
@@ -67,7 +67,9 @@ export function Toaster({ above }: { above: number }): ReactElement {
         [...toasts.keys()],
         (key, at) => toasts.get(key)?.followsLog === true && isUnderFinger(at),
       );
-      setPlaces(slots.map((key) => toasts.get(key ?? '')));
+      const next = slots.map((key) => toasts.get(key ?? ''));
+      // What the toast tells of is drawn first.
+      startTransition(() => setPlaces(next));
     };
     place();
     return watchToasts(place);

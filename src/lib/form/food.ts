@@ -30,11 +30,12 @@ export interface FoodState {
   isHeldBack?: boolean;
 }
 
+/** `lender` is the known food whose calories a one-line entry was showing. */
 export type FoodAction =
   | { type: 'typed'; field: keyof FoodText; text: string }
-  | { type: 'pickedUnit'; unit: Unit }
+  | { type: 'pickedUnit'; unit: Unit; lender?: Food }
   | { type: 'pickedSuggestion'; suggestion: Suggestion }
-  | { type: 'flippedPer100' }
+  | { type: 'flippedPer100'; lender?: Food }
   | { type: 'keptCalories'; calories: number };
 
 export const NO_FOOD: FoodState = {
@@ -231,5 +232,7 @@ function apply(state: FoodState, action: FoodAction): FoodState {
 }
 
 export function reduceFood(state: FoodState, action: FoodAction): FoodState {
-  return follow(apply(state, action));
+  const lender = 'lender' in action && action.lender;
+  const start = lender ? apply(state, { type: 'pickedSuggestion', suggestion: lender }) : state;
+  return follow(apply(start, action));
 }

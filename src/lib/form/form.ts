@@ -91,8 +91,10 @@ function apply(state: FormState, action: FormAction, clock: Clock): FormState {
 
     case 'savedAndStayed': {
       const { food, instant, mealType } = action.draft;
-      const meal = { type: mealType, isOwn: state.when.meal?.isOwn ?? false };
-      const when = { instant, setBy: 'chosen', meal } as const;
+      // What the user picked while it was being stored is meant for the next food.
+      const meal = state.when.meal?.isOwn ? state.when.meal : { type: mealType, isOwn: false };
+      const when: WhenState =
+        state.when.instant === instant ? { instant, setBy: 'chosen', meal } : state.when;
       return { food: NO_FOOD, when, star: null, added: [...state.added, food] };
     }
 

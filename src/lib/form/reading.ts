@@ -22,6 +22,8 @@ export interface Reading {
   errors: Partial<Record<keyof FoodText, string>>;
   /** Set if Name holds the whole entry. */
   line: Line | null;
+  /** The known food from which that line takes its calories. */
+  lender?: Food;
   unit: Unit;
   /** The calories in the portion, which are known before there is a name. */
   total: number | null;
@@ -48,18 +50,16 @@ function fieldBasis(state: FoodState, amount: number, unit: Unit): Parsed<Basis 
 
 function lineBasis(
   state: FoodState,
-  { name, unit, calories }: Line,
+  { unit, calories }: Line,
   amount: number,
-  index?: SuggestionIndex,
+  lender?: Food,
 ): Parsed<Basis | null> {
   if (calories !== '') {
     return state.origin.calories === 'typed'
       ? refuse('Calories are in the name too: remove one of the two')
       : typedBasis(parseCalories(calories), { amount, unit, isLabel: false });
   }
-  if (state.origin.calories !== 'none') return fieldBasis(state, amount, unit);
-  const known = index && knownFood(index, name);
-  return accept(known ? basisOf(known) : null);
+  return lender ? accept(basisOf(lender)) : fieldBasis(state, amount, unit);
 }
 
 /** `index` has the known foods, from which a one-line entry without calories takes them. */
@@ -69,7 +69,9 @@ export function readFood(state: FoodState, index?: SuggestionIndex): Reading {
   const name = parseName((line ?? state.text).name);
   const portion = parsePortion((line ?? state.text).portion);
   const amount = portion.ok ? portion.value : 1;
-  const basis = line ? lineBasis(state, line, amount, index) : fieldBasis(state, amount, unit);
+  const borrows = line?.calories === '' && state.origin.calories === 'none';
+  const lender = borrows && index ? knownFood(index, line.name) : undefined;
+  const basis = line ? lineBasis(state, line, amount, lender) : fieldBasis(state, amount, unit);
   const food =
     portion.ok && basis.ok ? foodFrom(name.ok ? name.value : '', amount, unit, basis.value) : null;
   const total = food?.calories ?? null;
@@ -81,5 +83,12 @@ export function readFood(state: FoodState, index?: SuggestionIndex): Reading {
   else if (total !== null && total > CALORIE_LIMITS.max) {
     errors.calories = `That makes ${total} kcal, and an entry can be at most ${CALORIE_LIMITS.max}`;
   }
-  return { food: Object.keys(errors).length === 0 ? food : null, errors, line, unit, total };
+  return {
+    food: Object.keys(errors).length === 0 ? food : null,
+    errors,
+    line,
+    lender,
+    unit,
+    total,
+  };
 }

@@ -2,10 +2,11 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { TabRoutes } from '@/types/routes.types';
 
-import { ColumnGroups } from './components/ColumnGroups';
+import { ColumnToggles, MealGroupToggles } from './components/ColumnGroups';
 import { DataGroup } from './components/DataGroup';
 import { NotificationGroups } from './components/NotificationGroups';
 import { SectionOrderList } from './components/SectionOrderList';
@@ -17,6 +18,7 @@ export function SettingsScreen({
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Settings'>): ReactElement {
   const targetRef = useRef<TextInput>(null);
+  const isSettled = useIsSettled();
   const focusTarget = route.params?.focusTarget;
   useEffect(() => {
     if (!focusTarget) return;
@@ -27,11 +29,13 @@ export function SettingsScreen({
   return (
     <PageLayout title="Settings" avoidsKeyboard>
       <SectionOrderList
+        showsOnlyAbove={!isSettled}
         above={
           <>
             <TargetGroup ref={targetRef} />
             <ThemeGroup />
-            <ColumnGroups />
+            <MealGroupToggles />
+            {isSettled && <ColumnToggles />}
           </>
         }
         below={

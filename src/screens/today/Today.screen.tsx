@@ -3,8 +3,10 @@ import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ReadFailed } from '@/components/EmptyState';
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { SHIFT } from '@/hooks/useSlideIn';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
+import { useUsualFoodsKept } from '@/queries/suggestions.queries';
 import { useSettings } from '@/stores/settings.store';
 
 import { BackupLine } from './components/BackupLine';
@@ -17,6 +19,8 @@ import { useDayView } from './hooks/useDayView';
 export function TodayScreen(): ReactElement {
   const { view, isLoaded, isError, refetch } = useDayView();
   const sectionOrder = useSettings((settings) => settings.sectionOrder);
+  const isSettled = useIsSettled(isLoaded);
+  useUsualFoodsKept(isLoaded && isSettled);
   const sections = {
     ring: <RingCard view={view} />,
     stats: <StatsCard />,
@@ -33,7 +37,7 @@ export function TodayScreen(): ReactElement {
               {sections[section]}
             </Animated.View>
           ))}
-        {isLoaded && <BackupLine />}
+        {isLoaded && isSettled && <BackupLine />}
       </ScrollView>
     </PageLayout>
   );

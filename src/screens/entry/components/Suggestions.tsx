@@ -1,17 +1,17 @@
 import Star from 'lucide-react-native/icons/star';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip, ChipRow } from '@/components/Chip';
 import type { Dispatch, FoodForm } from '@/components/food-form/useFoodForm';
 import { LiveText } from '@/components/LiveText';
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { caloriesLabel, MEASURES, portionLabel } from '@/lib/food';
 import type { Reading } from '@/lib/form/reading';
 import { suggest, type Suggestion } from '@/lib/suggestions';
 import { dayAt } from '@/lib/time/zone';
 import { MAX_NAME_TEXT } from '@/lib/validation';
-import { useDayEntries } from '@/queries/suggestions.queries';
 import { useClock } from '@/stores/clock.store';
 import type { MealType } from '@/types/journal.types';
 
@@ -62,16 +62,23 @@ export function Suggestions({ foodForm, mealType }: SuggestionsProps): ReactElem
   const { state, reading, known, dispatch } = foodForm;
   const typed = (reading.line ?? state.food.text).name.slice(0, MAX_NAME_TEXT);
   const zone = useClock((clock) => clock.zone);
-  const eaten = useDayEntries(dayAt(state.when.instant, zone))?.filter(
-    (entry) => entry.mealType === mealType,
-  );
-  const foods = known && suggest(known.index, typed, mealType, eaten);
-  const isSettled = useDeferredValue(foods, null) === foods;
+  const day = dayAt(state.when.instant, zone);
+  const eaten =
+    known?.newest.filter((entry) => entry.dayKey === day && entry.mealType === mealType) ?? [];
+  const foods = known && suggest(known.index, typed, mealType, [...eaten, ...state.added]);
+  const isSettled = useIsSettled(typed);
   const row = useRef<ScrollView>(null);
-  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [typed, state.added]);
+  const isScrolled = useRef(false);
+  useEffect(() => {
+    if (isScrolled.current) row.current?.scrollTo({ x: 0, animated: false });
+  }, [typed, state.added]);
 
   return (
-    <ChipRow ref={row}>
+    <ChipRow
+      ref={row}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.x > 0)}
+      scrollEventThrottle={100}
+    >
       {/* Holds the height of a chip at any text size, so the fields below never move. */}
       <View aria-hidden className="-mr-1.5 min-h-11 w-0 py-0.5">
         <AppText kind="label">{'\u200b\n\u200b'}</AppText>

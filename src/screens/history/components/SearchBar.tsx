@@ -31,8 +31,6 @@ export function SearchBar({
           returnKeyType="search"
           error={error}
           className="px-11"
-          // On Android, heroui's elevation would draw the field over the icon and the button.
-          style={{ elevation: 0 }}
         />
         <View pointerEvents="none" className="absolute left-3.5">
           <Icon of={Search} tone="muted" />

@@ -31,24 +31,27 @@ function ColumnRow({
   return <ToggleRow {...row} isOn={visible.includes(column)} onChange={show} />;
 }
 
-export function ColumnGroups(): ReactElement {
+export function MealGroupToggles(): ReactElement {
   return (
-    <>
-      <Group title="Meal groups on Today" note="Hidden groups still count in the ring.">
-        {MEAL_TYPES.map((meal) => (
-          <ColumnRow
-            key={meal}
-            column={MEALS[meal].column}
-            icon={MEAL_ICONS[meal]}
-            title={MEALS[meal].group}
-          />
-        ))}
-      </Group>
-      <Group title="Columns on Today">
-        <ColumnRow column="calories" icon={Flame} title="Calories" />
-        <ColumnRow column="portion" icon={Scale} title="Portion" />
-        <ColumnRow column="time" icon={Clock} title="Time" />
-      </Group>
-    </>
+    <Group title="Meal groups on Today" note="Hidden groups still count in the ring.">
+      {MEAL_TYPES.map((meal) => (
+        <ColumnRow
+          key={meal}
+          column={MEALS[meal].column}
+          icon={MEAL_ICONS[meal]}
+          title={MEALS[meal].group}
+        />
+      ))}
+    </Group>
+  );
+}
+
+export function ColumnToggles(): ReactElement {
+  return (
+    <Group title="Columns on Today">
+      <ColumnRow column="calories" icon={Flame} title="Calories" />
+      <ColumnRow column="portion" icon={Scale} title="Portion" />
+      <ColumnRow column="time" icon={Clock} title="Time" />
+    </Group>
   );
 }

@@ -1,4 +1,3 @@
-import { ListGroup } from 'heroui-native/list-group';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactElement, type ReactNode } from 'react';
@@ -30,13 +29,13 @@ export function Group({
   return (
     <View>
       <GroupCaption>{title}</GroupCaption>
-      <ListGroup className="p-0">
+      <View className="rounded-3xl bg-surface">
         {Children.toArray(children).map((row, index) => (
           <View key={index} className={`px-4 py-1 ${index > 0 ? 'border-t border-separator' : ''}`}>
             {row}
           </View>
         ))}
-      </ListGroup>
+      </View>
       {note ? (
         <AppText kind="caption" className="px-2 pt-1.5">
           {note}

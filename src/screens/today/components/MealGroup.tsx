@@ -45,7 +45,6 @@ export const MealGroup = memo(function MealGroup(props: MealGroupProps): ReactEl
         </AppText>
         {hasEntries && (
           <CountingText
-            key={day + calendar.zone}
             kind="note"
             className="tabular-nums"
             value={totalOf(entries).kcal}

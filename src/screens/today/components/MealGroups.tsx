@@ -57,7 +57,12 @@ export function MealGroups({ view }: { view: DayView }): ReactElement {
   return (
     <View className="gap-1">
       {groups.map((group) => (
-        <MealGroup key={group.mealType} {...group} day={day} calendar={calendar} />
+        <MealGroup
+          key={day + calendar.zone + group.mealType}
+          {...group}
+          day={day}
+          calendar={calendar}
+        />
       ))}
       {all.length === 0 && !isPast && <NoMeals isBrief={groups.length > 0} />}
       {hidden > 0 && (
