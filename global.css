@@ -1,8 +1,14 @@
-@import 'tailwindcss';
+@import 'tailwindcss' source('./src');
 @import 'uniwind';
-@import 'heroui-native/styles';
 
-@source './node_modules/heroui-native/lib';
+/* A phone builds every style at launch, so only the heroui components in use bring theirs. */
+@import './node_modules/heroui-native/lib/module/styles/variables.css';
+@import './node_modules/heroui-native/lib/module/styles/base.css';
+@import './node_modules/heroui-native/lib/module/styles/utilities.css';
+@import './node_modules/heroui-native/lib/module/styles/theme.css';
+@import './node_modules/heroui-native/lib/module/styles/components/dialog.css';
+@import './node_modules/heroui-native/lib/module/styles/components/surface.css';
+@source './node_modules/heroui-native/lib/module/components/{dialog,surface}';
 
 @theme {
   --font-normal: 'Inter_400Regular';
