@@ -1,5 +1,5 @@
 import { reportError } from '../log.service';
-import { keepOfflineCopy, takeUpdate } from './offlineCopy.web';
+import { keepOfflineCopy, servingWorker, takeUpdate } from './offlineCopy.web';
 import { OpenError } from './storage.types';
 
 /** Long enough for a page that is being reloaded to let go. */
@@ -7,6 +7,7 @@ const PATIENCE = 1500;
 /** From the first screen's paint until its figures are there too. */
 const LAUNCH_TAIL = 1000;
 
+const loadedBy = servingWorker();
 let isHeld = false;
 
 function holdLock(): Promise<void> {
@@ -38,5 +39,5 @@ export async function claimJournal(): Promise<void> {
     });
   }
   // On a retry too, since a newer build may be what the journal needs.
-  await takeUpdate().catch((cause) => reportError('take an update', cause));
+  await takeUpdate(loadedBy).catch((cause) => reportError('take an update', cause));
 }

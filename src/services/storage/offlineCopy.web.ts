@@ -5,7 +5,8 @@ const PATIENCE = 3000;
 
 // Absent in some private windows. In development, a cached copy would hide every edit.
 const workers: ServiceWorkerContainer | undefined = __DEV__ ? undefined : navigator.serviceWorker;
-const servedBy = workers?.controller;
+
+export const servingWorker = (): ServiceWorker | null => workers?.controller ?? null;
 
 /** Has the browser keep the app's files, and fetch a newer build if there is one. */
 export async function keepOfflineCopy(): Promise<void> {
@@ -26,11 +27,11 @@ function activate(worker: ServiceWorker): Promise<void> {
  * Moves to a newer build, if one has been fetched. The page then reloads and this never returns,
  * so call it only while no tab has the journal open.
  */
-export async function takeUpdate(): Promise<void> {
+export async function takeUpdate(loadedBy: ServiceWorker | null): Promise<void> {
   const waiting = (await workers?.getRegistration())?.waiting;
   if (waiting) await pTimeout(activate(waiting), { milliseconds: PATIENCE });
   // The worker also differs when another tab took the update.
-  if (!waiting && workers?.controller === servedBy) return;
+  if (!waiting && servingWorker() === loadedBy) return;
   location.reload();
   await new Promise<never>(() => {});
 }
