@@ -64,7 +64,15 @@ test('a long press edits or removes, and logs nothing', async ({ app }) => {
   await expect(app.row('Greek yogurt')).toBeVisible();
   expect(await app.stored()).toMatchObject({
     entries: [],
-    favorites: [{ ...yogurt, portionAmount: 200, mealType: null }],
+    favorites: [
+      {
+        id: yogurt.id,
+        portionAmount: 200,
+        calories: 173,
+        mealType: null,
+        useCount: yogurt.useCount,
+      },
+    ],
   });
 });
 

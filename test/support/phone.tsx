@@ -37,7 +37,8 @@ export const announced = () =>
 
 export async function tap(name, role?) {
   fireEvent.press(control(name, role), { nativeEvent: {} });
-  await wait();
+  // What a write changes beyond the day is read a frame later, and a fake frame takes 1 ms.
+  await wait(1);
 }
 
 export async function type(label, text) {

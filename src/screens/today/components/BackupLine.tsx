@@ -37,21 +37,22 @@ export function BackupLine(): ReactElement | null {
     );
   }
   if (offer !== 'back up') return null;
+  const title = isBackingUp ? 'Backing up…' : 'Back up';
   return (
     <View className="flex-row items-center">
       <Tap
         isOnce
-        aria-label={`Back up, ${AT_RISK}`}
+        aria-label={`${title}, ${AT_RISK}`}
         onPress={() => void backUp()}
-        className="flex-1 flex-row items-center gap-2 pl-2"
+        className="flex-1 flex-row items-center gap-3 pl-4"
       >
         <Icon of={HardDriveDownload} tone="muted" size={18} />
-        <AppText kind="note" className="flex-1">
-          {AT_RISK}.{' '}
+        <View className="flex-1">
           <AppText kind="label" className="text-accent">
-            {isBackingUp ? 'Backing\u00a0up…' : 'Back\u00a0up'}
+            {title}
           </AppText>
-        </AppText>
+          <AppText kind="caption">{AT_RISK}</AppText>
+        </View>
       </Tap>
       <IconTap icon={X} label="Dismiss for 30 days" onPress={() => void dismissBackupLine()} />
     </View>
