@@ -132,7 +132,8 @@ test('a damaged file stores exactly what its preview said, or nothing', () => {
     const before = stored();
     const finding = await restoreFrom(bytes);
     if (finding.kind !== 'preview') return expect(stored()).toEqual(before);
-    expect(new Set((await whole()).entries)).toEqual(new Set(finding.contents.entries));
+    const records = (await whole()).entries.map(({ dayKey: _, ...record }) => record);
+    expect(new Set(records)).toEqual(new Set(finding.contents.entries));
   });
   return fc.assert(property, { seed: SEED, numRuns: 100 });
 });

@@ -15,9 +15,7 @@ export async function loadWholeJournal(
   const all: EntryRecord[] = [];
   for (let start = 0; start < count; start += PAGE_SIZE) {
     await pace?.(start / count);
-    all.push(
-      ...(await entries.listRecords({ order: 'oldest', after: all.at(-1), limit: PAGE_SIZE })),
-    );
+    all.push(...(await entries.list({ order: 'oldest', after: all.at(-1), limit: PAGE_SIZE })));
   }
   return {
     entries: all,

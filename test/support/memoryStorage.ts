@@ -26,7 +26,6 @@ function entriesOver(entries, zone) {
   const all = () =>
     [...entries.values()].map((row) => ({ ...row, dayKey: dayIn(Date.parse(row.eatenAt), zone) }));
   return {
-    get: async (id) => all().find((row) => row.id === id),
     async list({ order, range, search = '', after, limit }) {
       const precedes = (a, b) =>
         order === 'oldest' ? sortKey(a) < sortKey(b) : sortKey(a) > sortKey(b);

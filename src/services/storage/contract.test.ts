@@ -14,6 +14,7 @@ describe.each([
   const write = (work, zone = 'Europe/Berlin') => storage.write(zone, work);
   const insert = (...rows) => write(({ entries }) => entries.put(rows));
   const ask = (method, ...args) => storage.read(({ entries }) => entries[method](...args));
+  const find = async (id) => (await ask('list', { order: 'oldest' })).find((row) => row.id === id);
   const names = async (query) =>
     (await ask('list', { order: 'oldest', ...query })).map(({ name }) => name);
 
@@ -22,7 +23,7 @@ describe.each([
       portionAmount: 19.99,
     });
     await insert(row);
-    expect(await ask('get', row.id)).toEqual(row);
+    expect(await find(row.id)).toEqual(row);
 
     const basis = { calories: 0.5, amount: 100, unit: 'g', isLabel: true };
     const changed = { ...row, name: 'Soup', calories: 0, basis };
@@ -31,9 +32,9 @@ describe.each([
 
     expect(await write(({ entries }) => entries.remove([row.id, 'other']))).toEqual([changed]);
     expect(await write(({ entries }) => entries.remove([row.id]))).toEqual([]);
-    expect(await ask('get', row.id)).toBeUndefined();
+    expect(await find(row.id)).toBeUndefined();
     await insert(changed);
-    expect(await ask('get', row.id)).toEqual(changed);
+    expect(await find(row.id)).toEqual(changed);
   });
 
   test.each(['007', 'null', '[1]', '{"a":1}', 'a\\"b'])('the name %s stays text', async (name) => {
@@ -150,18 +151,18 @@ describe.each([
   test('day keys follow the zone, and nothing else changes', async () => {
     const row = entry('Toast', '2026-06-10T08:00+12:00');
     await insert(row);
-    expect(await ask('get', row.id)).toEqual({ ...row, dayKey: '2026-06-09' });
+    expect(await find(row.id)).toEqual({ ...row, dayKey: '2026-06-09' });
     await write(async () => {}, 'Pacific/Auckland');
-    expect(await ask('get', row.id)).toEqual(row);
+    expect(await find(row.id)).toEqual(row);
   });
 
   test('a zone change is undone with the write that brought it', async () => {
     const row = entry('Toast', '2026-06-10T23:00');
     await insert(row);
     await expect(write(() => Promise.reject(new Error('No')), 'Asia/Tokyo')).rejects.toThrow('No');
-    expect(await ask('get', row.id)).toEqual(row);
+    expect(await find(row.id)).toEqual(row);
     await write(async () => {}, 'Asia/Tokyo');
-    expect((await ask('get', row.id)).dayKey).toBe('2026-06-11');
+    expect((await find(row.id)).dayKey).toBe('2026-06-11');
   });
 
   test('favorites, reminders, targets and facts are kept, until everything is erased', async () => {

@@ -15,11 +15,12 @@ const OWN_COLUMNS: Columns<EntryRecord> = {
   createdAt: (entry) => entry.createdAt,
   updatedAt: (entry) => entry.updatedAt,
 };
-const FIELDS = `${Object.keys(OWN_COLUMNS).join(', ')}, dayKey`;
-/** An aggregate such as this one takes its subquery's rows in their order. */
-const PACKED = `json_group_array(json_object(${Object.keys(OWN_COLUMNS)
-  .map((column) => `'${column}', ${column === 'basis' ? 'json(basis)' : column}`)
-  .join(', ')})) AS json`;
+const NAMES = [...Object.keys(OWN_COLUMNS), 'dayKey'];
+const FIELDS = NAMES.join(', ');
+/** Rows leave SQLite several times faster as one value. It takes a subquery's rows in their order. */
+const PACKED = `json_group_array(json_object(${NAMES.map(
+  (name) => `'${name}', ${name === 'basis' ? 'json(basis)' : name}`,
+).join(', ')})) AS json`;
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /** The days of one run are all as far from their rank as each other. */
@@ -90,17 +91,13 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
   };
 
   return {
-    get: async (id) => (await select(`SELECT ${FIELDS} FROM entries WHERE id = ?`, [id]))[0],
-
-    list: (query) => select(...listing(query)),
-
-    async listRecords(query) {
+    async list(query) {
       const [statement, params] = listing(query);
       const [row] = await sql.query<{ json: string }>(
         `SELECT ${PACKED} FROM (${statement})`,
         params,
       );
-      return JSON.parse(row?.json ?? '[]') as EntryRecord[];
+      return JSON.parse(row?.json ?? '[]') as Entry[];
     },
 
     lastChanged: (limit) =>

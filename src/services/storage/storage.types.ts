@@ -21,10 +21,7 @@ export interface EntryQuery {
 }
 
 export interface EntryRepository {
-  get(id: string): Promise<Entry | undefined>;
   list(query: EntryQuery): Promise<Entry[]>;
-  /** For thousands at once: they leave SQLite as one value, which is several times faster. */
-  listRecords(query: EntryQuery): Promise<EntryRecord[]>;
   /** The last to be added or edited, latest first. */
   lastChanged(limit: number): Promise<Entry[]>;
   count(range?: DayRange): Promise<number>;
