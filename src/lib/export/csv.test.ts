@@ -13,7 +13,7 @@ function csvOf(...pages) {
   return writer.finish();
 }
 
-test('X1, X3: the bytes are what a spreadsheet expects', () => {
+test('the bytes are what a spreadsheet expects', () => {
   const first = entry('Müsli, "fein"', '2026-06-10T08:05', 0, { portionAmount: 0.25, unit: 'kg' });
   expect(csvOf([first], [entry('Water', '2026-06-11T05:05+12:00', null)], [])).toBe(
     '\ufeffdate,time,meal,name,portion,unit,calories\r\n' +
@@ -22,7 +22,7 @@ test('X1, X3: the bytes are what a spreadsheet expects', () => {
   );
 });
 
-test('X2: any name comes back from another parser, and a formula only as text', () => {
+test('any name comes back from another parser, and a formula only as text', () => {
   const typed = fc.string({ unit: fc.constantFrom(...'=+-@,;"\' 1aé🍕\n'), minLength: 1 });
   const property = fc.property(typed, (text) => {
     const { ok, value: name } = parseName(text);
