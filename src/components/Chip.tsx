@@ -56,16 +56,24 @@ export function Chip({
 }
 
 /** One row that scrolls sideways to the screen's edges, and leaves the keyboard open. */
-export function ChipRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function ChipRow({
+  children,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
-    <View className="-mx-4">
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-1.5 px-4"
-        {...props}
-      />
-    </View>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 shrink-0 grow-0"
+      contentContainerClassName="gap-1.5 px-4"
+      {...props}
+    >
+      {/* Holds the height of a chip at any text size, so what is below never moves. */}
+      <AppText aria-hidden kind="label" className="-mr-1.5 min-h-11 py-0.5">
+        {'\u200b\n\u200b'}
+      </AppText>
+      {children}
+    </ScrollView>
   );
 }

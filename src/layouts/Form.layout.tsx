@@ -13,10 +13,12 @@ interface FormLayoutProps extends Pick<ModalLayoutProps, 'title' | 'scrollRef' |
 }
 
 export function FormLayout({
+  title,
   exit,
   onSave,
   onSaveAndStay,
-  ...props
+  scrollRef,
+  children,
 }: FormLayoutProps): ReactElement {
   const save = (
     <>
@@ -34,7 +36,9 @@ export function FormLayout({
   );
   return (
     <>
-      <ModalLayout {...props} action={save} failure={exit.failure} />
+      <ModalLayout title={title} action={save} failure={exit.failure} scrollRef={scrollRef}>
+        {children}
+      </ModalLayout>
       {exit.isAsking && (
         <ChoiceDialog
           title="Discard changes?"

@@ -2,36 +2,32 @@ import { useImperativeHandle, type ComponentProps, type ReactElement, type RefOb
 import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
-import type { FoodText } from '@/lib/form/food';
+import { isOffered, type FoodText } from '@/lib/form/food';
 
 import { Field } from '../Field';
-import type { FoodForm } from './useFoodForm';
+import { useFormPart, type FoodForm } from './useFoodForm';
 
-interface FormFieldProps
-  extends ComponentProps<typeof Field>, Pick<FoodForm, 'control' | 'dispatch'> {
+export interface FormFieldProps extends ComponentProps<typeof Field> {
+  form: FoodForm;
   name: keyof FoodText;
   inputRef: RefObject<TextInput | null>;
 }
 
-export function FormField({
-  control,
-  dispatch,
-  name,
-  inputRef,
-  ...props
-}: FormFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+export function FormField({ form, name, inputRef, ...props }: FormFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value } = field;
   useImperativeHandle(ref, () => inputRef.current);
+  const isReplaced = useFormPart(form, ({ state }) => isOffered(state.food, name));
   return (
     <Field
       {...props}
       ref={inputRef}
       value={value}
       error={fieldState.error?.message}
+      selectTextOnFocus={isReplaced}
       submitBehavior="submit"
       blurOnSubmit={false}
-      onChangeText={(text) => dispatch({ type: 'typed', field: name, text })}
+      onChangeText={(text) => form.dispatch({ type: 'typed', field: name, text })}
     />
   );
 }

@@ -1,27 +1,55 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useForm, type Control, type FieldErrors } from 'react-hook-form';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
+import { exactFavorite } from '@/lib/favorites';
 import type { FoodText } from '@/lib/form/food';
 import { isDirty, openForm, reduceForm, type FormAction, type FormState } from '@/lib/form/form';
 import { readFood, type Reading } from '@/lib/form/reading';
 import { useKnownFoods, type KnownFoods } from '@/queries/suggestions.queries';
 import { refreshClock, useClock } from '@/stores/clock.store';
 import type { FormStart } from '@/types/form.types';
-import type { Food } from '@/types/journal.types';
+import type { Favorite, Food } from '@/types/journal.types';
+import type { Clock } from '@/types/time.types';
 
 const FIELDS: (keyof FoodText)[] = ['name', 'portion', 'calories'];
 
-export type Dispatch = (action: FormAction) => void;
-
-export interface FoodForm {
+/** All that a form shows, and so all that it saves. */
+export interface FormView {
   state: FormState;
   reading: Reading;
   known: KnownFoods | undefined;
-  isDirty: boolean;
-  control: Control<FoodText, Reading>;
-  dispatch: Dispatch;
+  /** The favorite that the food in the form is. */
+  favorite: Favorite | undefined;
+}
+
+/** It stays the same object, so a letter redraws only the parts whose `useFormPart` changed. */
+export interface FoodForm {
+  store: StoreApi<FormView>;
+  control: Control<FoodText>;
+  dispatch: (action: FormAction) => void;
   /** Calls `onValid` with the food as shown, or shows the errors and focuses the first. */
-  submit: (onValid: (food: Food) => Promise<void>) => void;
+  submit: (onValid: (food: Food, view: FormView) => Promise<void>) => void;
+}
+
+/** What `select` returns is compared one level deep. */
+export function useFormPart<Part>({ store }: FoodForm, select: (view: FormView) => Part): Part {
+  return useStore(store, useShallow(select));
+}
+
+export function useIsDirty(form: FoodForm): boolean {
+  return useFormPart(form, ({ state }) => isDirty(state, form.store.getInitialState().state));
+}
+
+function viewOf(state: FormState, known: KnownFoods | undefined): FormView {
+  const reading = readFood(state.food, known?.index);
+  const favorite = reading.food && known ? exactFavorite(known.favorites, reading.food) : undefined;
+  return { state, reading, known, favorite };
+}
+
+function reduce(store: StoreApi<FormView>, action: FormAction, clock: Clock): void {
+  store.setState(({ state, known }) => viewOf(reduceForm(state, action, clock), known));
 }
 
 function errorsOf({ errors }: Reading): FieldErrors<FoodText> {
@@ -32,58 +60,53 @@ function errorsOf({ errors }: Reading): FieldErrors<FoodText> {
 
 /** Joins the form's reducer to the clock, and to react-hook-form, which runs the text fields. */
 export function useFoodForm(start: FormStart): FoodForm {
-  const [opened] = useState(() => openForm(start, useClock.getState()));
-  const [state, setState] = useState(opened);
-  // Two actions can come before a render.
-  const latest = useRef(opened);
-  const known = useKnownFoods(state.food.text.name !== opened.food.text.name);
-  const reading = readFood(state.food, known?.index);
+  const [isNamed, setIsNamed] = useState(false);
+  const known = useKnownFoods(useDeferredValue(isNamed));
+  const [store] = useState(() =>
+    createStore(() => viewOf(openForm(start, useClock.getState()), known)),
+  );
+  useEffect(
+    () => store.setState((view) => (view.known === known ? view : viewOf(view.state, known))),
+    [store, known],
+  );
+  useEffect(
+    () => useClock.subscribe((clock) => reduce(store, { type: 'clockTicked' }, clock)),
+    [store],
+  );
 
-  const { control, setValue, reset, trigger, handleSubmit } = useForm<FoodText, Reading>({
-    defaultValues: opened.food.text,
-    context: reading,
-    resolver: (values, shown) =>
-      !shown || shown.food ? { values, errors: {} } : { values: {}, errors: errorsOf(shown) },
+  const { control, setValue, reset, trigger } = useForm<FoodText>({
+    defaultValues: store.getInitialState().state.food.text,
+    resolver(values) {
+      const { reading } = store.getState();
+      return reading.food ? { values, errors: {} } : { values: {}, errors: errorsOf(reading) };
+    },
   });
-
-  const dispatch: Dispatch = (action) => {
-    const before = latest.current.food.text;
-    // Asking the device is too slow for every letter, and the minute's tick keeps the store right.
-    const clock = action.type === 'typed' ? useClock.getState() : refreshClock();
-    latest.current = reduceForm(latest.current, action, clock);
-    setState(latest.current);
-    const { text } = latest.current.food;
-    if (action.type === 'savedAndStayed') return reset(text);
-    for (const field of FIELDS) if (text[field] !== before[field]) setValue(field, text[field]);
-  };
-
-  useEffect(() => {
-    const stop = useClock.subscribe((clock) => {
-      latest.current = reduceForm(latest.current, { type: 'clockTicked' }, clock);
-      setState(latest.current);
-    });
-    refreshClock();
-    return stop;
-  }, []);
-
-  // Once Save has been refused, the errors follow every change: one field can mend another's.
-  const [refusedAt, setRefusedAt] = useState<number | null>(null);
-  const showsErrors = refusedAt === state.added.length;
-  useEffect(() => {
-    if (showsErrors) void trigger();
-  }, [showsErrors, trigger, state.food]);
+  const wasRefused = useRef(false);
 
   return {
-    state,
-    reading,
-    known,
-    isDirty: isDirty(state, opened),
+    store,
     control,
-    dispatch,
-    submit: (onValid) =>
-      void handleSubmit(
-        async () => reading.food && onValid(reading.food),
-        () => setRefusedAt(state.added.length),
-      )(),
+
+    dispatch(action) {
+      const before = store.getState().state.food.text;
+      // Asking the device is too slow for every letter, and the minute's tick keeps the store right.
+      reduce(store, action, action.type === 'typed' ? useClock.getState() : refreshClock());
+      const { text } = store.getState().state.food;
+      if (action.type === 'savedAndStayed') {
+        wasRefused.current = false;
+        return reset(text);
+      }
+      if (text.name !== before.name) setIsNamed(true);
+      for (const field of FIELDS) if (text[field] !== before[field]) setValue(field, text[field]);
+      // From then on the errors follow every change, since one field can mend another's.
+      if (wasRefused.current) void trigger();
+    },
+
+    submit(onValid) {
+      const view = store.getState();
+      if (view.reading.food) return void onValid(view.reading.food, view);
+      wasRefused.current = true;
+      void trigger(FIELDS, { shouldFocus: true });
+    },
   };
 }

@@ -1,4 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -46,9 +46,7 @@ export function PickerFace({ field, look, isOpen }: FaceProps): ReactElement {
   const hasRoom = useWindowDimensions().width >= 375 && look !== 'card';
   return (
     <>
-      {hasRoom && (
-        <Icon of={field.mode === 'date' ? CalendarDays : Clock} tone="accent" size={16} />
-      )}
+      {hasRoom && <Icon of={field.mode === 'date' ? Calendar : Clock} tone="accent" size={16} />}
       <AppText kind="label" className={`shrink tabular-nums ${isOpen ? 'text-accent' : ''}`}>
         {pickerText(field, calendar)}
       </AppText>

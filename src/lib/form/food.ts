@@ -52,6 +52,11 @@ const LIKELY_RATIO = 4;
 
 const isOwn = (origin: Origin): boolean => origin === 'typed' || origin === 'saved';
 
+/** Whether the field holds a figure that the form put there, which typing should replace. */
+export function isOffered({ origin }: FoodState, field: keyof FoodText): boolean {
+  return field !== 'name' && (origin[field] === 'picked' || origin[field] === 'saved');
+}
+
 export function isBlank({ text }: FoodState): boolean {
   return Object.values(text).every((value) => value.trim() === '');
 }

@@ -56,7 +56,7 @@ export function mealOf({ when, food, edited }: FormState, zone: string): MealTyp
   return when.meal?.type ?? ofFavorite ?? impliedMeal(when.instant, zone, edited);
 }
 
-export function isStarOn({ star }: Pick<FormState, 'star'>, favorite?: Favorite): boolean {
+export function isStarOn({ star }: FormState, favorite?: Favorite): boolean {
   if (!favorite) return star?.isOn === true;
   return star?.isOn !== false || star.favoriteId !== favorite.id;
 }

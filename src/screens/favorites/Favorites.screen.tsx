@@ -19,6 +19,7 @@ export function FavoritesScreen(): ReactElement {
   const navigation = useNavigation();
   const { favorites, isError, refetch } = useSteadyFavorites();
   const [held, setHeld] = useState<Favorite | null>(null);
+  const count = favorites?.length ?? 0;
 
   const empty = (
     <EmptyState
@@ -31,7 +32,7 @@ export function FavoritesScreen(): ReactElement {
   );
 
   return (
-    <PageLayout title="Favorites" subtitle={favorites?.length ? 'Tap to log' : undefined}>
+    <PageLayout title="Favorites" subtitle={count > 0 ? 'Tap to log' : undefined}>
       {isError && <ReadFailed onRetry={refetch} />}
       <Animated.FlatList
         data={favorites}
@@ -39,7 +40,7 @@ export function FavoritesScreen(): ReactElement {
           <FavoriteRow
             favorite={item}
             isFirst={index === 0}
-            isLast={item === favorites?.at(-1)}
+            isLast={index === count - 1}
             onOptions={setHeld}
           />
         )}

@@ -6,9 +6,13 @@ import { PillButton } from '@/components/PillButton';
 import type { FormExit } from '@/hooks/useFormExit';
 import type { Entry } from '@/types/journal.types';
 
-export function DeleteButton({ entry, exit }: { entry: Entry; exit: FormExit }): ReactElement {
+interface DeleteButtonProps extends Pick<FormExit, 'finish'> {
+  entry: Entry;
+}
+
+export function DeleteButton({ entry, finish }: DeleteButtonProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
-  const remove = (): void => void exit.finish('delete', () => deleteEntry(entry.id));
+  const remove = (): void => void finish('delete', () => deleteEntry(entry.id));
   return (
     <>
       <PillButton

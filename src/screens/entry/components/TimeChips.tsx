@@ -1,35 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipRow } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
 import { MEAL_ICONS } from '@/components/mealIcons';
 import { wantedTime, type WhenState } from '@/lib/form/when';
 import { MEALS } from '@/lib/meals';
-import {
-  chooseMeal,
-  chooseMinutesAgo,
-  chooseSameAsLast,
-  chooseYesterday,
-  type TimeChoice,
-} from '@/lib/time/choice';
+import { chooseMeal, chooseMinutesAgo, chooseYesterday, type TimeChoice } from '@/lib/time/choice';
 import { momentLabel, shortDayLabel, timeLabel } from '@/lib/time/labels';
 import { wallAt } from '@/lib/time/zone';
 import { refreshClock, useClock } from '@/stores/clock.store';
 import { useReminders } from '@/stores/reminders.store';
-import type { Entry } from '@/types/journal.types';
 
 /** Dinner first, since last night's is the meal most often logged late. */
 const CHIP_MEALS = ['dinner', 'lunch', 'breakfast'] as const;
 
 interface TimeChipsProps {
   when: WhenState;
-  lastChanged: Entry[];
+  /** What "Same as last" would set. */
+  last: TimeChoice | null;
   onChoose: (choice: TimeChoice) => void;
 }
 
-export function TimeChips({ when, lastChanged, onChoose }: TimeChipsProps): ReactElement {
+export function TimeChips({ when, last, onChoose }: TimeChipsProps): ReactElement {
   const clock = useClock();
   const reminders = useReminders();
-  const last = chooseSameAsLast(lastChanged, clock);
   const wordsOf = ({ instant }: TimeChoice): [day: string, time: string] => {
     const { day, time } = wallAt(instant, clock.zone);
     return [shortDayLabel(day, clock), timeLabel(time, clock)];
@@ -47,7 +40,7 @@ export function TimeChips({ when, lastChanged, onChoose }: TimeChipsProps): Reac
   );
 
   return (
-    <ChipRow>
+    <>
       {last && (
         <Chip
           title="Same as last"
@@ -82,6 +75,6 @@ export function TimeChips({ when, lastChanged, onChoose }: TimeChipsProps): Reac
         aria-label="Yesterday"
         onPress={() => onChoose(chooseYesterday(wantedTime(when, clock.zone), refreshClock()))}
       />
-    </ChipRow>
+    </>
   );
 }

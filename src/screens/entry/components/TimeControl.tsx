@@ -2,25 +2,23 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
-import type { Dispatch } from '@/components/food-form/useFoodForm';
+import { Chip, ChipRow } from '@/components/Chip';
+import { useFormPart, type FoodForm } from '@/components/food-form/useFoodForm';
 import { ErrorText, LiveText } from '@/components/LiveText';
 import { PickerRow } from '@/components/picker/PickerRow';
-import { timeRefusal, wantedTime, type WhenState } from '@/lib/form/when';
-import { chooseYesterday, keepsItsTime, type TimeChoice } from '@/lib/time/choice';
+import { useIsSettled } from '@/hooks/useIsSettled';
+import { timeRefusal, wantedTime } from '@/lib/form/when';
+import {
+  chooseSameAsLast,
+  chooseYesterday,
+  keepsItsTime,
+  type TimeChoice,
+} from '@/lib/time/choice';
 import { asLoggedLabel, momentLabel, timeLabel } from '@/lib/time/labels';
 import { wallAt } from '@/lib/time/zone';
 import { refreshClock, useClock } from '@/stores/clock.store';
-import type { Entry } from '@/types/journal.types';
 
 import { TimeChips } from './TimeChips';
-
-interface TimeControlProps {
-  when: WhenState;
-  edited?: Entry;
-  lastChanged?: Entry[];
-  dispatch: Dispatch;
-}
 
 /** Keeps its place either way, so that the pickers beside it never change size. */
 function NowChip({ isNow, onPress }: { isNow: boolean; onPress: () => void }): ReactElement {
@@ -32,18 +30,20 @@ function NowChip({ isNow, onPress }: { isNow: boolean; onPress: () => void }): R
   );
 }
 
-export function TimeControl({
-  when,
-  edited,
-  lastChanged,
-  dispatch,
-}: TimeControlProps): ReactElement {
+export function TimeControl({ form }: { form: FoodForm }): ReactElement {
+  const { dispatch } = form;
   const clock = useClock();
+  const { when, edited } = useFormPart(form, ({ state: { when, edited } }) => ({ when, edited }));
+  const last = useFormPart(form, ({ known }) =>
+    chooseSameAsLast(known?.lastChanged.filter(({ id }) => id !== edited?.id) ?? [], clock),
+  );
   const { instant, skipped, refusedDay } = when;
   const wall = wallAt(instant, clock.zone);
   const refusal = timeRefusal(when, clock, edited);
   const asLogged = edited && keepsItsTime(instant, edited) && asLoggedLabel(edited.eatenAt, clock);
   const [spoken, setSpoken] = useState<string | null>(null);
+  // The chips are drawn while the form slides in, so that the keyboard need not wait for them.
+  const isSettled = useIsSettled();
 
   const choose = (choice: TimeChoice): void => {
     dispatch({ type: 'tappedChip', choice });
@@ -74,11 +74,7 @@ export function TimeControl({
         ]}
         after={<NowChip isNow={instant === clock.now && !refusedDay} onPress={chooseNow} />}
       />
-      <TimeChips
-        when={when}
-        lastChanged={lastChanged?.filter(({ id }) => id !== edited?.id) ?? []}
-        onChoose={choose}
-      />
+      <ChipRow>{isSettled && <TimeChips when={when} last={last} onChoose={choose} />}</ChipRow>
       {refusal && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-2">
           <ErrorText>{refusal}</ErrorText>

@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { saveFromForm } from '@/actions/log.actions';
-import { useFoodForm, type FoodForm } from '@/components/food-form/useFoodForm';
+import { useFoodForm, useIsDirty, type FoodForm } from '@/components/food-form/useFoodForm';
 import { useFormExit, type FormExit } from '@/hooks/useFormExit';
-import { exactFavorite } from '@/lib/favorites';
 import { isBlank } from '@/lib/form/food';
-import { draftOf, mealOf } from '@/lib/form/form';
+import { draftOf } from '@/lib/form/form';
 import { timeRefusal } from '@/lib/form/when';
 import { refreshClock, useClock } from '@/stores/clock.store';
 import type { FormStart } from '@/types/form.types';
-import type { EntryDraft, Favorite, MealType } from '@/types/journal.types';
+import type { EntryDraft } from '@/types/journal.types';
 
 export interface EntryForm {
-  foodForm: FoodForm;
+  form: FoodForm;
   exit: FormExit;
-  mealType: MealType;
-  /** The favorite that the food in the form is. */
-  favorite: Favorite | undefined;
   save: () => void;
   saveAndStay: () => void;
 }
@@ -28,39 +24,39 @@ interface Attention {
 
 export function useEntryForm(start: FormStart, { showTime, focusName }: Attention): EntryForm {
   const navigation = useNavigation();
-  const foodForm = useFoodForm(start);
-  const { state, reading, known, dispatch, submit } = foodForm;
-  const exit = useFormExit(foodForm.isDirty);
-  const zone = useClock((clock) => clock.zone);
-  const favorite =
-    (reading.food && known && exactFavorite(known.favorites, reading.food)) ?? undefined;
-  // After "Save and add another", an empty form has nothing more to say.
-  const isDone = state.added.length > 0 && isBlank(state.food);
+  const form = useFoodForm(start);
+  const exit = useFormExit(useIsDirty(form));
+  const { run, finish } = exit;
+
+  /** After "Save and add another", an empty form has nothing more to say. */
+  const isDone = (): boolean => {
+    const { added, food } = form.store.getState().state;
+    return added.length > 0 && isBlank(food);
+  };
 
   const submitDraft = (store: (draft: EntryDraft) => Promise<void>): void =>
-    submit(async (food) => {
+    form.submit(async (food, { state, favorite }) => {
+      // First, so that its meal is the one on the screen even if the zone has just changed.
+      const draft = draftOf(state, food, useClock.getState().zone, favorite);
       if (timeRefusal(state.when, refreshClock(), state.edited)) showTime();
-      else await store(draftOf(state, food, zone, favorite));
+      else await store(draft);
     });
 
-  return {
-    foodForm,
-    exit,
-    mealType: mealOf(state, zone),
-    favorite,
-    save() {
-      if (isDone) navigation.goBack();
-      else submitDraft((draft) => exit.finish('save', () => saveFromForm(draft)));
-    },
-    saveAndStay() {
-      if (isDone) return focusName();
-      submitDraft((draft) =>
-        exit.run('save', async () => {
-          await saveFromForm(draft);
-          dispatch({ type: 'savedAndStayed', draft });
-          focusName();
-        }),
-      );
-    },
+  const save = (): void => {
+    if (isDone()) navigation.goBack();
+    else submitDraft((draft) => finish('save', () => saveFromForm(draft)));
   };
+
+  const saveAndStay = (): void => {
+    if (isDone()) return focusName();
+    submitDraft((draft) =>
+      run('save', async () => {
+        await saveFromForm(draft);
+        form.dispatch({ type: 'savedAndStayed', draft });
+        focusName();
+      }),
+    );
+  };
+
+  return { form, exit, save, saveAndStay };
 }
