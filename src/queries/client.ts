@@ -1,5 +1,6 @@
 import { notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 
+import { afterFrame } from '@/services/frame.service';
 import { reportError } from '@/services/log.service';
 
 // With its default timer, an answer would be drawn a frame after the form that waited for it closed.
@@ -36,9 +37,9 @@ export function urgentAnswers(): Promise<void> {
 
 /** Makes every answer stale. The urgent ones are read and drawn before the rest are asked for. */
 export async function readAgain(): Promise<void> {
+  // One that no screen holds is dropped, or it would show its old rows first on the next visit.
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   void queryClient.invalidateQueries({ refetchType: 'none' });
   await queryClient.refetchQueries({ type: 'active', predicate: isUrgent });
-  requestAnimationFrame(() =>
-    setTimeout(() => void queryClient.refetchQueries({ type: 'active', stale: true })),
-  );
+  afterFrame(() => void queryClient.refetchQueries({ type: 'active', stale: true }));
 }

@@ -1,7 +1,12 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { REPEAT_DAYS, type EntriesByDay } from '@/lib/repeat';
-import { shiftDay } from '@/lib/time/days';
+import { shiftDay, weekOf } from '@/lib/time/days';
 import type { Calendar, DayRange } from '@/types/time.types';
 
 import { queryClient, URGENT } from './client';
@@ -26,15 +31,22 @@ export async function loadWeek(range: DayRange, calendar: Calendar): Promise<Wee
   return { range, calendar, days };
 }
 
+const weekQuery = (range: DayRange, calendar: Calendar): UseQueryOptions<Week> => ({
+  queryKey: ['week', range.to, calendar],
+  queryFn: () => loadWeek(range, calendar),
+  meta: URGENT,
+});
+
+/** So that the first screen is drawn once, with its figures. A failure is left to that screen. */
+export function readThisWeek(calendar: Calendar): Promise<void> {
+  return queryClient.prefetchQuery(weekQuery(weekOf(calendar.today, calendar.today), calendar));
+}
+
 /** While another week loads, the last one stays. */
 export function useWeek(range: DayRange, calendar: Calendar): UseQueryResult<Week> {
   return useQuery({
-    queryKey: ['week', range.to, calendar],
-    queryFn: () => loadWeek(range, calendar),
+    ...weekQuery(range, calendar),
     placeholderData: keepPreviousData,
-    // A week that was left is not kept: it would show its old rows first on the next visit.
-    gcTime: 0,
-    meta: URGENT,
     enabled: useIsInView(),
   });
 }

@@ -13,12 +13,18 @@ export async function wait(ms = 0) {
   for (const time of [ms, 0, 0]) await act(() => jest.advanceTimersByTimeAsync(time));
 }
 
+/** What follows a write, beyond the day's total, comes a frame later. A fake frame takes 1 ms. */
+async function nextFrame() {
+  await wait();
+  await wait(1);
+}
+
 /** Starts the whole app. With no arguments after an earlier launch, that is a restart. */
 export async function launch(setup?) {
   await cleanupAsync();
   await prepare(setup);
   render(<App />);
-  await wait();
+  await nextFrame();
 }
 
 /** As when Android recreates the activity: React starts again, in the same JavaScript runtime. */
@@ -37,8 +43,7 @@ export const announced = () =>
 
 export async function tap(name, role?) {
   fireEvent.press(control(name, role), { nativeEvent: {} });
-  // What a write changes beyond the day is read a frame later, and a fake frame takes 1 ms.
-  await wait(1);
+  await nextFrame();
 }
 
 export async function type(label, text) {
@@ -60,7 +65,7 @@ export async function add(name, portion, calories = '') {
 /** Deletes a row of Today as a screen reader does, which ends as a swipe does. */
 export async function swipeAway(name) {
   fireEvent(control(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await wait();
+  await nextFrame();
 }
 
 /** From the Settings tab. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,15 +13,15 @@ import type { Toast } from './toasts';
 
 const LIFETIME = 5000;
 
-/** Its time starts once it `isSeen`, so that what a form has to tell waits for the form to close. */
-export function ToastCard({ toast, isSeen }: { toast: Toast; isSeen: boolean }): ReactElement {
+/** Its time starts once it is seen, so that what a form has to tell waits for the form to close. */
+export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { subject, message, note, action, isError, isRunning } = toast;
   const isStacked = useIsLargeText();
   const [isReading, setIsReading] = useState(false);
   useEffect(() => void isScreenReaderOn().then(setIsReading), []);
 
   const [seen, setSeen] = useState<Toast['subject'] | null>(null);
-  if (isSeen && seen !== subject) setSeen(subject);
+  if (useIsFocused() && seen !== subject) setSeen(subject);
 
   const stays = toast.isLasting || (isReading && action !== undefined);
   const close = useEffectEvent(toast.close);

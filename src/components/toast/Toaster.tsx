@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { placeToasts, type Slots } from '@/lib/toastSlots';
+import { urgentAnswers } from '@/queries/client';
 import { lastTap } from '@/stores/lastTap.store';
 
 import { ToastCard } from './ToastCard';
@@ -16,7 +16,7 @@ const FINGER = 12;
 const ANIMATION = { type: 'timing', duration: 0 } as const;
 
 /** A place keeps its height once its toast has gone, so that those above stay put. */
-function Place({ toast, isSeen }: { toast?: Toast; isSeen: boolean }): ReactElement {
+function Place({ toast }: { toast?: Toast }): ReactElement {
   const [height, setHeight] = useState(PLACE_HEIGHT);
   return (
     <View
@@ -24,21 +24,20 @@ function Place({ toast, isSeen }: { toast?: Toast; isSeen: boolean }): ReactElem
       style={toast ? undefined : { height }}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
-      {toast && <ToastCard key={toast.key} toast={toast} isSeen={isSeen} />}
+      {toast && <ToastCard key={toast.key} toast={toast} />}
     </View>
   );
 }
 
 interface StackProps {
   places: (Toast | undefined)[];
-  isSeen: boolean;
 }
 
 const CONFIG = {
   stack: ({ props }: ToastConfigParams<Partial<StackProps> | undefined>) => (
     <View pointerEvents="box-none" className="w-full max-w-column flex-col-reverse px-4">
       {props?.places?.map((toast, place) => (
-        <Place key={place} toast={toast} isSeen={props.isSeen === true} />
+        <Place key={place} toast={toast} />
       ))}
     </View>
   ),
@@ -49,7 +48,6 @@ export function Toaster({ above }: { above: number }): ReactElement {
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height + 8 : 0));
   const bottom = Math.max(above, keyboard);
   const floor = useWindowDimensions().height - bottom;
-  const isSeen = useIsFocused();
 
   // An Undo that came up under the finger would take the next tap on the same food.
   const isUnderFinger = useEffectEvent((place: number): boolean => {
@@ -68,14 +66,14 @@ export function Toaster({ above }: { above: number }): ReactElement {
         (key, at) => toasts.get(key)?.followsLog === true && isUnderFinger(at),
       );
       const next = slots.map((key) => toasts.get(key ?? ''));
-      // What the toast tells of is drawn first.
       startTransition(() => setPlaces(next));
     };
     place();
-    return watchToasts(place);
+    // What a toast tells of is drawn first.
+    return watchToasts(() => void urgentAnswers().then(place));
   }, []);
 
-  useEffect(() => ToastMessage.show({ props: { places, isSeen } }), [places, isSeen]);
+  useEffect(() => ToastMessage.show({ props: { places } }), [places]);
 
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom }}>

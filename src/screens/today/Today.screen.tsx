@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { ReadFailed } from '@/components/EmptyState';
 import { useIsSettled } from '@/hooks/useIsSettled';
+import { useRewind } from '@/hooks/useRewind';
 import { SHIFT } from '@/hooks/useSlideIn';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 import { useUsualFoodsKept } from '@/queries/suggestions.queries';
@@ -15,25 +16,35 @@ import { MealGroups } from './components/MealGroups';
 import { RingCard } from './components/RingCard';
 import { StatsCard } from './components/StatsCard';
 import { useDayView } from './hooks/useDayView';
+import { useTrailing } from './hooks/useTrailing';
 
 export function TodayScreen(): ReactElement {
   const { view, isLoaded, isError, refetch } = useDayView();
+  const trailing = useTrailing(view, isLoaded);
   const sectionOrder = useSettings((settings) => settings.sectionOrder);
   const isSettled = useIsSettled(isLoaded);
   useUsualFoodsKept(isLoaded && isSettled);
+  const scrolling = useRewind(view.day);
   const sections = {
     ring: <RingCard view={view} />,
     stats: <StatsCard />,
-    meals: <MealGroups view={view} />,
+    meals: <MealGroups view={trailing} />,
   };
 
   return (
-    <PageLayout header={<DayHeader view={view} isLoaded={isLoaded} />}>
-      <ScrollView contentContainerStyle={[COLUMN, { gap: 12, paddingBottom: TOAST_ROOM }]}>
+    <PageLayout header={<DayHeader view={trailing} isLoaded={isLoaded} />}>
+      <ScrollView
+        {...scrolling}
+        contentContainerStyle={[COLUMN, { gap: 12, paddingBottom: TOAST_ROOM }]}
+      >
         {isError && <ReadFailed onRetry={refetch} />}
         {isLoaded &&
-          sectionOrder.map((section) => (
-            <Animated.View key={section} layout={SHIFT}>
+          sectionOrder.map((section, place) => (
+            // Only what stands under the meals ever has to move.
+            <Animated.View
+              key={section}
+              layout={place > sectionOrder.indexOf('meals') ? SHIFT : undefined}
+            >
               {sections[section]}
             </Animated.View>
           ))}

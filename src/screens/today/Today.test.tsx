@@ -52,6 +52,7 @@ test.each([
 ])('a past day %s', async (_, left, back, stays) => {
   await launch({ entries, now: `${left}+02:00` });
   await tap(/^Show Mon 8 Jun/);
+  jest.setSystemTime(new Date(`${left}+02:00`));
   await resume({ now: `${back}+02:00` });
   const isShown = (name) => screen.queryByRole('button', { name }) !== null;
   expect([isShown('Back to today'), isShown(/^Stew,/)]).toEqual([stays, stays]);
