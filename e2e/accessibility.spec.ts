@@ -121,3 +121,16 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
     expect(await page.evaluate(() => window.seen.slides), 'slides again').toBe(slides);
   });
 }
+
+test('the Tab key reaches nothing on a hidden tab', async ({ app, page }) => {
+  await app.start();
+  await app.tab('Favorites');
+  await expect(app.text('No favorites yet')).toBeVisible();
+  const reached = new Set();
+  for (let press = 0; press < 20; press++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  reached.delete(null);
+  expect([...reached].sort()).toEqual(['Add entry', 'Favorites', 'History', 'Settings', 'Today']);
+});

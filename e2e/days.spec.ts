@@ -47,6 +47,7 @@ test("yesterday's ring takes 1 action, and is judged by the target that it had",
   await app.tab('Settings');
   await app.type('Daily target', '1800');
   await app.tap('Save');
+  await expect(app.button('Save')).toHaveCount(0);
   await app.tab('History');
   await expect(app.stat('Within your target')).toBeVisible();
   await app.open();
@@ -167,7 +168,9 @@ test('title, ring and rows agree at every frame, through midnight, a flight and 
   await page.evaluate(() => {
     window.frames_ = new Set();
     new MutationObserver(() => {
-      const rows = [...document.querySelectorAll('[aria-label*=", 100 g,"]')];
+      const rows = [
+        ...document.querySelectorAll('[aria-label*=", 100 g,"]:not([aria-hidden="true"] *)'),
+      ];
       window.frames_.add(
         [
           document.querySelector('[aria-label="Day shown"]').value,

@@ -88,7 +88,7 @@ test('it asks the browser to keep its storage', async ({ page, site }) => {
 test('the offline copy waits until the app is on screen', async ({ page, site }) => {
   let release;
   const slowLine = new Promise((resolve) => (release = resolve));
-  await page.route('**/*.ttf', (route) => slowLine.then(() => route.continue()));
+  await page.route('**/*.wasm', (route) => slowLine.then(() => route.continue()));
   await page.goto(site.url, { waitUntil: 'domcontentloaded' });
   await page.waitForTimeout(3000);
   const copies = () =>

@@ -5,7 +5,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { PortalHost } from 'heroui-native/portal';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
@@ -16,32 +16,43 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useUniwind } from 'uniwind';
 
+import { followDevice } from '@/actions/device.actions';
 import { startUp } from '@/actions/startup.actions';
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { RootStack } from '@/navigation/RootStack';
+import { WhenOpen } from '@/navigation/WhenOpen';
 import { queryClient } from '@/queries/client';
 import { FailureScreen } from '@/screens/failure/Failure.screen';
 import { holdSplash, releaseSplash } from '@/services/appearance.service';
 import { reportError } from '@/services/log.service';
-import { useStartup } from '@/stores/startup.store';
+import { isFailure, useStartup } from '@/stores/startup.store';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 const HEROUI = { devInfo: { stylingPrinciples: false } };
 
 holdSplash();
+loadAsync(FONTS).catch((cause) => reportError('load the fonts', cause));
+
+/** Mounted along with the first screen. */
+function Running(): null {
+  useEffect(() => {
+    releaseSplash();
+    return followDevice();
+  }, []);
+  return null;
+}
 
 function Journal(): ReactElement | null {
-  const { status, cause } = useStartup();
+  const failure = useStartup(({ status }) => (isFailure(status) ? status : null));
+  const cause = useStartup((startup) => startup.cause);
   const [hasFonts, fontError] = useFonts(FONTS);
-  const isLoading = status === 'closed' || status === 'opening' || !(hasFonts || fontError);
-
+  // The rest is then drawn in slices, between which the database's answers get through.
+  const isSettled = useIsSettled();
   useEffect(() => void startUp(), []);
-  useEffect(() => {
-    if (!isLoading) releaseSplash();
-  }, [isLoading]);
 
-  if (isLoading) return null;
-  if (status !== 'ready')
-    return <FailureScreen reason={status} cause={cause} onRetry={() => void startUp()} />;
+  if (!isSettled || !(hasFonts || fontError)) return null;
+  if (failure)
+    return <FailureScreen reason={failure} cause={cause} onRetry={() => void startUp()} />;
   return (
     <ErrorBoundary
       onError={(error) => reportError('draw a screen', error)}
@@ -53,6 +64,9 @@ function Journal(): ReactElement | null {
         <RootStack />
       </QueryClientProvider>
       <PortalHost />
+      <WhenOpen>
+        <Running />
+      </WhenOpen>
     </ErrorBoundary>
   );
 }

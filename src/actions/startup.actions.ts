@@ -1,7 +1,9 @@
+import { readThisWeek } from '@/queries/week.queries';
 import { exporter } from '@/services/exporter/exporter.service';
 import { reportError } from '@/services/log.service';
 import { openStorage } from '@/services/storage/storage.service';
 import { OpenError } from '@/services/storage/storage.types';
+import { calendarOf, useClock } from '@/stores/clock.store';
 import { useJournal } from '@/stores/journal.store';
 import { useStartup } from '@/stores/startup.store';
 
@@ -32,6 +34,7 @@ export async function startUp(): Promise<void> {
     return;
   }
   await settleZone();
+  await readThisWeek(calendarOf(useClock.getState()));
   useStartup.setState({ status: 'ready' });
 
   void rescheduleReminders();

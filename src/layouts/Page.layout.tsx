@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
+import { useIsInView } from '@/queries/useIsInView';
 
 /** The padded, centred column that each screen's scrolling content stands in. */
 export const COLUMN: ViewStyle = { width: '100%', maxWidth: 600, alignSelf: 'center', padding: 16 };
@@ -16,6 +17,15 @@ export function PageTitle({ children }: { children?: string }): ReactElement {
     <AppText kind="title" role="heading" maxFontSizeMultiplier={1.6}>
       {children}
     </AppText>
+  );
+}
+
+/** A hidden tab is not laid out again for a keyboard that a form has opened. */
+function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={useIsInView()} style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
   );
 }
 
@@ -47,10 +57,5 @@ export function PageLayout(props: PageLayoutProps): ReactElement {
       {children}
     </View>
   );
-  if (!avoidsKeyboard) return page;
-  return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      {page}
-    </KeyboardAvoidingView>
-  );
+  return avoidsKeyboard ? <AboveKeyboard>{page}</AboveKeyboard> : page;
 }

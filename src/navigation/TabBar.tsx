@@ -12,6 +12,7 @@ import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Toaster } from '@/components/toast/Toaster';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsSettled } from '@/hooks/useIsSettled';
 import { showDay } from '@/stores/shownDay.store';
 import type { TabRoutes } from '@/types/routes.types';
 
@@ -68,6 +69,7 @@ function Tab({ name, icon, isCurrent, navigation }: TabProps): ReactElement {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const [height, setHeight] = useState(0);
+  const isSettled = useIsSettled();
   const current = state.routes[state.index]?.name;
   return (
     <>
@@ -92,7 +94,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         </View>
         <AddButton />
       </View>
-      <Toaster above={height + 12} />
+      {isSettled && <Toaster above={height + 12} />}
     </>
   );
 }

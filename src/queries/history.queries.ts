@@ -2,11 +2,13 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
 import type { DayTotal, Entry } from '@/types/journal.types';
 
+import { queryClient } from './client';
 import { read } from './read';
 import { useIsInView } from './useIsInView';
 
@@ -27,15 +29,29 @@ export function loadHistoryPage(search: string, after?: Entry): Promise<HistoryP
   });
 }
 
+type Cursor = Entry | undefined;
+
+function historyQuery(
+  search: string,
+): UseInfiniteQueryOptions<HistoryPage, Error, InfiniteData<HistoryPage>, string[], Cursor> {
+  return {
+    queryKey: ['history', search],
+    queryFn: ({ pageParam }) => loadHistoryPage(search, pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: ({ entries }) => entries[PAGE_SIZE - 1],
+  };
+}
+
+/** For drawing History before it is opened. A failure is left to that screen. */
+export function readNewestPage(): Promise<void> {
+  return queryClient.prefetchInfiniteQuery(historyQuery(''));
+}
+
 /** While another search loads, the last one stays. */
 export function useHistoryPages(search: string): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
   return useInfiniteQuery({
-    queryKey: ['history', search],
-    queryFn: ({ pageParam }) => loadHistoryPage(search, pageParam),
-    initialPageParam: undefined as Entry | undefined,
-    getNextPageParam: ({ entries }) => entries[PAGE_SIZE - 1],
+    ...historyQuery(search),
     placeholderData: keepPreviousData,
-    gcTime: 0,
     enabled: useIsInView(),
   });
 }

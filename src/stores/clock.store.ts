@@ -17,9 +17,11 @@ export function refreshClock(): Clock {
   return clock;
 }
 
+export function calendarOf({ zone, today, hour12, dateOrder }: Clock): Calendar {
+  return { zone, today, hour12, dateOrder };
+}
+
 /** The clock without the minute, for what need not redraw on each tick. */
 export function useCalendar(): Calendar {
-  return useClock(
-    useShallow(({ zone, today, hour12, dateOrder }) => ({ zone, today, hour12, dateOrder })),
-  );
+  return useClock(useShallow(calendarOf));
 }

@@ -9,3 +9,11 @@ interface Startup {
 }
 
 export const useStartup = create<Startup>(() => ({ status: 'closed' }));
+
+export function useIsOpen(): boolean {
+  return useStartup(({ status }) => status === 'ready');
+}
+
+export function isFailure(status: Startup['status']): status is OpenFailure {
+  return status !== 'closed' && status !== 'opening' && status !== 'ready';
+}

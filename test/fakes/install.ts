@@ -27,7 +27,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 jest.mock('expo-print', () => jest.requireActual('./files').print);
 jest.mock('expo-sharing', () => jest.requireActual('./files').sharing);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, useFonts: () => [true, null] }));
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: jest.requireActual('./device').appState,
 }));

@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { LiveText } from '@/components/LiveText';
 import { PillButton } from '@/components/PillButton';
 import { COLUMN, PageLayout } from '@/layouts/Page.layout';
+import { releaseSplash } from '@/services/appearance.service';
 import type { OpenFailure } from '@/services/storage/storage.types';
 
 type Reason = OpenFailure | 'render';
@@ -36,6 +37,7 @@ export function FailureScreen({
   onRetry: () => void;
 }): ReactElement {
   const [showsCause, setShowsCause] = useState(false);
+  useEffect(() => releaseSplash(), []);
   return (
     <PageLayout title="Food Journal">
       <ScrollView contentContainerStyle={COLUMN}>

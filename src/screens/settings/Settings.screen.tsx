@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { useIsSettled } from '@/hooks/useIsSettled';
+import { useWasSeen } from '@/hooks/useWasSeen';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { TabRoutes } from '@/types/routes.types';
 
@@ -18,7 +18,7 @@ export function SettingsScreen({
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Settings'>): ReactElement {
   const targetRef = useRef<TextInput>(null);
-  const isSettled = useIsSettled();
+  const wasSeen = useWasSeen();
   const focusTarget = route.params?.focusTarget;
   useEffect(() => {
     if (!focusTarget) return;
@@ -29,13 +29,13 @@ export function SettingsScreen({
   return (
     <PageLayout title="Settings" avoidsKeyboard>
       <SectionOrderList
-        showsOnlyAbove={!isSettled}
+        showsOnlyAbove={!wasSeen}
         above={
           <>
             <TargetGroup ref={targetRef} />
             <ThemeGroup />
             <MealGroupToggles />
-            {isSettled && <ColumnToggles />}
+            {wasSeen && <ColumnToggles />}
           </>
         }
         below={
