@@ -6,16 +6,16 @@ import { findBrowser } from '../../scripts/browser.cjs';
 
 export const LAUNCH = { executablePath: findBrowser(), args: ['--disable-quic'] };
 
-/** Serves a web build on a free loopback port. */
-export async function serveBuild(folder = 'dist') {
-  let files = sirv(folder);
+/** Serves a web build on a free loopback port. `options` are sirv's. */
+export async function serveBuild(folder = 'dist', options = {}) {
+  let files = sirv(folder, options);
   const server = createServer((request, response) => files(request, response));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return {
     url: `http://127.0.0.1:${server.address().port}`,
     /** Puts another build in its place. */
     publish(next) {
-      files = sirv(next);
+      files = sirv(next, options);
     },
     close() {
       server.closeAllConnections();
