@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -10,10 +10,12 @@ import { EntryFields } from './components/EntryFields';
 import { useEntryForm } from './hooks/useEntryForm';
 
 export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry'>): ReactElement {
-  const { edited } = route.params;
+  // A quick tap on a second row changes the params, but the form stays with the first.
+  const [start] = useState(route.params);
+  const { edited } = start;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const nameRef = useRef<TextInput>(null);
-  const { form, exit, save, saveAndStay } = useEntryForm(route.params, {
+  const { form, exit, save, saveAndStay } = useEntryForm(start, {
     showTime: () => scrollRef.current?.scrollTo({ y: 0 }),
     focusName: () => nameRef.current?.focus(),
   });

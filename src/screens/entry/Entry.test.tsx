@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { device } from '@test/fakes/device';
@@ -139,4 +139,16 @@ test('an Undo that fails can be tried again, for as long as it takes', async () 
   await wait(60_000);
   await tap('Try again');
   expect(stored()).toEqual(before);
+});
+
+test('quick taps on two rows edit the first, and its Delete deletes the first', async () => {
+  await launch({ entries: [entry('Soup', '2026-06-10T12:00'), entry('Tea', '2026-06-10T12:05')] });
+  for (const row of [control(/^Soup,/), control(/^Tea,/)]) {
+    // A phone takes the second tap while the form is still on its way up.
+    await act(async () => row.props.onClick({ nativeEvent: {} }));
+  }
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Soup');
+  await tap('Delete');
+  await tap('Delete');
+  expect(stored().entries).toMatchObject([{ name: 'Tea' }]);
 });
