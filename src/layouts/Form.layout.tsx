@@ -36,7 +36,7 @@ export function FormLayout({
   );
   return (
     <>
-      <ModalLayout title={title} action={save} failure={exit.failure} scrollRef={scrollRef}>
+      <ModalLayout isTight title={title} action={save} failure={exit.failure} scrollRef={scrollRef}>
         {children}
       </ModalLayout>
       {exit.isAsking && (

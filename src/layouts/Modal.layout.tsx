@@ -20,6 +20,8 @@ export interface ModalLayoutProps {
   /** Stands in the header, where no keyboard covers it. So does the failure. */
   action?: ReactNode;
   failure?: string | null;
+  /** For a form, all of which must fit above the keyboard. */
+  isTight?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function ModalLayout({
   closeLabel = 'Cancel',
   action,
   failure,
+  isTight,
   scrollRef,
   children,
 }: ModalLayoutProps): ReactElement {
@@ -63,7 +66,11 @@ export function ModalLayout({
         ref={scrollRef}
         bottomOffset={16}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[COLUMN, { gap: 8, paddingTop: 10, paddingBottom: bottom + 16 }]}
+        contentContainerStyle={[
+          COLUMN,
+          isTight ? { gap: 8, paddingTop: 10 } : { gap: 16 },
+          { paddingBottom: bottom + 16 },
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -26,10 +27,15 @@ export function DayHeading({ total }: { total: DayTotal }): ReactElement {
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 bg-background px-4 pt-1">
-      <Tap accessibilityHint="Opens the day" onPress={open} className="shrink grow justify-center">
-        <AppText kind="heading" role="heading" aria-level={2} className="text-base">
+      <Tap
+        accessibilityHint="Opens the day"
+        onPress={open}
+        className="shrink grow flex-row items-center gap-0.5"
+      >
+        <AppText kind="heading" role="heading" aria-level={2} className="shrink text-base">
           {dayLabel(dayKey, calendar)}
         </AppText>
+        <Icon of={ChevronRight} tone="muted" size={16} />
       </Tap>
       {isWithin && (
         <View accessible role="img" aria-label="Within your target">
