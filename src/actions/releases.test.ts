@@ -6,28 +6,34 @@ import { connect } from '@test/support/sqlite';
 import { prepare } from '@test/support/stores';
 import { loadFavorites } from '@/queries/favorites.queries';
 import { loadHistoryPage } from '@/queries/history.queries';
+import { read } from '@/queries/read';
+import { loadWholeJournal } from '@/queries/wholeJournal';
+import { getBackupFacts } from '@/services/storage/backupFacts';
 import { useReminders } from '@/stores/reminders.store';
 import { useSettings } from '@/stores/settings.store';
 import { useStartup } from '@/stores/startup.store';
 
+import { examineFile } from './restore.actions';
 import { startUp } from './startup.actions';
 
-const FIRST = readFileSync('test/releases/1.0.0/journal.db');
+const fileOf = (version, name) => readFileSync(`test/releases/${version}/${name}`);
 const found = async (search) => (await loadHistoryPage(search)).entries;
+
+async function openRelease(version, zone?) {
+  const settings = fileOf(version, 'settings.json').toString();
+  await prepare({ file: fileOf(version, 'journal.db'), settings, zone });
+  await startUp();
+}
 
 /** 1.0.0's file after some plain SQL. */
 async function firstWith(sql) {
-  const { db } = await connect(FIRST);
+  const { db } = await connect(fileOf('1.0.0', 'journal.db'));
   db.exec(sql);
   return db.export();
 }
 
 test('what 1.0.0 stored opens whole', async () => {
-  await prepare({
-    file: FIRST,
-    settings: readFileSync('test/releases/1.0.0/settings.json', 'utf8'),
-  });
-  await startUp();
+  await openRelease('1.0.0');
 
   const muesli = {
     name: 'Müsli, "fein" 🥣',
@@ -77,6 +83,42 @@ test('what 1.0.0 stored opens whole', async () => {
     goalNudgeEnabled: true,
     goalNudgePercent: 60,
     lastNudgeDay: '2026-06-10',
+  });
+});
+
+test('what 1.1.0 stored opens whole', async () => {
+  await openRelease('1.1.0');
+  // That release wrote the backup from the same journal.
+  const { entries, favorites, pastTargets, reminders, settings } = JSON.parse(
+    fileOf('1.1.0', 'backup.json').toString(),
+  );
+  expect(await read(loadWholeJournal)).toMatchObject({
+    entries,
+    favorites,
+    pastTargets,
+    reminders,
+    settings,
+  });
+  expect((await found('musli fein')).map(({ dayKey }) => dayKey)).toEqual([
+    '2027-01-06',
+    '2027-01-05',
+  ]);
+  expect(await read(({ meta }) => getBackupFacts(meta))).toEqual({
+    madeOn: '2027-01-06',
+    held: [{ from: '2027-01-05', to: '2027-01-06' }],
+    dismissedOn: null,
+  });
+});
+
+test.each([
+  ['1.0.0', 'Europe/Berlin', 3],
+  ['1.1.0', 'Pacific/Auckland', 4],
+])("each row of %s's CSV is read as the entry that it came from", async (version, zone, count) => {
+  await openRelease(version, zone);
+  expect(await examineFile(fileOf(version, 'export.csv'), async () => {})).toMatchObject({
+    headline: 'Nothing to add',
+    details: [`${count} entries already in your journal`],
+    contents: { unreadable: [] },
   });
 });
 
