@@ -28,6 +28,13 @@ function placeOf({ instant, mealType }: Placing): string {
   return isShown ? group : `${group}, which is hidden on Today`;
 }
 
+/** On a past day the place is the day, so the meal is what tells one toast from the next. */
+function nameOf(foods: Food[], { instant, mealType }: Placing): string | undefined {
+  const { zone, today } = useClock.getState();
+  if (dayAt(instant, zone) !== today) return mealType;
+  return foods.length === 1 ? foods[0]?.name : plural(foods.length, 'food');
+}
+
 /** Rejects if nothing was stored, so that the form can stay open. */
 export async function saveFromForm(draft: EntryDraft): Promise<void> {
   await storeEntries([draft]);
@@ -50,8 +57,7 @@ async function logWithUndo(
       const waiting = findUndo((undo) => undo.kind === kind) && useArrivals.getState().waitingIds;
       useArrivals.setState({ waitingIds: [...(waiting ?? []), ...ids] });
     }
-    const what = foods.length === 1 ? foods[0]?.name : plural(foods.length, 'food');
-    offerUndo(kind, `Logged ${what} to ${placeOf(placing)}`, takeBack);
+    offerUndo(kind, `Logged ${nameOf(foods, placing)} to ${placeOf(placing)}`, takeBack);
   });
 }
 

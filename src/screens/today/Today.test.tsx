@@ -58,6 +58,17 @@ test.each([
   expect([isShown('Back to today'), isShown(/^Stew,/)]).toEqual([stays, stays]);
 });
 
+test('each repeat on a past day names its meal, so that its Undo can be told from the others', async () => {
+  await launch({ entries: [...entries, entry('Rice', '2026-06-08T12:00')] });
+  await tap(/^Show Tue 9 Jun/);
+  await tap(/^Repeat lunch/);
+  await tap(/^Repeat dinner/);
+  expect(screen.getAllByText(/^Logged/).map((text) => text.props.children)).toEqual([
+    'Logged lunch to yesterday',
+    'Logged dinner to yesterday',
+  ]);
+});
+
 test('a past day stays while the app is open, also over midnight', async () => {
   await launch({ entries, now: '2026-06-10T23:50+02:00' });
   await tap(/^Show Mon 8 Jun/);
