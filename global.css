@@ -15,8 +15,6 @@
   --font-medium: 'Inter_500Medium';
   --font-semibold: 'Inter_600SemiBold';
   --font-bold: 'Inter_700Bold';
-  --text-2xs: 0.6875rem;
-  --text-2xs--line-height: calc(14 / 11);
 
   /* In px, so that a larger text size grows only text in the browser, as it does on a phone. */
   --spacing: 4px;

@@ -32,8 +32,6 @@ const phone = (platform, other) => ({
     '\\.css$': '<rootDir>/test/fakes/stylesheet.ts',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
 });
 

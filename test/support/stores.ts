@@ -1,5 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
-
 import { currentToasts } from '@/components/toast/toasts';
 import { queryClient } from '@/queries/client';
 import { useArrivals } from '@/stores/arrivals.store';
@@ -18,9 +16,6 @@ import { useUndos } from '@/stores/undo.store';
 import { device } from '../fakes/device';
 import { disk, endProcess, resetDisk } from '../fakes/disk';
 import { journalFile } from './journal';
-
-// Under fake timers, a timeout of 0 that is set while time passes would wait for the next advance.
-notifyManager.setScheduler(queueMicrotask);
 
 const STORES = [
   lastTap,
