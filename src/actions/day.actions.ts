@@ -1,8 +1,8 @@
-import { isWithin, pickableDays } from '@/lib/time/days';
+import { clampDay, dayOnShow, isWithin, pickableDays, shiftDay } from '@/lib/time/days';
 import { dayLimitMessage } from '@/lib/time/labels';
 import { refreshClock } from '@/stores/clock.store';
 import { showNotice } from '@/stores/notice.store';
-import { showDay } from '@/stores/shownDay.store';
+import { showDay, useShownDay } from '@/stores/shownDay.store';
 import type { DayKey } from '@/types/time.types';
 
 /** Shows a day on the Today tab, or says why it can't. Today itself moves on at midnight. */
@@ -10,4 +10,11 @@ export function visitDay(day: DayKey): void {
   const clock = refreshClock();
   if (isWithin(day, pickableDays(clock.today))) showDay(day === clock.today ? null : day);
   else showNotice({ topic: 'day', message: dayLimitMessage(day, clock), isError: true });
+}
+
+/** Shows the same weekday of another week, or the nearest day that there is. */
+export function pageByWeeks(weeks: number): void {
+  const { today } = refreshClock();
+  const next = shiftDay(dayOnShow(useShownDay.getState().day, today), 7 * weeks);
+  visitDay(clampDay(next, pickableDays(today)));
 }

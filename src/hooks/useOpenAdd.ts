@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MAIN_MEALS } from '@/lib/meals';
 import { mealOn } from '@/lib/repeat';
 import { chooseWall, mealInstant } from '@/lib/time/choice';
+import { dayOnShow } from '@/lib/time/days';
 import { floorToMinute, wallAt } from '@/lib/time/zone';
 import { shownDays } from '@/queries/week.queries';
 import { refreshClock } from '@/stores/clock.store';
@@ -13,8 +14,7 @@ import type { MealType } from '@/types/journal.types';
 
 function startFor(asked?: MealType): FormStart {
   const clock = refreshClock();
-  const shown = useShownDay.getState().day;
-  const day = shown && shown < clock.today ? shown : clock.today;
+  const day = dayOnShow(useShownDay.getState().day, clock.today);
   const atUsualTime = (type: MealType, isOwn: boolean): FormStart => {
     const instant = mealInstant(useReminders.getState()[type], day, clock);
     const isNow = instant === floorToMinute(clock.now);

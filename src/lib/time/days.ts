@@ -42,6 +42,16 @@ export function pickableDays(today: DayKey, own: DayKey = today): DayRange {
   return { from: own < EARLIEST_DAY ? own : EARLIEST_DAY, to: own > today ? own : today };
 }
 
+/** The nearest day that lies in the range. */
+export function clampDay(day: DayKey, { from, to }: DayRange): DayKey {
+  return day < from ? from : day > to ? to : day;
+}
+
+/** The day on show: the `picked` one, unless there is none or a flight has put it after today. */
+export function dayOnShow(picked: DayKey | null, today: DayKey): DayKey {
+  return picked && picked < today ? picked : today;
+}
+
 export function isWithin(day: DayKey, { from, to }: DayRange): boolean {
   return day >= from && day <= to && day.length === to.length;
 }

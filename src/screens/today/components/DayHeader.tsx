@@ -3,12 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { visitDay } from '@/actions/day.actions';
+import { pageByWeeks, visitDay } from '@/actions/day.actions';
 import { AppText } from '@/components/AppText';
 import { PickerRow } from '@/components/picker/PickerRow';
 import { IconTap, Tap } from '@/components/Tap';
 import { PageTitle } from '@/layouts/Page.layout';
-import { EARLIEST_DAY, shiftDay } from '@/lib/time/days';
+import { EARLIEST_DAY } from '@/lib/time/days';
 import { bareDateLabel, dateLabel, nearDayName, weekdayName } from '@/lib/time/labels';
 import { showDay } from '@/stores/shownDay.store';
 
@@ -28,14 +28,29 @@ function PastBanner({ date }: { date: string }): ReactElement {
   );
 }
 
+function WeekArrows({ isFirst, isLast }: { isFirst: boolean; isLast: boolean }): ReactElement {
+  return (
+    <View className="-ml-2 grow flex-row justify-end">
+      <IconTap
+        icon={ChevronLeft}
+        label="Previous week"
+        disabled={isFirst}
+        onPress={() => pageByWeeks(-1)}
+      />
+      <IconTap
+        icon={ChevronRight}
+        label="Next week"
+        disabled={isLast}
+        onPress={() => pageByWeeks(1)}
+      />
+    </View>
+  );
+}
+
 export function DayHeader({ view, isLoaded }: { view: DayView; isLoaded: boolean }): ReactElement {
   const { day, range, calendar, isPast } = view;
   const name = nearDayName(day, calendar);
   const text = name ? dateLabel(day, calendar) : bareDateLabel(day, calendar);
-  const page = (weeks: number): void => {
-    const next = shiftDay(day, 7 * weeks);
-    visitDay(next < EARLIEST_DAY ? EARLIEST_DAY : next > calendar.today ? calendar.today : next);
-  };
 
   return (
     <>
@@ -45,24 +60,11 @@ export function DayHeader({ view, isLoaded }: { view: DayView; isLoaded: boolean
           before={<PageTitle>{name ?? weekdayName(day)}</PageTitle>}
           fields={[{ mode: 'date', label: 'Day shown', value: day, text, onPick: visitDay }]}
           after={
-            <View className="-ml-2 grow flex-row justify-end">
-              <IconTap
-                icon={ChevronLeft}
-                label="Previous week"
-                disabled={range.from <= EARLIEST_DAY}
-                onPress={() => page(-1)}
-              />
-              <IconTap
-                icon={ChevronRight}
-                label="Next week"
-                disabled={range.to >= calendar.today}
-                onPress={() => page(1)}
-              />
-            </View>
+            <WeekArrows isFirst={range.from <= EARLIEST_DAY} isLast={range.to >= calendar.today} />
           }
         />
       </View>
-      <WeekStrip view={view} isLoaded={isLoaded} onPage={page} />
+      <WeekStrip view={view} isLoaded={isLoaded} />
       {isPast && <PastBanner date={bareDateLabel(day, calendar)} />}
     </>
   );

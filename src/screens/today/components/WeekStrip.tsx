@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { visitDay } from '@/actions/day.actions';
+import { pageByWeeks, visitDay } from '@/actions/day.actions';
 import { AppText } from '@/components/AppText';
 import { Tap } from '@/components/Tap';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -58,20 +58,20 @@ function StripDay({ day, calendar, kcal, target, isShown }: StripDayProps): Reac
 interface WeekStripProps {
   view: DayView;
   isLoaded: boolean;
-  onPage: (weeks: number) => void;
 }
 
-export function WeekStrip({ view, isLoaded, onPage }: WeekStripProps): ReactElement {
+export function WeekStrip({ view, isLoaded }: WeekStripProps): ReactElement {
   const { range, days, calendar } = view;
   const targets = useTargets();
   const fling = (direction: Directions, weeks: number): ReturnType<typeof Gesture.Fling> =>
     Gesture.Fling()
       .direction(direction)
       .runOnJS(true)
-      .onStart(() => onPage(weeks));
+      .onStart(() => pageByWeeks(weeks));
+  const paging = Gesture.Race(fling(Directions.RIGHT, -1), fling(Directions.LEFT, 1));
 
   return (
-    <GestureDetector gesture={Gesture.Race(fling(Directions.RIGHT, -1), fling(Directions.LEFT, 1))}>
+    <GestureDetector gesture={paging}>
       <View collapsable={false} className="min-h-16 flex-row px-1.5 pb-2">
         {isLoaded &&
           daysIn(range).map((day, place) => {

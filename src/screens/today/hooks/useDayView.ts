@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { EntriesByDay } from '@/lib/repeat';
-import { isWithin, weekOf } from '@/lib/time/days';
+import { dayOnShow, isWithin, weekOf } from '@/lib/time/days';
 import { useWeek, type Week } from '@/queries/week.queries';
 import { useCalendar } from '@/stores/clock.store';
 import { useShownDay } from '@/stores/shownDay.store';
@@ -25,7 +25,7 @@ const NO_DAYS: EntriesByDay = {};
 export function useDayView(): DayQuery {
   const calendar = useCalendar();
   const shown = useShownDay((state) => state.day);
-  const wanted = shown && shown < calendar.today ? shown : calendar.today;
+  const wanted = dayOnShow(shown, calendar.today);
   const range = weekOf(wanted, calendar.today);
   const { data, isError, refetch } = useWeek(range, calendar);
   const week = data && !isError ? data : { range, calendar, days: NO_DAYS };
