@@ -132,5 +132,12 @@ test('the Tab key reaches nothing on a hidden tab', async ({ app, page }) => {
     reached.add(await page.evaluate(() => document.activeElement.ariaLabel));
   }
   reached.delete(null);
-  expect([...reached].sort()).toEqual(['Add entry', 'Favorites', 'History', 'Settings', 'Today']);
+  expect([...reached].sort()).toEqual([
+    'Add',
+    'Add entry',
+    'Favorites',
+    'History',
+    'Settings',
+    'Today',
+  ]);
 });

@@ -222,3 +222,24 @@ test('a partial total says so, and a day with no calories shows a dash', async (
   );
   await expect(report.locator('section').last()).toContainText('4 of 6 foods have no calories');
 });
+
+test.describe('with US formats on the smallest screen', () => {
+  test.use({ locale: 'en-US', viewport: { width: 320, height: 568 } });
+
+  test('the arrows and the strip stay where they are, whichever day is shown', async ({ app }) => {
+    await app.start({ now: '2026-05-21T12:00+02:00' });
+    const firstDay = app.page.getByRole('button', { name: /^Show / }).first();
+    const places = () =>
+      Promise.all([app.button('Previous week'), firstDay].map((part) => part.boundingBox()));
+    const before = await places();
+    for (const [day, banner] of [
+      ['2026-05-20', 'May 20'],
+      ['2026-03-25', 'Mar 25'],
+      ['2025-05-28', 'May 28, 2025'],
+    ]) {
+      await app.type('Day shown', day);
+      await expect(app.text(`Adding to ${banner}`)).toBeVisible();
+      expect(await places(), day).toEqual(before);
+    }
+  });
+});

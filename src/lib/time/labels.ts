@@ -67,6 +67,11 @@ export function bareDateLabel(day: DayKey, calendar: Calendar): string {
   return format(noonOf(day), isThisYear(day, calendar) ? bare : bareWithYear);
 }
 
+/** "4 Jan", in any year. */
+export function monthDayLabel(day: DayKey, { dateOrder }: Calendar): string {
+  return format(noonOf(day), PATTERNS[dateOrder].bare);
+}
+
 export function weekdayName(day: DayKey): string {
   return format(noonOf(day), 'EEEE');
 }

@@ -9,7 +9,13 @@ import { PickerRow } from '@/components/picker/PickerRow';
 import { IconTap, Tap } from '@/components/Tap';
 import { PageTitle } from '@/layouts/Page.layout';
 import { EARLIEST_DAY } from '@/lib/time/days';
-import { bareDateLabel, dateLabel, nearDayName, weekdayName } from '@/lib/time/labels';
+import {
+  bareDateLabel,
+  dateLabel,
+  monthDayLabel,
+  nearDayName,
+  weekdayName,
+} from '@/lib/time/labels';
 import { showDay } from '@/stores/shownDay.store';
 
 import { WeekStrip } from './WeekStrip';
@@ -49,15 +55,15 @@ function WeekArrows({ isFirst, isLast }: { isFirst: boolean; isLast: boolean }):
 
 export function DayHeader({ view, isLoaded }: { view: DayView; isLoaded: boolean }): ReactElement {
   const { day, range, calendar, isPast } = view;
-  const name = nearDayName(day, calendar);
-  const text = name ? dateLabel(day, calendar) : bareDateLabel(day, calendar);
+  // A longer date would wrap the line and move the arrows. The banner has the year.
+  const text = (isPast ? monthDayLabel : dateLabel)(day, calendar);
 
   return (
     <>
       <View className="pt-2 pr-1 pl-4">
         <PickerRow
           look="bare"
-          before={<PageTitle>{name ?? weekdayName(day)}</PageTitle>}
+          before={<PageTitle>{nearDayName(day, calendar) ?? weekdayName(day)}</PageTitle>}
           fields={[{ mode: 'date', label: 'Day shown', value: day, text, onPick: visitDay }]}
           after={
             <WeekArrows isFirst={range.from <= EARLIEST_DAY} isLast={range.to >= calendar.today} />
