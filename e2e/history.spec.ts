@@ -103,3 +103,24 @@ test("a day's heading stays pinned, and opens its day", async ({ app, page }) =>
   await expect(app.heading('Monday')).toBeVisible();
   await expect(app.ring()).toHaveAccessibleName('400 kcal eaten that day');
 });
+
+test('scrolling down past many pinned headings mounts no row twice', async ({ app, page }) => {
+  await app.start({
+    entries: Array.from({ length: 150 }, (_, n) =>
+      entry(`Food ${n}`, `${plusDays('2026-06-09', -Math.floor(n / 3))}T12:00`),
+    ),
+  });
+  await app.tab('History');
+  await app.row('Food 0').hover();
+  await page.evaluate(() => {
+    window.rows = new Set();
+    new MutationObserver(() =>
+      document.querySelectorAll('[aria-label^="Log again"]').forEach((row) => window.rows.add(row)),
+    ).observe(document, { subtree: true, childList: true });
+  });
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(app.row('Food 149')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50], timeout: 60_000 });
+  expect(await page.evaluate(() => window.rows.size)).toBeLessThanOrEqual(150);
+});

@@ -7,6 +7,7 @@ import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 
 import { DayHeading } from './components/DayHeading';
 import { HistoryRow } from './components/HistoryRow';
+import { MeasuredCell } from './components/MeasuredCell';
 import { NoHistory } from './components/NoHistory';
 import { SearchBar } from './components/SearchBar';
 import { useHistory, type HistoryItem } from './hooks/useHistory';
@@ -29,6 +30,7 @@ export function HistoryScreen(): ReactElement {
         data={items}
         keyExtractor={(item) => ('entry' in item ? item.entry.id : item.dayKey)}
         renderItem={renderItem}
+        CellRendererComponent={MeasuredCell}
         stickyHeaderIndices={headings}
         ListEmptyComponent={search === undefined || isError ? null : <NoHistory search={search} />}
         onEndReached={loadMore}
