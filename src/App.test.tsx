@@ -39,9 +39,13 @@ test('a database that does not open waits behind an error screen, and Retry open
 
 test('a failed read is not shown as an empty journal', async () => {
   await launch({ entries });
-  failOnce(/FROM entries/);
+  disk.connection.beforeStatement = (sql) => {
+    if (/DESC/.test(sql)) throw new Error('disk I/O error');
+  };
+  await launch();
   await tap('History');
   expect(screen.queryByText('No entries yet')).toBeNull();
+  disk.connection.beforeStatement = undefined;
   await tap('Retry');
   expect(control(/^Soup,/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
 
-import { readNewestPage } from '@/queries/history.queries';
+import { useIsSettled } from '@/hooks/useIsSettled';
+import { useNewestPageKept } from '@/queries/history.queries';
 import { useIsOpen } from '@/stores/startup.store';
 
 const PAUSE = 1000;
@@ -16,16 +17,12 @@ export function useDrawsAhead(): boolean {
   const [isDue, setIsDue] = useState(false);
   const [drawsAhead, setDrawsAhead] = useState(false);
   if (isDue && isUncovered && !drawsAhead) setDrawsAhead(true);
+  useNewestPageKept(useIsSettled(isOpen) && isOpen && !drawsAhead);
 
   useEffect(() => {
     if (!isUncovered || drawsAhead) return;
-    let isWanted = true;
-    const timer = setTimeout(
-      () => void readNewestPage().then(() => startTransition(() => setIsDue(isWanted))),
-      PAUSE,
-    );
+    const timer = setTimeout(() => startTransition(() => setIsDue(true)), PAUSE);
     return () => {
-      isWanted = false;
       clearTimeout(timer);
       setIsDue(false);
     };

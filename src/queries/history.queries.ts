@@ -8,7 +8,6 @@ import {
 
 import type { DayTotal, Entry } from '@/types/journal.types';
 
-import { queryClient } from './client';
 import { read } from './read';
 import { useIsInView } from './useIsInView';
 
@@ -42,9 +41,9 @@ function historyQuery(
   };
 }
 
-/** For drawing History before it is opened. A failure is left to that screen. */
-export function readNewestPage(): Promise<void> {
-  return queryClient.prefetchInfiniteQuery(historyQuery(''));
+/** Keeps what History shows first up to date, so that it is ready before the tap. */
+export function useNewestPageKept(enabled: boolean): void {
+  useInfiniteQuery({ ...historyQuery(''), enabled, notifyOnChangeProps: [] });
 }
 
 /** While another search loads, the last one stays. */
