@@ -121,6 +121,16 @@ test('a new build leaves an open page alone, and the next launch has it, offline
   expect(await isNextBuild(page)).toBe(true);
 });
 
+test('the tab has an icon that needs no request, which could hold up an update', async ({
+  page,
+  site,
+}) => {
+  await page.goto(site.url);
+  const icon = page.locator('link[rel=icon]');
+  await expect(icon).toHaveAttribute('href', /^data:/);
+  await icon.evaluate(({ href }) => Object.assign(new Image(), { src: href }).decode());
+});
+
 test('a second tab takes no update from under the first, and gets it on Retry', async ({
   app,
   page,

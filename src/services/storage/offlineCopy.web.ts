@@ -14,6 +14,10 @@ export async function keepOfflineCopy(): Promise<void> {
   await (registration ? registration.update() : workers?.register('/sw.js'));
 }
 
+/**
+ * The page must fetch nothing meanwhile, not even its icon. A request that reaches the old worker
+ * while it stops wakes it, and Chromium then puts the takeover off.
+ */
 function activate(worker: ServiceWorker): Promise<void> {
   return new Promise((resolve) => {
     worker.addEventListener('statechange', () => {
