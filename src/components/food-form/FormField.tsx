@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { isOffered, type FoodText } from '@/lib/form/food';
 
 import { Field } from '../Field';
+import { SELECT_ON_FOCUS } from './selectOnFocus';
 import { useFormPart, type FoodForm } from './useFoodForm';
 
 export interface FormFieldProps extends ComponentProps<typeof Field> {
@@ -24,7 +25,7 @@ export function FormField({ form, name, inputRef, ...props }: FormFieldProps): R
       ref={inputRef}
       value={value}
       error={fieldState.error?.message}
-      selectTextOnFocus={isReplaced}
+      {...(isReplaced && SELECT_ON_FOCUS)}
       submitBehavior="submit"
       blurOnSubmit={false}
       onChangeText={(text) => form.dispatch({ type: 'typed', field: name, text })}
