@@ -8,7 +8,7 @@ import type { DayKey } from '@/types/time.types';
 /** Shows a day on the Today tab, or says why it can't. Today itself moves on at midnight. */
 export function visitDay(day: DayKey): void {
   const clock = refreshClock();
-  if (isWithin(day, pickableDays(clock.today))) showDay(day === clock.today ? null : day);
+  if (isWithin(day, pickableDays(clock.today))) showDay(day);
   else showNotice({ topic: 'day', message: dayLimitMessage(day, clock), isError: true });
 }
 

@@ -9,6 +9,5 @@ export function useEntryCount(range?: DayRange): UseQueryResult<number> {
   return useQuery({
     queryKey: ['count', range],
     queryFn: () => read(({ entries }) => entries.count(range)),
-    gcTime: 0,
   });
 }

@@ -21,7 +21,7 @@ export function DayHeading({ total }: { total: DayTotal }): ReactElement {
   const { dayKey } = total;
   const isWithin = metTarget(total, targetOn(dayKey, calendar.today, useTargets()));
   const open = (): void => {
-    showDay(dayKey < calendar.today ? dayKey : null);
+    showDay(dayKey);
     navigation.navigate('Tabs', { screen: 'Today' });
   };
 
