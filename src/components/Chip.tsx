@@ -13,7 +13,7 @@ const LOOKS = {
   chosen: 'border-accent bg-accent-soft',
 };
 
-interface ChipProps extends TapProps {
+export interface ChipProps extends TapProps {
   title: string;
   caption?: string;
   icon?: LucideIcon;

@@ -1,40 +1,65 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/Chip';
+import { Chip, type ChipProps } from '@/components/Chip';
+import { useFormPart, type FoodForm } from '@/components/food-form/useFoodForm';
 import { MEAL_ICONS } from '@/components/mealIcons';
-import { wantedTime, type WhenState } from '@/lib/form/when';
+import { wantedTime } from '@/lib/form/when';
 import { MEALS } from '@/lib/meals';
-import { chooseMeal, chooseMinutesAgo, chooseYesterday, type TimeChoice } from '@/lib/time/choice';
+import {
+  chooseMeal,
+  chooseMinutesAgo,
+  chooseSameAsLast,
+  chooseYesterday,
+  type TimeChoice,
+} from '@/lib/time/choice';
 import { momentLabel, shortDayLabel, timeLabel } from '@/lib/time/labels';
 import { wallAt } from '@/lib/time/zone';
 import { refreshClock, useClock } from '@/stores/clock.store';
 import { useReminders } from '@/stores/reminders.store';
+import type { Instant } from '@/types/time.types';
 
 /** Dinner first, since last night's is the meal most often logged late. */
 const CHIP_MEALS = ['dinner', 'lunch', 'breakfast'] as const;
 
+/** Lights up while the time that it `sets` is the chosen one. */
+function TimeChip({
+  form,
+  sets,
+  ...chip
+}: ChipProps & { form: FoodForm; sets: Instant }): ReactElement {
+  const isChosen = useFormPart(
+    form,
+    ({ state: { when } }) => when.setBy === 'chosen' && when.instant === sets,
+  );
+  return <Chip {...chip} look={isChosen ? 'chosen' : 'outlined'} />;
+}
+
 interface TimeChipsProps {
-  when: WhenState;
-  /** What "Same as last" would set. */
-  last: TimeChoice | null;
+  form: FoodForm;
   onChoose: (choice: TimeChoice) => void;
 }
 
-export function TimeChips({ when, last, onChoose }: TimeChipsProps): ReactElement {
+export function TimeChips({ form, onChoose }: TimeChipsProps): ReactElement {
   const clock = useClock();
   const reminders = useReminders();
+  const shown = useFormPart(form, ({ state: { when } }) => ({
+    instant: when.instant,
+    time: wantedTime(when, clock.zone),
+  }));
+  const last = useFormPart(form, ({ state: { edited }, known }) =>
+    chooseSameAsLast(known?.lastChanged.filter(({ id }) => id !== edited?.id) ?? [], clock),
+  );
   const wordsOf = ({ instant }: TimeChoice): [day: string, time: string] => {
     const { day, time } = wallAt(instant, clock.zone);
     return [shortDayLabel(day, clock), timeLabel(time, clock)];
   };
-  const lookOf = ({ instant }: TimeChoice): 'chosen' | 'outlined' =>
-    when.setBy === 'chosen' && instant === when.instant ? 'chosen' : 'outlined';
   const ago = (minutes: number, title: string): ReactElement => (
-    <Chip
+    <TimeChip
+      form={form}
       title={title}
       caption="ago"
       aria-label={`${title} ago`}
-      look={lookOf(chooseMinutesAgo(minutes, clock))}
+      sets={chooseMinutesAgo(minutes, clock).instant}
       onPress={() => onChoose(chooseMinutesAgo(minutes, refreshClock()))}
     />
   );
@@ -42,27 +67,29 @@ export function TimeChips({ when, last, onChoose }: TimeChipsProps): ReactElemen
   return (
     <>
       {last && (
-        <Chip
+        <TimeChip
+          form={form}
           title="Same as last"
           caption={wordsOf(last).join(' ')}
           aria-label={`Same as last, ${momentLabel(last.instant, clock)}`}
-          look={lookOf(last)}
+          sets={last.instant}
           onPress={() => onChoose(last)}
         />
       )}
       {ago(30, '30 min')}
       {!last && ago(60, '1 h')}
       {CHIP_MEALS.map((meal) => {
-        const choice = chooseMeal(reminders[meal], when.instant, clock);
+        const choice = chooseMeal(reminders[meal], shown.instant, clock);
         const [day, time] = wordsOf(choice);
         return (
-          <Chip
+          <TimeChip
             key={meal}
+            form={form}
             icon={MEAL_ICONS[meal]}
             title={day}
             caption={time}
             aria-label={`${MEALS[meal].name}, ${momentLabel(choice.instant, clock)}`}
-            look={lookOf(choice)}
+            sets={choice.instant}
             onPress={() => onChoose(choice)}
           />
         );
@@ -73,7 +100,7 @@ export function TimeChips({ when, last, onChoose }: TimeChipsProps): ReactElemen
         title="Yesterday"
         caption="same time"
         aria-label="Yesterday"
-        onPress={() => onChoose(chooseYesterday(wantedTime(when, clock.zone), refreshClock()))}
+        onPress={() => onChoose(chooseYesterday(shown.time, refreshClock()))}
       />
     </>
   );

@@ -5,38 +5,20 @@ import { AppText } from '@/components/AppText';
 import { Chip, ChipRow } from '@/components/Chip';
 import { useFormPart, type FoodForm } from '@/components/food-form/useFoodForm';
 import { ErrorText, LiveText } from '@/components/LiveText';
-import { PickerRow } from '@/components/picker/PickerRow';
 import { useIsSettled } from '@/hooks/useIsSettled';
 import { timeRefusal, wantedTime } from '@/lib/form/when';
-import {
-  chooseSameAsLast,
-  chooseYesterday,
-  keepsItsTime,
-  type TimeChoice,
-} from '@/lib/time/choice';
+import { chooseYesterday, keepsItsTime, type TimeChoice } from '@/lib/time/choice';
 import { asLoggedLabel, momentLabel, timeLabel } from '@/lib/time/labels';
 import { wallAt } from '@/lib/time/zone';
 import { refreshClock, useClock } from '@/stores/clock.store';
 
 import { TimeChips } from './TimeChips';
-
-/** Keeps its place either way, so that the pickers beside it never change size. */
-function NowChip({ isNow, onPress }: { isNow: boolean; onPress: () => void }): ReactElement {
-  if (!isNow) return <Chip title="Now" className="min-w-14 px-2" onPress={onPress} />;
-  return (
-    <AppText aria-hidden kind="note" className="min-w-14 px-2 text-center">
-      now
-    </AppText>
-  );
-}
+import { TimePickers } from './TimePickers';
 
 export function TimeControl({ form }: { form: FoodForm }): ReactElement {
   const { dispatch } = form;
   const clock = useClock();
   const { when, edited } = useFormPart(form, ({ state: { when, edited } }) => ({ when, edited }));
-  const last = useFormPart(form, ({ known }) =>
-    chooseSameAsLast(known?.lastChanged.filter(({ id }) => id !== edited?.id) ?? [], clock),
-  );
   const { instant, skipped, refusedDay } = when;
   const wall = wallAt(instant, clock.zone);
   const refusal = timeRefusal(when, clock, edited);
@@ -56,25 +38,8 @@ export function TimeControl({ form }: { form: FoodForm }): ReactElement {
 
   return (
     <View className="gap-2">
-      <PickerRow
-        fields={[
-          {
-            mode: 'date',
-            label: 'Date',
-            value: refusedDay ?? wall.day,
-            text: refusedDay,
-            onPick: (day) => dispatch({ type: 'pickedDay', day }),
-          },
-          {
-            mode: 'time',
-            label: 'Time',
-            value: wall.time,
-            onPick: (time) => dispatch({ type: 'pickedTime', time }),
-          },
-        ]}
-        after={<NowChip isNow={instant === clock.now && !refusedDay} onPress={chooseNow} />}
-      />
-      <ChipRow>{isSettled && <TimeChips when={when} last={last} onChoose={choose} />}</ChipRow>
+      <TimePickers form={form} onNow={chooseNow} />
+      <ChipRow>{isSettled && <TimeChips form={form} onChoose={choose} />}</ChipRow>
       {refusal && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-2">
           <ErrorText>{refusal}</ErrorText>
