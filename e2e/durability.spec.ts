@@ -123,3 +123,18 @@ test('20 kills of the browser lose nothing that was confirmed', async ({ server 
   expect(names('entries')).toEqual(expect.arrayContaining(confirmed));
   expect(names('favorites')).toEqual(names('entries'));
 });
+
+test('a slow start is not taken for a second tab', async ({ app, page }) => {
+  // The lock is granted, but a busy page hears of it only after its timers.
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (name, options, onGrant) =>
+      request(name, options, async (lock) => {
+        await new Promise((resolve) => setTimeout(resolve, 2500));
+        options.signal?.throwIfAborted();
+        return onGrant(lock);
+      });
+  });
+  await page.goto(app.url);
+  await expect(app.ring()).toBeVisible();
+});

@@ -11,9 +11,14 @@ const loadedBy = servingWorker();
 let isHeld = false;
 
 function holdLock(): Promise<void> {
+  const waiting = new AbortController();
+  setTimeout(async () => {
+    // Time alone proves nothing: a busy page may have the lock, and not have heard of it yet.
+    if ((await navigator.locks.query()).pending?.length) waiting.abort();
+  }, PATIENCE);
   return new Promise((resolve, reject) => {
     navigator.locks
-      .request('journal', { signal: AbortSignal.timeout(PATIENCE) }, () => {
+      .request('journal', { signal: waiting.signal }, () => {
         resolve();
         return new Promise<never>(() => {});
       })
