@@ -41,6 +41,7 @@ const test = base.extend({
 });
 test.use({ serviceWorkers: 'allow' });
 
+/** An update copies every file, and then launches twice. */
 const PATIENT = { timeout: 30_000 };
 const scriptOf = (html) => /src="([^"]*\/index-\w+\.js)"/.exec(html)[1];
 const isNextBuild = (page) => page.evaluate(() => window.isNextBuild === true);
@@ -117,7 +118,7 @@ test('a new build leaves an open page alone, and the next launch has it, offline
   expect(await isNextBuild(page)).toBe(false);
 
   await page.reload({ waitUntil: 'commit' });
-  await expect(app.row('Soup')).toBeVisible();
+  await expect(app.row('Soup')).toBeVisible(PATIENT);
   expect(await isNextBuild(page)).toBe(true);
 });
 
@@ -147,10 +148,11 @@ test('a second tab takes no update from under the first, and gets it on Retry', 
   expect(await workerState(page, 'waiting')).toBe('installed');
 
   await page.reload({ waitUntil: 'commit' });
+  await expect(app.ring()).toBeVisible(PATIENT);
   await app.add('Soup', '300');
   await page.close();
   await second.tap('Retry');
-  await expect(second.row('Soup')).toBeVisible();
+  await expect(second.row('Soup')).toBeVisible(PATIENT);
   expect(await isNextBuild(second.page)).toBe(true);
 });
 
