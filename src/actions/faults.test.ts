@@ -117,7 +117,7 @@ test.each([
   await prepare({ file });
   const before = stored();
   const migrated = await open();
-  expect(migrated).toMatchObject([{ version: 2, targets: [] }, 'ready']);
+  expect(migrated).toMatchObject([{ version: 3, targets: [] }, 'ready']);
 
   for (let nth = 1, failed; failed?.() !== 'COMMIT'; nth++) {
     await resetDisk();

@@ -14,7 +14,7 @@ import { joinUndo, offerUndo } from './undo.actions';
 export type Telling = (() => void) | undefined;
 
 export function newFavorite(food: Food, mealType: MealType | null): Favorite {
-  return { id: newId(), ...foodOf(food), mealType, useCount: 0, lastUsedAt: null };
+  return { id: newId(), ...foodOf(food), mealType, useCount: 0, lastUsedAt: null, updatedAt: null };
 }
 
 /** Puts back what `after` replaced. Uses that were counted since then stay counted. */

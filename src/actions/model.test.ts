@@ -62,7 +62,7 @@ function takeOut(model, row) {
 
 async function save(model, { name, calories, hoursAgo, isStarred }, edited) {
   const instant = minuteNow() - hoursAgo * HOUR;
-  const food = { name, calories, portionAmount: 100, unit: 'g', basis: null };
+  const food = { name, calories, portionAmount: 100, unit: 'g', basis: null, measure: null };
   const star = isStarred ? { isOn: true, mealType: null } : undefined;
   await saveFromForm({ food, mealType: 'lunch', instant, edited, star });
   model.meals.push({ name, calories, instant });

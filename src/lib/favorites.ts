@@ -21,6 +21,7 @@ export function mergeFavorite(kept: Favorite, update: Favorite): Favorite {
     name: update.name,
     calories,
     basis,
+    measure: update.measure ?? kept.measure,
     mealType: update.mealType ?? kept.mealType,
     useCount: kept.useCount + update.useCount,
     lastUsedAt: isUsedLater ? update.lastUsedAt : kept.lastUsedAt,

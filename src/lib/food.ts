@@ -10,8 +10,8 @@ export const MEASURES: Record<Unit, { label: string; base: Unit; factor: number;
 };
 
 /** Only the food's own fields, out of an entry, a favorite or a draft. */
-export function foodOf({ name, portionAmount, unit, calories, basis }: Food): Food {
-  return { name, portionAmount, unit, calories, basis };
+export function foodOf({ name, portionAmount, unit, calories, basis, measure }: Food): Food {
+  return { name, portionAmount, unit, calories, basis, measure };
 }
 
 export function amountLabel(amount: number, unit: Unit): string {
@@ -61,5 +61,6 @@ export function foodFrom(name: string, amount: number, unit: Unit, basis: Basis 
     unit,
     calories,
     basis: calories === null || isOwn ? null : basis,
+    measure: null,
   };
 }

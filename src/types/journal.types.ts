@@ -15,6 +15,13 @@ export interface Basis {
   isLabel: boolean;
 }
 
+/** How a portion was given, such as 2 large or ⅓ cup. The metric portion stays the truth. */
+export interface Measure {
+  count: number;
+  /** Such as "large" or "slice". Null counts equal portions, as in 2 × 125 g. */
+  name: string | null;
+}
+
 export interface Food {
   name: string;
   portionAmount: number;
@@ -22,6 +29,7 @@ export interface Food {
   calories: number | null;
   /** What `calories` was scaled from. Null if the food's own figures are its basis. */
   basis: Basis | null;
+  measure: Measure | null;
 }
 
 /** An entry without what is derived from it. */
@@ -44,6 +52,8 @@ export interface Favorite extends Food {
   mealType: MealType | null;
   useCount: number;
   lastUsedAt: string | null;
+  /** When it was made or last edited, which a use is not. Null if that was before version 1.2. */
+  updatedAt: string | null;
 }
 
 /** An entry as the user gave it. */

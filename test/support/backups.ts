@@ -80,8 +80,14 @@ const anyEatenAt = fc
     zoned(Date.parse(start) + hours * 3_600_000, zone).toString({ timeZoneName: 'never' }),
   );
 
+const anyMeasure = fc.option(
+  plain({ count: fc.constantFrom(1 / 3, 0.5, 2), name: fc.constantFrom(null, 'large', 'fl oz') }),
+  { freq: 2 },
+);
 const withFood = (fields) =>
-  fc.tuple(anyFood, plain(fields)).map((parts) => Object.assign({}, ...parts));
+  fc
+    .tuple(anyFood, plain({ measure: anyMeasure, ...fields }))
+    .map((parts) => Object.assign({}, ...parts));
 const anyId = (kind) =>
   fc.integer({ min: 10, max: 30 }).map((n) => `00000000-0000-4000-8000-00000000${kind}${n}`);
 
@@ -102,6 +108,7 @@ export const anyJournal = plain({
       mealType: fc.option(fc.constantFrom(...MEAL_TYPES)),
       useCount: fc.nat(50),
       lastUsedAt: fc.option(anyStamp),
+      updatedAt: fc.option(anyStamp),
     }),
     { selector: ({ id }) => id, maxLength: 4 },
   ),

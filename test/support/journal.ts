@@ -17,6 +17,7 @@ export function entry(name, when, calories = 100, more = {}) {
     unit: 'g',
     calories,
     basis: null,
+    measure: null,
     mealType: mealAt(when.slice(11, 16)),
     eatenAt,
     dayKey: when.slice(0, 10),
@@ -34,9 +35,11 @@ export function favorite(name, portionAmount, calories, more = {}) {
     unit: 'g',
     calories,
     basis: null,
+    measure: null,
     mealType: null,
     useCount: 0,
     lastUsedAt: null,
+    updatedAt: null,
     ...more,
   };
 }

@@ -3,7 +3,7 @@ import { searchKey, searchWords } from '@/lib/fold';
 
 import { dayIn, plusDays } from './time';
 
-const FOOD = ['id', 'name', 'portionAmount', 'unit', 'calories', 'basis', 'mealType'];
+const FOOD = ['name', 'portionAmount', 'unit', 'calories', 'basis', 'measure', 'updatedAt'];
 const only = (row, ...keys) => Object.fromEntries([...FOOD, ...keys].map((key) => [key, row[key]]));
 const sortKey = (row) => `${new Date(row.eatenAt).toISOString()} ${row.createdAt} ${row.id}`;
 const inRange = (range) => (row) => !range || (row.dayKey >= range.from && row.dayKey <= range.to);
@@ -40,6 +40,15 @@ function entriesOver(entries, zone) {
       all()
         .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
         .slice(0, limit),
+    async latestFoods(limit) {
+      const kindOf = (row) => JSON.stringify([row.name, row.calories === null, row.measure?.name]);
+      return all()
+        .reverse()
+        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+        .slice(0, limit)
+        .filter((row, _, rows) => row === rows.find((other) => kindOf(other) === kindOf(row)))
+        .map((row) => only(row));
+    },
     count: async (range) => all().filter(inRange(range)).length,
     totals: async (range) => totalsOf(all().filter(inRange(range))),
     totalsOn: async (days) => totalsOf(all().filter((row) => days.includes(row.dayKey))),
@@ -53,7 +62,9 @@ function entriesOver(entries, zone) {
       daysOf(all().filter((row) => !ranges.some((range) => inRange(range)(row)))).slice(0, limit)
         .length,
     put: async (rows) =>
-      rows.forEach((row) => entries.set(row.id, only(row, 'eatenAt', 'createdAt', 'updatedAt'))),
+      rows.forEach((row) =>
+        entries.set(row.id, only(row, 'id', 'mealType', 'eatenAt', 'createdAt')),
+      ),
     remove: async (ids) => all().filter(({ id }) => ids.includes(id) && entries.delete(id)),
   };
 }
@@ -65,7 +76,9 @@ function repositoriesOver({ entries, favorites, reminders, targets, meta }, zone
       list: async () => [...favorites.values()],
       get: async (id) => favorites.get(id),
       put: async (rows) =>
-        rows.forEach((row) => favorites.set(row.id, only(row, 'useCount', 'lastUsedAt'))),
+        rows.forEach((row) =>
+          favorites.set(row.id, only(row, 'id', 'mealType', 'useCount', 'lastUsedAt')),
+        ),
       remove: async (id) => void favorites.delete(id),
     },
     reminders: {

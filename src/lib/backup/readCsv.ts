@@ -111,6 +111,7 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
         unit: unit.value,
         calories: calories.value,
         basis: null,
+        measure: null,
         mealType: meal.value,
         eatenAt: toEatenAt(instant, zone),
         createdAt: new Date(Math.min(instant, now) + place).toISOString(),

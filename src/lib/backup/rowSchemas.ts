@@ -116,6 +116,12 @@ export function createRowSchemas(): RowSchemas {
   // A figure over the limit becomes a basis when the form goes from weight to volume.
   const typedBasis = basis(false, anyWhole('Calories'));
   const isOfLabel = (input: unknown): boolean => Object(input).isLabel === true;
+  const COUNT_RULE = "A measure's count must be a number over 0";
+  const MEASURE_RULE = "A measure's name must be a few words";
+  const measure = row({
+    count: v.pipe(v.number(COUNT_RULE), v.finite(COUNT_RULE), v.gtValue(0, COUNT_RULE)),
+    name: v.nullish(v.pipe(v.string(MEASURE_RULE), v.regex(/^\S.{0,79}$/, MEASURE_RULE)), null),
+  });
   const food = {
     id: v.pipe(v.string(ID_RULE), v.regex(/^[\w-]{1,64}$/, ID_RULE)),
     name: v.pipe(v.string('Name required'), byRule(remember(parseStoredName))),
@@ -126,6 +132,7 @@ export function createRowSchemas(): RowSchemas {
       v.lazy((input) => (isOfLabel(input) ? labelBasis : typedBasis)),
       null,
     ),
+    measure: v.nullish(measure, null),
   };
 
   return {
@@ -146,6 +153,7 @@ export function createRowSchemas(): RowSchemas {
         mealType: v.nullable(mealType),
         useCount: anyWhole('useCount'),
         lastUsedAt: v.nullable(moment('lastUsedAt', 'utc')),
+        updatedAt: v.nullish(moment('updatedAt', 'utc'), null),
       }),
       v.transform((favorite) => withTrueBasis(favorite)),
     ),

@@ -1,26 +1,43 @@
-import type { Journal } from '@/types/backup.types';
-import type { PastTarget } from '@/types/journal.types';
+import type { Journal, PortableReminder, PortableSettings } from '@/types/backup.types';
+import type { EntryRecord, Favorite, PastTarget } from '@/types/journal.types';
 import type { DayKey } from '@/types/time.types';
 
+import { BASIS_KEYS, keysOf, MEASURE_KEYS } from '../storedKeys';
 import { FORMAT, GARBLED, VERSION } from './format';
 
-const FOOD = ['id', 'name', 'portionAmount', 'unit', 'calories', 'basis', 'amount', 'isLabel'];
+const FOOD = {
+  id: true,
+  name: true,
+  portionAmount: true,
+  unit: true,
+  calories: true,
+  basis: true,
+  measure: true,
+  mealType: true,
+} as const;
+const INSIDE_FOOD = [...BASIS_KEYS, ...MEASURE_KEYS];
 
 /** Only these keys are written, at any depth, so nothing derived or tied to a device slips in. */
-const KEYS = {
-  settings: [
-    'dailyTarget',
-    'theme',
-    'visibleColumns',
-    'sectionOrder',
-    'goalNudgeEnabled',
-    'goalNudgePercent',
+const KEYS: Record<keyof Journal, string[]> = {
+  settings: keysOf<PortableSettings>({
+    dailyTarget: true,
+    theme: true,
+    visibleColumns: true,
+    sectionOrder: true,
+    goalNudgeEnabled: true,
+    goalNudgePercent: true,
+  }),
+  pastTargets: keysOf<PastTarget>({ until: true, target: true }),
+  reminders: keysOf<PortableReminder>({ mealType: true, enabled: true, time: true }),
+  favorites: [
+    ...keysOf<Favorite>({ ...FOOD, useCount: true, lastUsedAt: true, updatedAt: true }),
+    ...INSIDE_FOOD,
   ],
-  pastTargets: ['until', 'target'],
-  reminders: ['mealType', 'enabled', 'time'],
-  favorites: [...FOOD, 'mealType', 'useCount', 'lastUsedAt'],
-  entries: [...FOOD, 'mealType', 'eatenAt', 'createdAt', 'updatedAt'],
-} satisfies Record<keyof Journal, string[]>;
+  entries: [
+    ...keysOf<EntryRecord>({ ...FOOD, eatenAt: true, createdAt: true, updatedAt: true }),
+    ...INSIDE_FOOD,
+  ],
+};
 
 /** Past targets at the end that equal the present one say nothing more than it does. */
 function withoutEcho(pastTargets: PastTarget[], present: number | null): PastTarget[] {

@@ -26,7 +26,8 @@ describe.each([
     expect(await find(row.id)).toEqual(row);
 
     const basis = { calories: 0.5, amount: 100, unit: 'g', isLabel: true };
-    const changed = { ...row, name: 'Soup', calories: 0, basis };
+    const measure = { count: 1 / 3, name: 'cup' };
+    const changed = { ...row, name: 'Soup', calories: 0, basis, measure };
     await insert(changed);
     expect(await ask('list', { order: 'newest', search: 'soup' })).toEqual([changed]);
 
@@ -55,6 +56,25 @@ describe.each([
       entry('New', '2026-06-09T12:00'),
     );
     expect(await ask('lastChanged', 2)).toMatchObject([{ name: 'Edited' }, { name: 'New' }]);
+  });
+
+  test('the latest foods are one for each name, measure and whether it has calories', async () => {
+    const large = (count) => ({ measure: { count, name: 'large' } });
+    await insert(
+      entry('Too old', '2026-06-01T12:00'),
+      entry('Egg', '2026-06-02T12:00', 72, { ...large(1), updatedAt: '2026-06-09T10:00:00.000Z' }),
+      entry('Egg', '2026-06-03T12:00', 143, large(2)),
+      entry('Egg', '2026-06-04T12:00', 150),
+      entry('Egg', '2026-06-05T12:00', null),
+      entry('Tea', '2026-06-06T12:00', 1),
+      entry('Tea', '2026-06-06T12:00', 2),
+    );
+    const foods = await ask('latestFoods', 6);
+    expect(foods.map(({ calories }) => calories)).toEqual([72, 2, null, 150]);
+    expect(foods[0]).toEqual({
+      ...{ name: 'Egg', portionAmount: 100, unit: 'g', calories: 72, basis: null, ...large(1) },
+      updatedAt: '2026-06-09T10:00:00.000Z',
+    });
   });
 
   test('entries are in the order of their instants, not of their text', async () => {
@@ -167,7 +187,13 @@ describe.each([
 
   test('favorites, reminders, targets and facts are kept, until everything is erased', async () => {
     const [yogurt, gone] = [favorite('Yogurt', 150.5, null), favorite('Gone', 1, 1)];
-    const used = { ...yogurt, useCount: 1, lastUsedAt: '2026-06-10T10:00:00.000Z' };
+    const used = {
+      ...yogurt,
+      measure: { count: 2, name: null },
+      useCount: 1,
+      lastUsedAt: '2026-06-10T10:00:00.000Z',
+      updatedAt: '2026-06-09T10:00:00.000Z',
+    };
     const reminder = { mealType: 'lunch', enabled: true, time: '12:15', notificationId: 'id' };
     const past = [
       { until: '2026-05-31', target: null },

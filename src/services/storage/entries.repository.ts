@@ -3,7 +3,7 @@ import { dayOf, instantOf } from '@/lib/time/zone';
 import type { DayTotal, Entry, EntryRecord } from '@/types/journal.types';
 import type { DayRange } from '@/types/time.types';
 
-import { FOOD_COLUMNS, withBasis, type FoodRow } from './foodColumns';
+import { asObject, FOOD_COLUMNS, selectFoods } from './foodColumns';
 import { putRows, type Columns, type Sql } from './sql';
 import type { EntryQuery, EntryRepository, SqlValue } from './storage.types';
 
@@ -15,13 +15,21 @@ const OWN_COLUMNS: Columns<EntryRecord> = {
   createdAt: (entry) => entry.createdAt,
   updatedAt: (entry) => entry.updatedAt,
 };
+const FOOD_NAMES = Object.keys(FOOD_COLUMNS);
 const NAMES = [...Object.keys(OWN_COLUMNS), 'dayKey'];
 const FIELDS = NAMES.join(', ');
-/** Rows leave SQLite several times faster as one value. It takes a subquery's rows in their order. */
-const PACKED = `json_group_array(json_object(${NAMES.map(
-  (name) => `'${name}', ${name === 'basis' ? 'json(basis)' : name}`,
-).join(', ')})) AS json`;
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+/** The rows of one restored CSV share a time of edit, and the last stored is the last eaten. */
+const LAST_CHANGED = `
+  SELECT rowid AS place, ${FIELDS} FROM entries ORDER BY updatedAt DESC, rowid DESC LIMIT ?`;
+
+const LATEST_FOODS = `
+  SELECT * FROM (
+    SELECT *, row_number() OVER (
+      PARTITION BY name, calories IS NULL, measure ->> 'name' ORDER BY updatedAt DESC, place DESC
+    ) AS age FROM (${LAST_CHANGED})
+  ) WHERE age = 1 ORDER BY updatedAt DESC, place DESC`;
 
 /** The days of one run are all as far from their rank as each other. */
 const RUNS = `
@@ -77,9 +85,6 @@ function listing(query: EntryQuery): [statement: string, params: SqlValue[]] {
 
 /** `zone` is the one that the day keys are in. Only a write has one. */
 export function createEntryRepository(sql: Sql, zone?: string): EntryRepository {
-  const select = async (statement: string, params: SqlValue[]): Promise<Entry[]> =>
-    (await sql.query<FoodRow<Entry>>(statement, params)).map(withBasis);
-
   const totals = (conditions: Condition[]): Promise<DayTotal[]> => {
     const { clause, params } = where(conditions);
     return sql.query<DayTotal>(
@@ -91,17 +96,11 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
   };
 
   return {
-    async list(query) {
-      const [statement, params] = listing(query);
-      const [row] = await sql.query<{ json: string }>(
-        `SELECT ${PACKED} FROM (${statement})`,
-        params,
-      );
-      return JSON.parse(row?.json ?? '[]') as Entry[];
-    },
+    list: (query) => selectFoods(sql, NAMES, ...listing(query)),
 
-    lastChanged: (limit) =>
-      select(`SELECT ${FIELDS} FROM entries ORDER BY updatedAt DESC LIMIT ?`, [limit]),
+    lastChanged: (limit) => selectFoods(sql, NAMES, LAST_CHANGED, [limit]),
+
+    latestFoods: (limit) => selectFoods(sql, [...FOOD_NAMES, 'updatedAt'], LATEST_FOODS, [limit]),
 
     async count(range) {
       const { clause, params } = where(within(range));
@@ -123,7 +122,7 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
 
     async put(records) {
       if (zone === undefined) throw new Error('Entries are stored only in a write');
-      const columns: Columns<EntryRecord> = {
+      const columns: Columns<EntryRecord, 'foldedName' | 'instant' | 'dayKey'> = {
         ...OWN_COLUMNS,
         foldedName: ({ name }) => searchKey(name),
         instant: ({ eatenAt }) => instantOf(eatenAt),
@@ -132,7 +131,12 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
       await putRows(sql, 'entries', columns, records);
     },
 
-    remove: (ids) =>
-      select(`DELETE FROM entries WHERE id ${IN_LIST} RETURNING ${FIELDS}`, [JSON.stringify(ids)]),
+    async remove(ids) {
+      const rows = await sql.query<{ json: string }>(
+        `DELETE FROM entries WHERE id ${IN_LIST} RETURNING ${asObject(NAMES)} AS json`,
+        [JSON.stringify(ids)],
+      );
+      return rows.map(({ json }) => JSON.parse(json) as Entry);
+    },
   };
 }

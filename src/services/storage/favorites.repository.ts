@@ -1,6 +1,6 @@
 import type { Favorite } from '@/types/journal.types';
 
-import { FOOD_COLUMNS, withBasis, type FoodRow } from './foodColumns';
+import { FOOD_COLUMNS, selectFoods } from './foodColumns';
 import { putRows, type Columns, type Sql } from './sql';
 import type { FavoriteRepository, SqlValue } from './storage.types';
 
@@ -10,12 +10,13 @@ const COLUMNS: Columns<Favorite> = {
   mealType: (favorite) => favorite.mealType,
   useCount: (favorite) => favorite.useCount,
   lastUsedAt: (favorite) => favorite.lastUsedAt,
+  updatedAt: (favorite) => favorite.updatedAt,
 };
-const SELECT = `SELECT ${Object.keys(COLUMNS).join(', ')} FROM favorites`;
+const SELECT = 'SELECT * FROM favorites';
 
 export function createFavoriteRepository(sql: Sql): FavoriteRepository {
-  const select = async (statement: string, params?: SqlValue[]): Promise<Favorite[]> =>
-    (await sql.query<FoodRow<Favorite>>(statement, params)).map(withBasis);
+  const select = (statement: string, params?: SqlValue[]): Promise<Favorite[]> =>
+    selectFoods(sql, Object.keys(COLUMNS), statement, params);
   return {
     list: () => select(SELECT),
     get: async (id) => (await select(`${SELECT} WHERE id = ?`, [id]))[0],

@@ -1,8 +1,8 @@
-import type { Basis, Food } from '@/types/journal.types';
+import { BASIS_KEYS, MEASURE_KEYS } from '@/lib/storedKeys';
+import type { Food } from '@/types/journal.types';
 
-import type { Columns } from './sql';
-
-const BASIS_KEYS: (keyof Basis)[] = ['calories', 'amount', 'unit', 'isLabel'];
+import type { Columns, Sql } from './sql';
+import type { SqlValue } from './storage.types';
 
 /** What entries and favorites share. */
 export const FOOD_COLUMNS: Columns<Food> = {
@@ -11,12 +11,27 @@ export const FOOD_COLUMNS: Columns<Food> = {
   unit: (food) => food.unit,
   calories: (food) => food.calories,
   basis: ({ basis }) => basis && JSON.stringify(basis, BASIS_KEYS),
+  measure: ({ measure }) => measure && JSON.stringify(measure, MEASURE_KEYS),
 };
 
-export type FoodRow<T extends Food> = Omit<T, 'basis'> & { basis: string | null };
+const JSON_COLUMNS: string[] = ['basis', 'measure'] satisfies (keyof Food)[];
 
-export function withBasis<Row extends { basis: string | null }>(
-  row: Row,
-): Omit<Row, 'basis'> & Pick<Food, 'basis'> {
-  return { ...row, basis: row.basis === null ? null : (JSON.parse(row.basis) as Basis) };
+/** The SQL that makes one JSON object of these columns of a food's row. */
+export function asObject(columns: string[]): string {
+  const members = columns.map(
+    (name) => `'${name}', ${JSON_COLUMNS.includes(name) ? `json(${name})` : name}`,
+  );
+  return `json_object(${members.join(', ')})`;
+}
+
+/** The rows of a SELECT, in its order. They leave SQLite several times faster as one value. */
+export async function selectFoods<Row extends Food>(
+  sql: Sql,
+  columns: string[],
+  statement: string,
+  params?: SqlValue[],
+): Promise<Row[]> {
+  const packed = `SELECT json_group_array(${asObject(columns)}) AS json FROM (${statement})`;
+  const [row] = await sql.query<{ json: string }>(packed, params);
+  return JSON.parse(row?.json ?? '[]') as Row[];
 }

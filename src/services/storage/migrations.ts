@@ -69,6 +69,13 @@ const MIGRATIONS: readonly ((sql: Sql) => Promise<void>)[] = [
     );
     await refoldNames(sql);
   },
+
+  (sql) =>
+    sql.exec(
+      `ALTER TABLE entries ADD COLUMN measure TEXT;
+       ALTER TABLE favorites ADD COLUMN measure TEXT;
+       ALTER TABLE favorites ADD COLUMN updatedAt TEXT;`,
+    ),
 ];
 
 /** All pending steps are one transaction, so a failure leaves a journal that its release opens. */

@@ -56,8 +56,11 @@ export function createSql(connection: SqlConnection): Sql {
   };
 }
 
-/** Each column of a table, with how a row fills it. */
-export type Columns<Row> = Record<string, (row: Row) => SqlValue>;
+/** A column for each field of a row, and any that are derived, with how the row fills it. */
+export type Columns<Row, Derived extends string = never> = Record<
+  keyof Row | Derived,
+  (row: Row) => SqlValue
+>;
 
 /** Inserts or replaces any number of rows in one statement. */
 export async function putRows<Row>(
@@ -66,7 +69,7 @@ export async function putRows<Row>(
   columns: Columns<Row>,
   rows: Row[],
 ): Promise<void> {
-  const fillers = Object.values(columns);
+  const fillers = Object.values<(row: Row) => SqlValue>(columns);
   const values = fillers.map((_, index) => `value ->> ${index}`).join(', ');
   await sql.run(
     // As jsonb, a row is parsed once and not again for each of its columns.

@@ -3,6 +3,7 @@ import type {
   Entry,
   EntryRecord,
   Favorite,
+  Food,
   PastTarget,
   Reminder,
 } from '@/types/journal.types';
@@ -24,6 +25,11 @@ export interface EntryRepository {
   list(query: EntryQuery): Promise<Entry[]>;
   /** The last to be added or edited, latest first. */
   lastChanged(limit: number): Promise<Entry[]>;
+  /**
+   * Of the `limit` entries last added or edited, the latest for each name, measure name and
+   * whether it has calories. Latest first.
+   */
+  latestFoods(limit: number): Promise<(Food & { updatedAt: string })[]>;
   count(range?: DayRange): Promise<number>;
   /** One for each day with entries, oldest first. */
   totals(range?: DayRange): Promise<DayTotal[]>;
