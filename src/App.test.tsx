@@ -18,7 +18,10 @@ import {
   type,
   wait,
 } from '@test/support/phone';
+import { prepare } from '@test/support/stores';
+import { startUp } from '@/actions/startup.actions';
 import * as stats from '@/lib/stats';
+import { useStartup } from '@/stores/startup.store';
 
 const entries = [entry('Soup', '2026-06-10T12:00')];
 
@@ -35,6 +38,13 @@ test('a database that does not open waits behind an error screen, and Retry open
   expect(output.reports.at(-1)).toMatch(/open the journal.*disk I\/O error/);
   await tap('Retry');
   expect(control(/^Soup,/)).toBeOnTheScreen();
+});
+
+test('a second start-up waits for the first', async () => {
+  await prepare({ entries });
+  void startUp();
+  await startUp();
+  expect([useStartup.getState().status, disk.opens]).toEqual(['ready', 1]);
 });
 
 test('a failed read is not shown as an empty journal', async () => {

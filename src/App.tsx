@@ -18,7 +18,6 @@ import { useUniwind } from 'uniwind';
 
 import { followDevice } from '@/actions/device.actions';
 import { startUp } from '@/actions/startup.actions';
-import { useIsSettled } from '@/hooks/useIsSettled';
 import { RootStack } from '@/navigation/RootStack';
 import { WhenOpen } from '@/navigation/WhenOpen';
 import { queryClient } from '@/queries/client';
@@ -46,11 +45,9 @@ function Journal(): ReactElement | null {
   const failure = useStartup(({ status }) => (isFailure(status) ? status : null));
   const cause = useStartup((startup) => startup.cause);
   const [hasFonts, fontError] = useFonts(FONTS);
-  // The rest is then drawn in slices, between which the database's answers get through.
-  const isSettled = useIsSettled();
   useEffect(() => void startUp(), []);
 
-  if (!isSettled || !(hasFonts || fontError)) return null;
+  if (!hasFonts && !fontError) return null;
   if (failure)
     return <FailureScreen reason={failure} cause={cause} onRetry={() => void startUp()} />;
   return (

@@ -13,8 +13,8 @@ import { rescheduleReminders } from './reminder.actions';
 /** After this long away, the user no longer expects the past day that they left open. */
 const LONG_AWAY = 10 * MINUTE;
 
-/** Every commit settles the zone first, so an empty one does just that. */
-export async function settleZone(): Promise<void> {
+/** Every commit first gives each entry its day in the present zone, so an empty one does just that. */
+export async function moveDaysToZone(): Promise<void> {
   await attempt('move your days to this time zone', () => commit(async () => {}));
 }
 
@@ -23,7 +23,7 @@ export function followDevice(): () => void {
   const stops = [
     useClock.subscribe(({ zone }, before) => {
       if (zone === before.zone) return;
-      void settleZone();
+      void moveDaysToZone();
       void rescheduleReminders();
     }),
     usePermission.subscribe(({ isAllowed }, before) => {
@@ -32,7 +32,7 @@ export function followDevice(): () => void {
     watchClock(() => {
       const isBehind = useJournal.getState().keyedZone !== useClock.getState().zone;
       refreshClock();
-      if (isBehind) void settleZone();
+      if (isBehind) void moveDaysToZone();
     }),
     onForeground((left) => {
       const { now, today } = refreshClock();

@@ -5,9 +5,7 @@ import { settingsRepository } from '@/services/storage/settings.repository';
 import { useArrivals } from '@/stores/arrivals.store';
 import { openedStorage, useJournal } from '@/stores/journal.store';
 import { showNotice, useNotices } from '@/stores/notice.store';
-import { useReminders } from '@/stores/reminders.store';
 import { useShownDay } from '@/stores/shownDay.store';
-import { usePastTargets } from '@/stores/targets.store';
 import { useUndos } from '@/stores/undo.store';
 
 import { notificationQueue } from './permission.actions';
@@ -25,8 +23,6 @@ export async function eraseEverything(): Promise<void> {
   reset(useUndos);
   reset(useNotices);
   reset(useArrivals);
-  reset(useReminders);
-  reset(usePastTargets);
   reset(useShownDay);
   queryClient.clear();
   useJournal.setState(({ erasures }) => ({ erasures: erasures + 1 }));

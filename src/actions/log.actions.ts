@@ -6,7 +6,7 @@ import { dayAt, floorToMinute, wallAt } from '@/lib/time/zone';
 import { useArrivals } from '@/stores/arrivals.store';
 import { refreshClock, useClock } from '@/stores/clock.store';
 import { showNotice } from '@/stores/notice.store';
-import { useReminders } from '@/stores/reminders.store';
+import { currentReminders } from '@/queries/reminders.queries';
 import { useSettings } from '@/stores/settings.store';
 import { findUndo } from '@/stores/undo.store';
 import type { Entry, EntryDraft, Favorite, Food, MealType } from '@/types/journal.types';
@@ -76,6 +76,6 @@ export function logNow(foods: Food[]): Promise<void> {
 
 /** Logs foods as one meal of a day. */
 export function repeatMeal(foods: Food[], mealType: MealType, day: DayKey): Promise<void> {
-  const instant = mealInstant(useReminders.getState()[mealType], day, refreshClock());
+  const instant = mealInstant(currentReminders()[mealType], day, refreshClock());
   return logWithUndo(foods, { instant, mealType });
 }

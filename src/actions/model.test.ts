@@ -15,7 +15,7 @@ import { loadStats } from '@/queries/stats.queries';
 import { loadWeek } from '@/queries/week.queries';
 import { useClock } from '@/stores/clock.store';
 import { useSettings } from '@/stores/settings.store';
-import { usePastTargets } from '@/stores/targets.store';
+import { loadPastTargets } from '@/queries/targets.queries';
 import { findUndo, useUndos } from '@/stores/undo.store';
 
 import { deleteEntry } from './delete.actions';
@@ -149,7 +149,7 @@ async function compare({ meals, favorites, targets }) {
   const { days } = await lastWeek();
   const stored = {
     present: useSettings.getState().dailyTarget,
-    past: usePastTargets.getState().past,
+    past: await loadPastTargets(),
   };
   for (const day of daysBack(7)) {
     // The last change made on or before a day sets its target. After a flight west, a change can

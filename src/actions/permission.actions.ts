@@ -23,7 +23,7 @@ export const OPEN_SETTINGS = openSystemSettings
     }
   : undefined;
 
-function settle(isAllowed: boolean): boolean {
+function notePermission(isAllowed: boolean): boolean {
   usePermission.setState({ isAllowed });
   if (isAllowed) dropNotice(TOPIC);
   return isAllowed;
@@ -32,16 +32,16 @@ function settle(isAllowed: boolean): boolean {
 /** Never rejects. */
 export async function refreshPermission(): Promise<boolean> {
   try {
-    return settle(await notifier.isAllowed());
+    return notePermission(await notifier.isAllowed());
   } catch (error) {
     reportError('read the notification permission', error);
-    return settle(false);
+    return notePermission(false);
   }
 }
 
 /** A refusal is told in a toast, which is in view wherever the switch is. */
 export async function obtainPermission(): Promise<boolean> {
-  const isAllowed = (await refreshPermission()) || settle(await notifier.askPermission());
+  const isAllowed = (await refreshPermission()) || notePermission(await notifier.askPermission());
   if (!isAllowed) showNotice({ topic: TOPIC, message: NOTIFICATIONS_OFF, action: OPEN_SETTINGS });
   return isAllowed;
 }

@@ -9,7 +9,7 @@ import { loadHistoryPage } from '@/queries/history.queries';
 import { read } from '@/queries/read';
 import { loadWholeJournal } from '@/queries/wholeJournal';
 import { getBackupFacts } from '@/services/storage/backupFacts';
-import { useReminders } from '@/stores/reminders.store';
+import { loadReminders } from '@/queries/reminders.queries';
 import { useSettings } from '@/stores/settings.store';
 import { useStartup } from '@/stores/startup.store';
 
@@ -71,7 +71,7 @@ test('what 1.0.0 stored opens whole', async () => {
   expect(await loadFavorites()).toMatchObject([
     { ...muesli, mealType: 'snack', useCount: 1, lastUsedAt: '2026-06-10T10:40:02.562Z' },
   ]);
-  expect(useReminders.getState().dinner).toMatchObject({
+  expect((await loadReminders()).dinner).toMatchObject({
     enabled: false,
     time: '20:15',
   });

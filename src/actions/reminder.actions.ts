@@ -1,17 +1,12 @@
-import { completeReminders, MEALS } from '@/lib/meals';
-import { read } from '@/queries/read';
+import { MEALS } from '@/lib/meals';
 import { notifier } from '@/services/notifier/notifier.service';
 import { usePermission } from '@/stores/permission.store';
-import { useReminders } from '@/stores/reminders.store';
+import { loadReminders } from '@/queries/reminders.queries';
 import type { MealType, Reminder } from '@/types/journal.types';
 
 import { attempt, tryTo } from './attempt';
 import { commit } from './commit';
 import { notificationQueue, obtainPermission, refreshPermission } from './permission.actions';
-
-export async function loadReminders(): Promise<void> {
-  useReminders.setState(completeReminders(await read(({ reminders }) => reminders.list())));
-}
 
 /**
  * Makes the system's schedule match the reminder. Its fixed id makes this safe to repeat. iOS
@@ -34,7 +29,7 @@ export async function changeReminder(
   const apply = async (): Promise<void> => {
     if (!change.enabled) await refreshPermission();
     else if (!(await obtainPermission())) return;
-    const before = useReminders.getState()[mealType];
+    const before = (await loadReminders())[mealType];
     const after = { ...before, ...change };
     try {
       after.notificationId = await schedule(after);
@@ -43,7 +38,6 @@ export async function changeReminder(
       await tryTo('set the reminder back', () => schedule(before));
       throw error;
     }
-    useReminders.setState({ [mealType]: after });
   };
   await attempt('save', () => notificationQueue.runExclusive(apply));
 }
@@ -53,7 +47,7 @@ export async function rescheduleReminders(): Promise<void> {
   const setAll = async (): Promise<void> => {
     const isAllowed = await refreshPermission();
     // What is on is left with the system, to ring if permission returns while the app is closed.
-    const settable = Object.values(useReminders.getState()).filter(
+    const settable = Object.values(await loadReminders()).filter(
       ({ enabled }) => isAllowed || !enabled,
     );
     await Promise.all(settable.map(schedule));

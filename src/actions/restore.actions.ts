@@ -3,15 +3,12 @@ import { inPages } from '@/lib/backup/inPages';
 import { daysOf, planRestore } from '@/lib/backup/planRestore';
 import { readFile } from '@/lib/backup/readFile';
 import { resultOf, summaryOf } from '@/lib/backup/summary';
-import { completeReminders } from '@/lib/meals';
 import { read } from '@/queries/read';
 import { loadWholeJournal } from '@/queries/wholeJournal';
 import { newId } from '@/services/id.service';
 import { changeBackupFacts, getBackupFacts } from '@/services/storage/backupFacts';
 import { refreshClock } from '@/stores/clock.store';
 import { showNotice } from '@/stores/notice.store';
-import { useReminders } from '@/stores/reminders.store';
-import { usePastTargets } from '@/stores/targets.store';
 import type { FileContents, Finding, Pace, RestorePlan } from '@/types/backup.types';
 import type { DateOrder } from '@/types/time.types';
 
@@ -56,7 +53,7 @@ async function setNotifications({ reminders, settings }: RestorePlan): Promise<v
 
 /** One transaction: if this rejects, through a fault or through `pace`, nothing has changed. */
 export async function restore(contents: FileContents, pace: Pace): Promise<void> {
-  const stored = await commit(async (repositories, clock) => {
+  const plan = await commit(async (repositories, clock) => {
     const { entries, favorites, targets, reminders, meta } = repositories;
     // Planned again, since an Undo may have changed the journal since the preview.
     const own = await loadWholeJournal(repositories, within(pace, 0, 0.2));
@@ -73,16 +70,12 @@ export async function restore(contents: FileContents, pace: Pace): Promise<void>
       const { held } = await getBackupFacts(meta);
       await changeBackupFacts(meta, { held: withDays(held, daysOf(contents.entries, clock.zone)) });
     }
-    const lists = { past: await targets.list(), reminders: await reminders.list() };
     // The settings can't join the transaction. Storing them unchanged shows that they can be stored.
     if (Object.keys(plan.settings).length > 0) storeSettings({});
     await pace(1);
-    return { plan, ...lists };
+    return plan;
   });
 
-  const { plan, past, reminders } = stored;
-  usePastTargets.setState({ past });
-  useReminders.setState(completeReminders(reminders));
   showNotice({ topic: 'restore', message: resultOf(plan) });
   if (Object.keys(plan.settings).length > 0) {
     await attempt('restore your settings', async () => storeSettings(plan.settings));

@@ -1,3 +1,6 @@
+import { queryClient } from '@/queries/client';
+import { remindersQuery } from '@/queries/reminders.queries';
+import { pastTargetsQuery } from '@/queries/targets.queries';
 import { readThisWeek } from '@/queries/week.queries';
 import { exporter } from '@/services/exporter/exporter.service';
 import { reportError } from '@/services/log.service';
@@ -5,26 +8,24 @@ import { openStorage } from '@/services/storage/storage.service';
 import { OpenError } from '@/services/storage/storage.types';
 import { calendarOf, useClock } from '@/stores/clock.store';
 import { useJournal } from '@/stores/journal.store';
-import { useStartup } from '@/stores/startup.store';
+import { isFailure, useStartup } from '@/stores/startup.store';
 
 import { tryTo } from './attempt';
-import { settleZone } from './device.actions';
-import { loadReminders, rescheduleReminders } from './reminder.actions';
+import { moveDaysToZone } from './device.actions';
+import { rescheduleReminders } from './reminder.actions';
 import { loadSettings } from './settings.actions';
-import { loadPastTargets } from './target.actions';
 
-/**
- * Runs once in a JavaScript runtime, or again after a failure. Android mounts the app anew when it
- * recreates the activity, and there a second open of the database would close the first.
- */
-export async function startUp(): Promise<void> {
-  const { status } = useStartup.getState();
-  if (status === 'opening' || status === 'ready') return;
+async function openJournal(): Promise<void> {
   useStartup.setState({ status: 'opening' });
   try {
     loadSettings();
     if (!useJournal.getState().storage) useJournal.setState({ storage: await openStorage() });
-    await Promise.all([loadReminders(), loadPastTargets()]);
+    await moveDaysToZone();
+    await Promise.all([
+      queryClient.fetchQuery(remindersQuery),
+      queryClient.fetchQuery(pastTargetsQuery),
+      readThisWeek(calendarOf(useClock.getState())),
+    ]);
   } catch (cause) {
     reportError('open the journal', cause);
     useStartup.setState({
@@ -33,11 +34,21 @@ export async function startUp(): Promise<void> {
     });
     return;
   }
-  await settleZone();
-  await readThisWeek(calendarOf(useClock.getState()));
   useStartup.setState({ status: 'ready' });
 
   void rescheduleReminders();
   // Leftover exports sit in the cache, and the next launch tries again.
   void tryTo('remove old exports', () => exporter.removeFiles());
+}
+
+/**
+ * Resolves once the journal is open or has failed to open. Only a call after a failure starts anew:
+ * Android mounts the app again when it recreates the activity, and a second open of the database
+ * would close the first.
+ */
+export function startUp(): Promise<void> {
+  const { status, opening: earlier } = useStartup.getState();
+  const opening = earlier && !isFailure(status) ? earlier : openJournal();
+  useStartup.setState({ opening });
+  return opening;
 }

@@ -1,16 +1,10 @@
 import { targetOn } from '@/lib/targets';
 import { shiftDay } from '@/lib/time/days';
-import { read } from '@/queries/read';
 import { useSettings } from '@/stores/settings.store';
-import { usePastTargets } from '@/stores/targets.store';
 
 import { attempt } from './attempt';
 import { commit } from './commit';
 import { storeSettings } from './settings.actions';
-
-export async function loadPastTargets(): Promise<void> {
-  usePastTargets.setState({ past: await read(({ targets }) => targets.list()) });
-}
 
 /**
  * Changes today and later days. No transaction spans the database and the settings row, so the
@@ -21,18 +15,16 @@ export async function changeTarget(dailyTarget: number | null): Promise<boolean>
   if (dailyTarget === present) return true;
 
   return attempt('save', async () => {
-    const past = await commit(async ({ entries, targets }, { today }) => {
+    await commit(async ({ entries, targets }, { today }) => {
       const until = shiftDay(today, -1);
       const before = await targets.list();
       const [first] = await entries.list({ order: 'oldest', limit: 1 });
       // A newcomer's first target also serves the days that they go on to fill in or restore.
-      if (present === null && before.length === 0 && (first?.dayKey ?? today) >= today) return [];
+      if (present === null && before.length === 0 && (first?.dayKey ?? today) >= today) return;
 
       await targets.removeFrom(until);
       await targets.put([{ until, target: targetOn(until, today, { present, past: before }) }]);
-      return targets.list();
     });
-    usePastTargets.setState({ past });
     storeSettings({ dailyTarget });
   });
 }

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { urgentAnswers } from '@/queries/client';
+import { readsFinished } from '@/queries/client';
 import { holdPage } from '@/services/page.service';
 
 import { useTask, type Task } from './useTask';
@@ -39,7 +39,7 @@ export function useFormExit(isDirty: boolean): FormExit {
       runUnlessFinished(what, async () => {
         await work();
         // So that the screen beneath is never uncovered with its old figures.
-        await urgentAnswers();
+        await readsFinished();
         isFinished.current = true;
         navigation.goBack();
       }),

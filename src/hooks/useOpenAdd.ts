@@ -7,16 +7,16 @@ import { dayOnShow } from '@/lib/time/days';
 import { floorToMinute, wallAt } from '@/lib/time/zone';
 import { shownDays } from '@/queries/week.queries';
 import { refreshClock } from '@/stores/clock.store';
-import { useReminders } from '@/stores/reminders.store';
+import { useReminders } from '@/queries/reminders.queries';
 import { useShownDay } from '@/stores/shownDay.store';
 import type { FormStart } from '@/types/form.types';
-import type { MealType } from '@/types/journal.types';
+import type { MealType, Reminders } from '@/types/journal.types';
 
-function startFor(asked?: MealType): FormStart {
+function startFor(reminders: Reminders, asked?: MealType): FormStart {
   const clock = refreshClock();
   const day = dayOnShow(useShownDay.getState().day, clock.today);
   const atUsualTime = (type: MealType, isOwn: boolean): FormStart => {
-    const instant = mealInstant(useReminders.getState()[type], day, clock);
+    const instant = mealInstant(reminders[type], day, clock);
     const isNow = instant === floorToMinute(clock.now);
     return { meal: { type, isOwn }, instant: isNow ? undefined : instant };
   };
@@ -32,5 +32,6 @@ function startFor(asked?: MealType): FormStart {
 /** Opens the form on the day that Today shows, and for one of its meals if that is given. */
 export function useOpenAdd(): (mealType?: MealType) => void {
   const navigation = useNavigation();
-  return (mealType) => navigation.navigate('Entry', startFor(mealType));
+  const reminders = useReminders();
+  return (mealType) => navigation.navigate('Entry', startFor(reminders, mealType));
 }

@@ -1,4 +1,4 @@
-import { startTransition, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { tryTo } from '@/actions/attempt';
 
@@ -18,11 +18,8 @@ export function useTask(): Task {
   const run: Task['run'] = async (what, work) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    // The work need not wait for the screen to show that it is busy.
-    startTransition(() => {
-      setIsBusy(true);
-      setFailure(null);
-    });
+    setIsBusy(true);
+    setFailure(null);
     const outcome = await tryTo(what, work);
     isRunning.current = false;
     setIsBusy(false);

@@ -12,7 +12,6 @@ import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Toaster } from '@/components/toast/Toaster';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useIsSettled } from '@/hooks/useIsSettled';
 import { showDay } from '@/stores/shownDay.store';
 import type { TabRoutes } from '@/types/routes.types';
 
@@ -69,7 +68,6 @@ function Tab({ name, icon, isCurrent, navigation }: TabProps): ReactElement {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const [height, setHeight] = useState(0);
-  const isSettled = useIsSettled();
   const current = state.routes[state.index]?.name;
   return (
     <>
@@ -94,7 +92,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         </View>
         <AddButton />
       </View>
-      {isSettled && <Toaster above={height + 12} />}
+      <Toaster above={height + 12} />
     </>
   );
 }

@@ -1,34 +1,46 @@
 import { screen } from '@testing-library/react-native';
 
-import { entry } from '@test/support/journal';
+import { disk, slowDown } from '@test/fakes/disk';
+import { entry, favorite } from '@test/support/journal';
 import { add, control, launch, tap, wait } from '@test/support/phone';
 
-const isDrawn = (label) => screen.queryByLabelText(label, { includeHiddenElements: true }) !== null;
-const drawnAhead = () => ['Log again: Soup', 'Daily target'].map(isDrawn);
+beforeEach(() =>
+  launch({ entries: [entry('Soup', '2026-06-09T12:00')], favorites: [favorite('Kefir', 150, 90)] }),
+);
 
-beforeEach(() => launch({ entries: [entry('Soup', '2026-06-09T12:00')] }));
+async function statementsOf(work) {
+  const statements = [];
+  disk.connection.beforeStatement = (sql) => void statements.push(sql);
+  await work();
+  return [...statements];
+}
 
-test('after a pause, History and the top of Settings are drawn out of sight', async () => {
-  expect(drawnAhead()).toEqual([false, false]);
-  await wait(1000);
-  expect([drawnAhead(), isDrawn('Threshold')]).toEqual([[true, true], false]);
-  expect(screen.queryByLabelText('Daily target')).toBeNull();
-  await tap('Settings');
-  expect(screen.getByLabelText('Threshold')).toBeOnTheScreen();
-});
-
-test('nothing is drawn ahead while a form is open', async () => {
-  await tap('Add entry');
-  await wait(5000);
-  expect(drawnAhead()).toEqual([false, false]);
-  await tap('Cancel');
-  await wait(1000);
-  expect(drawnAhead()).toEqual([true, true]);
-});
-
-test('History that was drawn ahead has what was logged since', async () => {
-  await wait(1000);
-  await add('Cake', '100');
+test('a hidden tab reads nothing on a save, and has the entry when it returns', async () => {
+  await tap('Favorites');
+  const alone = await statementsOf(() => tap(/^Kefir,/));
+  for (const tab of ['History', 'Settings', 'Favorites']) await tap(tab);
+  expect(await statementsOf(() => tap(/^Kefir,/))).toEqual(alone);
   await tap('History');
-  expect(control('Log again: Cake')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText('Log again: Kefir')).toHaveLength(2);
+});
+
+test.each([0, 10, 20, 30, 40, 50, 60, 80])(
+  'History that is opened %i ms into a slow save has the entry',
+  async (delay) => {
+    await tap('Favorites');
+    slowDown(/./, 10);
+    await tap(/^Kefir,/);
+    await wait(delay);
+    await tap('History');
+    await wait(1000);
+    expect(control('Log again: Kefir')).toBeOnTheScreen();
+  },
+);
+
+test('the form closes only once the screen beneath has the entry', async () => {
+  slowDown(/^SELECT/, 50);
+  await add('Cake', '100', '400');
+  while (screen.queryByRole('button', { name: 'Cancel' })) await wait(10);
+  expect(control(/^Cake,/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Current streak: 2 days')).toBeOnTheScreen();
 });

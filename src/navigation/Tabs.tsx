@@ -13,7 +13,6 @@ import { showDay } from '@/stores/shownDay.store';
 import type { TabRoutes } from '@/types/routes.types';
 
 import { TabBar } from './TabBar';
-import { useDrawsAhead } from './useDrawsAhead';
 import { WhenOpen } from './WhenOpen';
 
 // As phones do by default. Otherwise a browser's Tab key reaches the buttons of a hidden tab.
@@ -30,7 +29,6 @@ const RETURN_TO_TODAY = {
 
 export function Tabs(): ReactElement {
   const erasures = useJournal((journal) => journal.erasures);
-  const heavy = { lazy: !useDrawsAhead() };
   return (
     <Tab.Navigator
       key={erasures}
@@ -44,9 +42,9 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="History" getComponent={() => HistoryScreen} options={heavy} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
       <Tab.Screen name="Favorites" getComponent={() => FavoritesScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} options={heavy} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

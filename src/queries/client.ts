@@ -1,6 +1,5 @@
-import { notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { afterFrame } from '@/services/frame.service';
 import { reportError } from '@/services/log.service';
 
 // With its default timer, an answer would be drawn a frame after the form that waited for it closed.
@@ -22,24 +21,16 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Marks the queries that show a write as it happens: the day, and a favorite's count. */
-export const URGENT = { isUrgent: true };
-
-const isUrgent = ({ meta }: Query): boolean => meta?.isUrgent === true;
-
-/** Resolves once the urgent queries that are under way have their answers. */
-export function urgentAnswers(): Promise<void> {
-  return queryClient.refetchQueries(
-    { fetchStatus: 'fetching', predicate: isUrgent },
-    { cancelRefetch: false },
-  );
+/** After a write: the screens in view read again now, and a hidden tab when it returns. */
+export function readAgain(): void {
+  // A read that began before the write would otherwise finish, and pass for a fresh one.
+  void queryClient.cancelQueries();
+  // An answer that no screen holds would show its old rows first on the next visit.
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.invalidateQueries();
 }
 
-/** Makes every answer stale. The urgent ones are read and drawn before the rest are asked for. */
-export async function readAgain(): Promise<void> {
-  // One that no screen holds is dropped, or it would show its old rows first on the next visit.
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  void queryClient.invalidateQueries({ refetchType: 'none' });
-  await queryClient.refetchQueries({ type: 'active', predicate: isUrgent });
-  afterFrame(() => void queryClient.refetchQueries({ type: 'active', stale: true }));
+/** Resolves once the reads that are under way have their answers. It starts none. */
+export function readsFinished(): Promise<void> {
+  return queryClient.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
 }

@@ -3,7 +3,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { sortFavorites } from '@/lib/favorites';
 import type { Favorite } from '@/types/journal.types';
 
-import { URGENT } from './client';
 import { read } from './read';
 import { useIsInView } from './useIsInView';
 
@@ -15,7 +14,6 @@ export function useFavorites(): UseQueryResult<Favorite[]> {
   return useQuery({
     queryKey: ['favorites'],
     queryFn: loadFavorites,
-    meta: URGENT,
     enabled: useIsInView(),
   });
 }

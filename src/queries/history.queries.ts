@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
-  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
@@ -28,28 +27,13 @@ export function loadHistoryPage(search: string, after?: Entry): Promise<HistoryP
   });
 }
 
-type Cursor = Entry | undefined;
-
-function historyQuery(
-  search: string,
-): UseInfiniteQueryOptions<HistoryPage, Error, InfiniteData<HistoryPage>, string[], Cursor> {
-  return {
-    queryKey: ['history', search],
-    queryFn: ({ pageParam }) => loadHistoryPage(search, pageParam),
-    initialPageParam: undefined,
-    getNextPageParam: ({ entries }) => entries[PAGE_SIZE - 1],
-  };
-}
-
-/** Keeps what History shows first up to date, so that it is ready before the tap. */
-export function useNewestPageKept(enabled: boolean): void {
-  useInfiniteQuery({ ...historyQuery(''), enabled, notifyOnChangeProps: [] });
-}
-
 /** While another search loads, the last one stays. */
 export function useHistoryPages(search: string): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
   return useInfiniteQuery({
-    ...historyQuery(search),
+    queryKey: ['history', search],
+    queryFn: ({ pageParam }) => loadHistoryPage(search, pageParam),
+    initialPageParam: undefined as Entry | undefined,
+    getNextPageParam: ({ entries }) => entries[PAGE_SIZE - 1],
     placeholderData: keepPreviousData,
     enabled: useIsInView(),
   });

@@ -44,11 +44,6 @@ const olderQuery = queryOptions({
   gcTime: 0,
 });
 
-/** Keeps what the form shows first up to date, so that it is ready before the tap. */
-export function useUsualFoodsKept(enabled: boolean): void {
-  useQuery({ ...usualQuery, enabled, notifyOnChangeProps: [] });
-}
-
 export interface KnownFoods {
   index: SuggestionIndex;
   favorites: Favorite[];

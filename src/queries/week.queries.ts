@@ -9,7 +9,7 @@ import { REPEAT_DAYS, type EntriesByDay } from '@/lib/repeat';
 import { shiftDay, weekOf } from '@/lib/time/days';
 import type { Calendar, DayRange } from '@/types/time.types';
 
-import { queryClient, URGENT } from './client';
+import { queryClient } from './client';
 import { read } from './read';
 import { useIsInView } from './useIsInView';
 
@@ -34,7 +34,6 @@ export async function loadWeek(range: DayRange, calendar: Calendar): Promise<Wee
 const weekQuery = (range: DayRange, calendar: Calendar): UseQueryOptions<Week> => ({
   queryKey: ['week', range.to, calendar],
   queryFn: () => loadWeek(range, calendar),
-  meta: URGENT,
 });
 
 /** So that the first screen is drawn once, with its figures. A failure is left to that screen. */

@@ -13,18 +13,12 @@ export async function wait(ms = 0) {
   for (const time of [ms, 0, 0]) await act(() => jest.advanceTimersByTimeAsync(time));
 }
 
-/** What follows a write, beyond the day's total, comes a frame later. A fake frame takes 1 ms. */
-async function nextFrame() {
-  await wait();
-  await wait(1);
-}
-
 /** Starts the whole app. With no arguments after an earlier launch, that is a restart. */
 export async function launch(setup?) {
   await cleanupAsync();
   await prepare(setup);
   render(<App />);
-  await nextFrame();
+  await wait();
 }
 
 /** As when Android recreates the activity: React starts again, in the same JavaScript runtime. */
@@ -43,7 +37,7 @@ export const announced = () =>
 
 export async function tap(name, role?) {
   fireEvent.press(control(name, role), { nativeEvent: {} });
-  await nextFrame();
+  await wait();
 }
 
 export async function type(label, text) {
@@ -65,7 +59,7 @@ export async function add(name, portion, calories = '') {
 /** Deletes a row of Today as a screen reader does, which ends as a swipe does. */
 export async function swipeAway(name) {
   fireEvent(control(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await nextFrame();
+  await wait();
 }
 
 /** From the Settings tab. */

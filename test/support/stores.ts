@@ -7,10 +7,8 @@ import { useJournal } from '@/stores/journal.store';
 import { lastTap } from '@/stores/lastTap.store';
 import { useNotices } from '@/stores/notice.store';
 import { usePermission } from '@/stores/permission.store';
-import { useReminders } from '@/stores/reminders.store';
 import { useShownDay } from '@/stores/shownDay.store';
 import { useStartup } from '@/stores/startup.store';
-import { usePastTargets } from '@/stores/targets.store';
 import { useUndos } from '@/stores/undo.store';
 
 import { device } from '../fakes/device';
@@ -24,9 +22,7 @@ const STORES = [
   useClock,
   useJournal,
   useNotices,
-  usePastTargets,
   usePermission,
-  useReminders,
   useShownDay,
   useStartup,
   useUndos,

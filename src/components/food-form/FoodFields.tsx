@@ -1,7 +1,6 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
-import { useIsSettled } from '@/hooks/useIsSettled';
 import type { Food } from '@/types/journal.types';
 
 import { CaloriesField } from './CaloriesField';
@@ -30,9 +29,6 @@ export function FoodFields({
   belowName,
 }: FoodFieldsProps): ReactElement {
   const isLine = useFormPart(form, ({ reading }) => reading.line !== null);
-  // A form slides up, so in its first frame the fields under an empty Name are not yet in view.
-  const isSettled = useIsSettled();
-  const showsAmounts = useFormPart(form, ({ state }) => isSettled || state.food.text.name !== '');
   // Focused directly: the form's setFocus waits a turn, and fast typing would go astray.
   const ownNameRef = useRef<TextInput>(null);
   const portionRef = useRef<TextInput>(null);
@@ -53,21 +49,12 @@ export function FoodFields({
         beside={besideName}
       />
       {belowName}
-      {showsAmounts && (
-        <>
-          <PortionField
-            form={form}
-            inputRef={portionRef}
-            onSubmitEditing={() => caloriesRef.current?.focus()}
-          />
-          <CaloriesField
-            form={form}
-            saved={saved}
-            inputRef={caloriesRef}
-            onSubmitEditing={onSubmit}
-          />
-        </>
-      )}
+      <PortionField
+        form={form}
+        inputRef={portionRef}
+        onSubmitEditing={() => caloriesRef.current?.focus()}
+      />
+      <CaloriesField form={form} saved={saved} inputRef={caloriesRef} onSubmitEditing={onSubmit} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type Control, type FieldErrors } from 'react-hook-form';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/shallow';
@@ -61,7 +61,7 @@ function errorsOf({ errors }: Reading): FieldErrors<FoodText> {
 /** Joins the form's reducer to the clock, and to react-hook-form, which runs the text fields. */
 export function useFoodForm(start: FormStart): FoodForm {
   const [isNamed, setIsNamed] = useState(false);
-  const known = useKnownFoods(useDeferredValue(isNamed));
+  const known = useKnownFoods(isNamed);
   const [store] = useState(() =>
     createStore(() => viewOf(openForm(start, useClock.getState()), known)),
   );

@@ -1,10 +1,9 @@
-import { startTransition, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import ToastMessage, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { placeToasts, type Slots } from '@/lib/toastSlots';
-import { urgentAnswers } from '@/queries/client';
 import { lastTap } from '@/stores/lastTap.store';
 
 import { ToastCard } from './ToastCard';
@@ -66,11 +65,10 @@ export function Toaster({ above }: { above: number }): ReactElement {
         (key, at) => toasts.get(key)?.followsLog === true && isUnderFinger(at),
       );
       const next = slots.map((key) => toasts.get(key ?? ''));
-      startTransition(() => setPlaces(next));
+      setPlaces(next);
     };
     place();
-    // What a toast tells of is drawn first.
-    return watchToasts(() => void urgentAnswers().then(place));
+    return watchToasts(place);
   }, []);
 
   useEffect(() => ToastMessage.show({ props: { places } }), [places]);

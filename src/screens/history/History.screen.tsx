@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { ReadFailed } from '@/components/EmptyState';
-import { useWasSeen } from '@/hooks/useWasSeen';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
 
 import { DayHeading } from './components/DayHeading';
@@ -18,7 +17,6 @@ const renderItem = ({ item }: { item: HistoryItem }): ReactElement =>
 export function HistoryScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const { search, items, headings, refusal, isError, refetch, loadMore } = useHistory(typed);
-  const wasSeen = useWasSeen();
 
   return (
     <PageLayout title="History" avoidsKeyboard>
@@ -34,7 +32,7 @@ export function HistoryScreen(): ReactElement {
         stickyHeaderIndices={headings}
         ListEmptyComponent={search === undefined || isError ? null : <NoHistory search={search} />}
         onEndReached={loadMore}
-        windowSize={wasSeen ? 7 : 1}
+        windowSize={7}
         // With it, Android's pinned headings and animated rows blink.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

@@ -2,7 +2,6 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 
-import { useWasSeen } from '@/hooks/useWasSeen';
 import { PageLayout } from '@/layouts/Page.layout';
 import type { TabRoutes } from '@/types/routes.types';
 
@@ -18,7 +17,6 @@ export function SettingsScreen({
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Settings'>): ReactElement {
   const targetRef = useRef<TextInput>(null);
-  const wasSeen = useWasSeen();
   const focusTarget = route.params?.focusTarget;
   useEffect(() => {
     if (!focusTarget) return;
@@ -29,13 +27,12 @@ export function SettingsScreen({
   return (
     <PageLayout title="Settings" avoidsKeyboard>
       <SectionOrderList
-        showsOnlyAbove={!wasSeen}
         above={
           <>
             <TargetGroup ref={targetRef} />
             <ThemeGroup />
             <MealGroupToggles />
-            {wasSeen && <ColumnToggles />}
+            <ColumnToggles />
           </>
         }
         below={

@@ -3,11 +3,9 @@ import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { ReadFailed } from '@/components/EmptyState';
-import { useIsSettled } from '@/hooks/useIsSettled';
 import { useRewind } from '@/hooks/useRewind';
 import { SHIFT } from '@/hooks/useSlideIn';
 import { COLUMN, PageLayout, TOAST_ROOM } from '@/layouts/Page.layout';
-import { useUsualFoodsKept } from '@/queries/suggestions.queries';
 import { useSettings } from '@/stores/settings.store';
 
 import { BackupLine } from './components/BackupLine';
@@ -16,23 +14,19 @@ import { MealGroups } from './components/MealGroups';
 import { RingCard } from './components/RingCard';
 import { StatsCard } from './components/StatsCard';
 import { useDayView } from './hooks/useDayView';
-import { useTrailing } from './hooks/useTrailing';
 
 export function TodayScreen(): ReactElement {
   const { view, isLoaded, isError, refetch } = useDayView();
-  const trailing = useTrailing(view, isLoaded);
   const sectionOrder = useSettings((settings) => settings.sectionOrder);
-  const isSettled = useIsSettled(isLoaded);
-  useUsualFoodsKept(isLoaded && isSettled);
   const scrolling = useRewind(view.day);
   const sections = {
     ring: <RingCard view={view} />,
     stats: <StatsCard />,
-    meals: <MealGroups view={trailing} />,
+    meals: <MealGroups view={view} />,
   };
 
   return (
-    <PageLayout header={<DayHeader view={trailing} isLoaded={isLoaded} />}>
+    <PageLayout header={<DayHeader view={view} isLoaded={isLoaded} />}>
       <ScrollView
         {...scrolling}
         contentContainerStyle={[COLUMN, { gap: 12, paddingBottom: TOAST_ROOM }]}
@@ -48,7 +42,7 @@ export function TodayScreen(): ReactElement {
               {sections[section]}
             </Animated.View>
           ))}
-        {isLoaded && isSettled && <BackupLine />}
+        {isLoaded && <BackupLine />}
       </ScrollView>
     </PageLayout>
   );

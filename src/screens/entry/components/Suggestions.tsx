@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,10 +14,6 @@ import { suggest, type Suggestion } from '@/lib/suggestions';
 import { dayAt } from '@/lib/time/zone';
 import { MAX_NAME_TEXT } from '@/lib/validation';
 import { useClock } from '@/stores/clock.store';
-
-/** About as many as a phone shows. The rest are drawn a moment later. */
-const IN_VIEW = 3;
-const NONE: Suggestion[] = [];
 
 function SuggestionChip({ food, form }: { food: Suggestion; form: FoodForm }): ReactElement {
   const portion = portionLabel(food);
@@ -59,7 +55,6 @@ export function Suggestions({ form }: { form: FoodForm }): ReactElement {
   const eaten =
     known?.newest.filter((entry) => entry.dayKey === day && entry.mealType === mealType) ?? [];
   const foods = known && suggest(known.index, typed, mealType, [...eaten, ...added]);
-  const later = useDeferredValue(foods, NONE);
   const scrolling = useRewind(`${added.length} ${typed}`);
 
   return (
@@ -71,11 +66,10 @@ export function Suggestions({ form }: { form: FoodForm }): ReactElement {
           </LiveText>
         </View>
       )}
-      {foods?.map((food, place) => {
-        const shown = place < IN_VIEW ? food : later?.[place];
+      {foods?.map((food, place) => (
         // By place, so that each letter relabels the chips instead of building new ones.
-        return shown && <SuggestionChip key={place} food={shown} form={form} />;
-      })}
+        <SuggestionChip key={place} food={food} form={form} />
+      ))}
       {foods?.length === 0 && !line && (
         <AppText kind="caption" className="self-center px-2">
           {typed ? 'New to your journal' : 'One line works too: oats 60 g 230'}

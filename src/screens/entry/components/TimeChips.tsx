@@ -15,7 +15,7 @@ import {
 import { momentLabel, shortDayLabel, timeLabel } from '@/lib/time/labels';
 import { wallAt } from '@/lib/time/zone';
 import { refreshClock, useClock } from '@/stores/clock.store';
-import { useReminders } from '@/stores/reminders.store';
+import { useReminders } from '@/queries/reminders.queries';
 import type { Instant } from '@/types/time.types';
 
 /** Dinner first, since last night's is the meal most often logged late. */

@@ -5,7 +5,6 @@ import { AppText } from '@/components/AppText';
 import { Chip, ChipRow } from '@/components/Chip';
 import { useFormPart, type FoodForm } from '@/components/food-form/useFoodForm';
 import { ErrorText, LiveText } from '@/components/LiveText';
-import { useIsSettled } from '@/hooks/useIsSettled';
 import { timeRefusal, wantedTime } from '@/lib/form/when';
 import { chooseYesterday, keepsItsTime, type TimeChoice } from '@/lib/time/choice';
 import { asLoggedLabel, momentLabel, timeLabel } from '@/lib/time/labels';
@@ -24,8 +23,6 @@ export function TimeControl({ form }: { form: FoodForm }): ReactElement {
   const refusal = timeRefusal(when, clock, edited);
   const asLogged = edited && keepsItsTime(instant, edited) && asLoggedLabel(edited.eatenAt, clock);
   const [spoken, setSpoken] = useState<string | null>(null);
-  // The chips are drawn while the form slides in, so that the keyboard need not wait for them.
-  const isSettled = useIsSettled();
 
   const choose = (choice: TimeChoice): void => {
     dispatch({ type: 'tappedChip', choice });
@@ -39,7 +36,9 @@ export function TimeControl({ form }: { form: FoodForm }): ReactElement {
   return (
     <View className="gap-2">
       <TimePickers form={form} onNow={chooseNow} />
-      <ChipRow>{isSettled && <TimeChips form={form} onChoose={choose} />}</ChipRow>
+      <ChipRow>
+        <TimeChips form={form} onChoose={choose} />
+      </ChipRow>
       {refusal && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-2">
           <ErrorText>{refusal}</ErrorText>

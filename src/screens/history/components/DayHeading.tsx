@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
-import { useTargets } from '@/hooks/useTargets';
+import { useTargets } from '@/queries/targets.queries';
 import { metTarget, totalLabel } from '@/lib/stats';
 import { targetOn } from '@/lib/targets';
 import { dayLabel } from '@/lib/time/labels';

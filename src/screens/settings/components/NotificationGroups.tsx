@@ -16,7 +16,7 @@ import { MEALS } from '@/lib/meals';
 import { parsePercent } from '@/lib/validation';
 import { notifier } from '@/services/notifier/notifier.service';
 import { usePermission } from '@/stores/permission.store';
-import { useReminders } from '@/stores/reminders.store';
+import { useReminders } from '@/queries/reminders.queries';
 import { useSettings } from '@/stores/settings.store';
 import { MEAL_TYPES, type Reminder } from '@/types/journal.types';
 

@@ -63,17 +63,14 @@ function SectionRow({ section, index }: { section: Section; index: number }): Re
 export function SectionOrderList({
   above,
   below,
-  showsOnlyAbove,
 }: {
   above: ReactElement;
   below: ReactElement;
-  /** For the first frame, in which the rest is below the fold. */
-  showsOnlyAbove: boolean;
 }): ReactElement {
   const order = useSettings((settings) => settings.sectionOrder);
   return (
     <ReorderableList
-      data={showsOnlyAbove ? [] : order}
+      data={order}
       keyExtractor={(section) => section}
       renderItem={({ item, index }) => <SectionRow section={item} index={index} />}
       onReorder={({ from, to }) => void moveSection(from, to)}
@@ -83,7 +80,7 @@ export function SectionOrderList({
           <GroupCaption>Order on Today</GroupCaption>
         </View>
       }
-      ListFooterComponent={showsOnlyAbove ? null : below}
+      ListFooterComponent={below}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[COLUMN, { paddingBottom: TOAST_ROOM }]}
     />

@@ -7,7 +7,6 @@ import { AddPill } from '@/components/AddPill';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { PillButton } from '@/components/PillButton';
-import { useIsSettled } from '@/hooks/useIsSettled';
 import { MAIN_MEALS, mealAt, MEALS, mealsDueBy } from '@/lib/meals';
 import { plural } from '@/lib/plural';
 import { lastMealBefore, mealOn } from '@/lib/repeat';
@@ -18,9 +17,6 @@ import { MEAL_TYPES } from '@/types/journal.types';
 
 import { MealGroup } from './MealGroup';
 import type { DayView } from '../hooks/useDayView';
-
-/** About as many meals as show under the ring. The rest are drawn a moment later. */
-const IN_VIEW = 2;
 
 function NoMeals({ isBrief }: { isBrief: boolean }): ReactElement {
   const navigation = useNavigation();
@@ -45,7 +41,6 @@ export function MealGroups({ view }: { view: DayView }): ReactElement {
   const columns = useSettings((settings) => settings.visibleColumns);
   const present = useClock(({ now, zone }) => mealAt(wallAt(now, zone).time));
   const due = isPast ? MAIN_MEALS : mealsDueBy(present);
-  const isSettled = useIsSettled(day);
   const all = days[day] ?? [];
 
   const shown = MEAL_TYPES.filter((meal) => columns.includes(MEALS[meal].column));
@@ -61,7 +56,7 @@ export function MealGroups({ view }: { view: DayView }): ReactElement {
 
   return (
     <View className="gap-1">
-      {groups.slice(0, isSettled ? undefined : IN_VIEW).map((group) => (
+      {groups.map((group) => (
         <MealGroup
           key={day + calendar.zone + group.mealType}
           {...group}

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { CountingText } from '@/components/CountingText';
 import { PillButton } from '@/components/PillButton';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTargets } from '@/hooks/useTargets';
+import { useTargets } from '@/queries/targets.queries';
 import { progressOf, totalOf } from '@/lib/stats';
 import { targetOn } from '@/lib/targets';
 

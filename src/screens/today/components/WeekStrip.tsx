@@ -6,7 +6,7 @@ import { pageByWeeks, visitDay } from '@/actions/day.actions';
 import { AppText } from '@/components/AppText';
 import { Tap } from '@/components/Tap';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useTargets } from '@/hooks/useTargets';
+import { useTargets } from '@/queries/targets.queries';
 import { caloriesLabel } from '@/lib/food';
 import { progressOf, totalOf } from '@/lib/stats';
 import { targetOn } from '@/lib/targets';
