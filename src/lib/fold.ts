@@ -35,13 +35,17 @@ export function fold(text: string): string {
     .normalize('NFC');
 }
 
+export function withoutPunctuation(text: string): string {
+  return text.replace(PUNCTUATION, '');
+}
+
 /**
  * The form in which a name is searched: folded, with and without its punctuation. It is stored, so
  * a change here or in `fold` needs a migration.
  */
 export function searchKey(name: string): string {
   const folded = fold(name);
-  const bare = folded.replace(PUNCTUATION, '');
+  const bare = withoutPunctuation(folded);
   return bare === folded ? folded : `${folded} ${bare}`;
 }
 

@@ -7,6 +7,7 @@ import {
   averageOf,
   isNudgeDue,
   metTarget,
+  missingNote,
   partialNote,
   progressOf,
   streaksOf,
@@ -66,17 +67,25 @@ test.each([
   [[0, null], '0 kcal', '1 of 2 foods has no calories'],
   [[200, null, 150, null, null], '350 kcal', '3 of 5 foods have no calories'],
 ])('foods of %j kcal total "%s", with the note %j', (figures, label, note) => {
-  const total = totalOf(figures.map((calories) => ({ calories })));
+  const total = totalOf(figures.map((calories) => ({ name: 'Soup', calories })));
   expect([totalLabel(total.kcal), partialNote([total])]).toEqual([label, note]);
 });
 
 test('a target is met at or under it, and never without a figure', () => {
-  expect([1999, 2000, null].map((target) => metTarget({ kcal: 2000 }, target))).toEqual([
-    false,
-    true,
-    false,
-  ]);
-  expect(metTarget({ kcal: null }, 2000)).toBe(false);
+  expect(
+    [1999, 2000, null].map((target) => metTarget({ kcal: 2000, withoutCalories: 0 }, target)),
+  ).toEqual([false, true, false]);
+  expect(metTarget({ kcal: null, withoutCalories: 0 }, 2000)).toBe(false);
+});
+
+test.each([
+  [['Water', 'Black coffee'], null, true],
+  [['Water', 'Latte'], '1 food has no calories', false],
+  [['Cake', 'Latte', 'Stew'], '3 foods have no calories', false],
+])('600 kcal with no figure for %j has the note %j', (names, note, isMet) => {
+  const foods = names.map((name) => ({ name, calories: null }));
+  const total = totalOf([{ name: 'Soup', calories: 600 }, ...foods]);
+  expect([missingNote(total), metTarget(total, 2000)]).toEqual([note, isMet]);
 });
 
 describe('a day is judged by the target that it had', () => {

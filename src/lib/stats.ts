@@ -2,6 +2,7 @@ import type { DayTotal, Food, Total } from '@/types/journal.types';
 import type { Settings } from '@/types/settings.types';
 import type { DayKey, DayRange } from '@/types/time.types';
 
+import { isPlainDrink } from './plainDrinks';
 import { plural } from './plural';
 import { dayNumber } from './time/days';
 
@@ -25,12 +26,17 @@ export interface Progress {
   balance: string;
 }
 
+/** Whether a total is short for want of this food's figure. */
+export function lacksCalories({ name, calories }: Pick<Food, 'name' | 'calories'>): boolean {
+  return calories === null && !isPlainDrink(name);
+}
+
 export function totalOf(foods: Food[]): Total {
   const figures = foods.flatMap(({ calories }) => calories ?? []);
   return {
     kcal: figures.length > 0 ? figures.reduce((sum, figure) => sum + figure) : null,
     entryCount: foods.length,
-    withoutCalories: foods.length - figures.length,
+    withoutCalories: foods.filter(lacksCalories).length,
   };
 }
 
@@ -39,12 +45,19 @@ export function totalLabel(kcal: number | null, suffix = ' kcal'): string {
   return kcal === null ? '—' : `${kcal}${suffix}`;
 }
 
+const haveNone = (count: number): string => `${count === 1 ? 'has' : 'have'} no calories`;
+
+/** What one day's total leaves out, or null if it is whole. */
+export function missingNote({ withoutCalories: count }: Total): string | null {
+  return count === 0 ? null : `${plural(count, 'food')} ${haveNone(count)}`;
+}
+
 /** Says that a figure over these totals is partial, or null if it is not. */
 export function partialNote(totals: Total[]): string | null {
   const without = totals.reduce((sum, total) => sum + total.withoutCalories, 0);
   const count = totals.reduce((sum, total) => sum + total.entryCount, 0);
   if (without === 0) return null;
-  return `${without} of ${plural(count, 'food')} ${without === 1 ? 'has' : 'have'} no calories`;
+  return `${without} of ${plural(count, 'food')} ${haveNone(without)}`;
 }
 
 export function progressOf(total: number, target: number): Progress {
@@ -78,8 +91,9 @@ export function averageOf(totals: DayTotal[], today: DayKey): Average | null {
   return { kcal: Math.round(sum / days.length), days, isSoFar: finished.length === 0 };
 }
 
-export function metTarget({ kcal }: Total, target: number | null): boolean {
-  return kcal !== null && target !== null && kcal <= target;
+/** A total that leaves foods out can't be said to. */
+export function metTarget({ kcal, withoutCalories }: Total, target: number | null): boolean {
+  return withoutCalories === 0 && kcal !== null && target !== null && kcal <= target;
 }
 
 /** Whether the nudge is on, has a target, and has not been sent today. */

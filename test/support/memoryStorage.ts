@@ -1,5 +1,7 @@
 // The repository interface in plain arrays: the obvious version, against which the SQL is held.
-import { searchKey, searchWords } from '@/lib/fold';
+import { searchKey } from '@/lib/fold';
+import { searchTerms } from '@/lib/search';
+import { lacksCalories } from '@/lib/stats';
 
 import { dayIn, plusDays } from './time';
 
@@ -9,6 +11,9 @@ const sortKey = (row) => `${new Date(row.eatenAt).toISOString()} ${row.createdAt
 const inRange = (range) => (row) => !range || (row.dayKey >= range.from && row.dayKey <= range.to);
 const daysOf = (rows) => [...new Set(rows.map((row) => row.dayKey))].sort();
 
+const passes = (key, { stem, spellings }) =>
+  key.replaceAll(' ', '').includes(stem) && spellings.some((text) => ` ${key} `.includes(text));
+
 function totalsOf(rows) {
   return daysOf(rows).map((dayKey) => {
     const day = rows.filter((row) => row.dayKey === dayKey);
@@ -17,7 +22,7 @@ function totalsOf(rows) {
       dayKey,
       kcal: known.length > 0 ? known.reduce((sum, row) => sum + row.calories, 0) : null,
       entryCount: day.length,
-      withoutCalories: day.length - known.length,
+      withoutCalories: day.filter(lacksCalories).length,
     };
   });
 }
@@ -31,7 +36,7 @@ function entriesOver(entries, zone) {
         order === 'oldest' ? sortKey(a) < sortKey(b) : sortKey(a) > sortKey(b);
       return all()
         .filter(inRange(range))
-        .filter((row) => searchWords(search).every((word) => searchKey(row.name).includes(word)))
+        .filter((row) => searchTerms(search).every((term) => passes(searchKey(row.name), term)))
         .filter((row) => !after || precedes(after, row))
         .sort((a, b) => (precedes(a, b) ? -1 : 1))
         .slice(0, limit);

@@ -34,7 +34,12 @@ test('a day with no calories has a dash, and no say in the average', () => {
   const text = textOf(day('08', null), day('09', 2000));
   expect(text).toContain('Total —');
   expect(text).toContain('Average: 2000 kcal per day Over 1 day with a calorie figure.');
-  expect(textOf(day('08', null))).toContain('Average: —');
+});
+
+test('a report with no calories has no column, totals or average for them', () => {
+  const [, body] = textOf(day('08', null), day('09', null)).split('2 entries on 2 days.');
+  expect(body).toContain('No calories were entered. Mon 8 Jun 2026 Time Meal Food Portion 12:00');
+  expect(body).not.toMatch(/kcal|—|Total|Average/);
 });
 
 test('the average leaves today out, and says so', () => {

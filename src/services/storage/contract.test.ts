@@ -1,6 +1,9 @@
+import fc from 'fast-check';
+
 import { entry, favorite } from '@test/support/journal';
 import { createMemoryStorage } from '@test/support/memoryStorage';
 import { connect } from '@test/support/sqlite';
+import { SEED } from '@test/support/time';
 
 import { openSqlStorage } from './sqlStorage';
 
@@ -90,16 +93,17 @@ describe.each([
       entry('Before', '2026-06-07T23:59', 1),
       entry('Oats', '2026-06-08T00:00', 300),
       entry('Water', '2026-06-08T09:00', null),
-      entry('Tea', '2026-06-10T23:59', null),
+      entry('Toast', '2026-06-08T09:00', null),
+      entry('Stew', '2026-06-10T23:59', null),
       entry('After', '2026-06-11T00:00', 1),
     );
     const range = { from: '2026-06-08', to: '2026-06-10' };
     const totals = [
-      { dayKey: '2026-06-08', kcal: 300, entryCount: 2, withoutCalories: 1 },
+      { dayKey: '2026-06-08', kcal: 300, entryCount: 3, withoutCalories: 1 },
       { dayKey: '2026-06-10', kcal: null, entryCount: 1, withoutCalories: 1 },
     ];
-    expect(await names({ range })).toEqual(['Oats', 'Water', 'Tea']);
-    expect([await ask('count', range), await ask('count')]).toEqual([3, 5]);
+    expect(await names({ range })).toEqual(['Oats', 'Water', 'Toast', 'Stew']);
+    expect([await ask('count', range), await ask('count')]).toEqual([4, 6]);
     expect(await ask('totals', range)).toEqual(totals);
     expect(await ask('totalsOn', ['2026-06-10', '2026-06-09', '2026-06-08'])).toEqual(totals);
     expect(await ask('totalsOn', [])).toEqual([]);
@@ -166,6 +170,47 @@ describe.each([
   ])('searching "%s" finds %j', async (search, found) => {
     await insert(...PANTRY.map((name) => entry(name, '2026-06-10T12:00')));
     expect(await names({ search })).toEqual(found);
+  });
+
+  test.each([
+    ['M&M', ['M&M', 'Peanut M&M’s', 'M & M cookie'], ['Ham & mushroom', 'Hummus', 'Milk']],
+    ['m&ms', ["M&M's"], ['Jam & muffins']],
+    ['B.L.T.', ['B.L.T. wrap', 'BLT'], ['Boiled potato', 'Bulgur tart']],
+    ['1.5%', ['Milk 1.5%', 'Milch 1,5%'], ['Cream 15%', '1 yogurt 5%']],
+    ['1/2', ['1/2 pizza'], ['12 nuts']],
+    ['7up', ['7 Up', '7-Up', '7UP'], ['7 bean soup']],
+    ['7 up', ['7 Up', '7UP'], ['Soup']],
+    ['oatmilk', ['Oat milk', 'Oat-milk latte', 'Oatmilk'], ['Goat milk', 'Oat muffin']],
+    ['oat milk', ['Oatmilk', 'Milk, oat'], ['Milk']],
+    ['macandcheese', ['Mac and cheese'], ['Mac and ham']],
+    ['mac and cheese', ['Mac & cheese', 'Mac n cheese'], ['Ham and cheese']],
+    ['tea', ['Green tea', 'Steak'], ['White asparagus']],
+    ['eggs', ['Boiled egg', 'Egg, fried', 'Egg-fried rice', 'Eggs'], ['Eggplant', 'Veggie pie']],
+    ['peas', ['Pea soup', 'Chickpeas'], ['Pear', 'Peanuts']],
+    ['berries', ['Berry tart', 'Strawberry', 'Berries'], ['Berliner']],
+    ['berry', ['Berries'], ['Cherries']],
+    ['cookies', ['Cookie'], ['Cooked rice']],
+    ['cheese,ham', ['Ham and cheese'], ['Ham']],
+    ['coca-cola', ['Coca Cola', 'Cocacola'], ['Cola']],
+    ['2%', ['2% milk'], ['2 eggs']],
+    ['creme brulee', ['Crème brûlée'], ['Creme egg']],
+    ['and', ['Sandwich'], ['Soup']],
+    ['🍕', ['🍕 night'], ['Pizza']],
+  ])('searching "%s" finds %j, and not %j', async (search, found, others) => {
+    await insert(...[...found, ...others].map((name) => entry(name, '2026-06-10T12:00')));
+    expect(await names({ search })).toEqual(found);
+  });
+
+  test('a name is found at every letter of typing it', async () => {
+    const pieces = fc.constantFrom(..." &.,-/%'’(½1507méßд🍕", 'eggs', 'berry', 'and', 'n', 'दाल');
+    const anyName = fc.array(pieces, { minLength: 1, maxLength: 7 }).map((all) => all.join(''));
+    const property = fc.asyncProperty(anyName, async (name) => {
+      await insert(entry(name, '2026-06-10T12:00', 1, { id: 'only' }));
+      let search = '';
+      for (const letter of name)
+        expect(await names({ search: (search += letter) })).toEqual([name]);
+    });
+    await fc.assert(property, { seed: SEED, numRuns: 400 });
   });
 
   test('day keys follow the zone, and nothing else changes', async () => {

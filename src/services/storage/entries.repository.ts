@@ -1,4 +1,6 @@
-import { searchKey, searchWords } from '@/lib/fold';
+import { searchKey } from '@/lib/fold';
+import { searchTerms, type SearchTerm } from '@/lib/search';
+import { lacksCalories } from '@/lib/stats';
 import { dayOf, instantOf } from '@/lib/time/zone';
 import type { DayTotal, Entry, EntryRecord } from '@/types/journal.types';
 import type { DayRange } from '@/types/time.types';
@@ -56,10 +58,23 @@ function within(range?: DayRange): Condition[] {
   return range ? [['dayKey BETWEEN ? AND ?', range.from, range.to]] : [];
 }
 
-function conditionsOf({ order, range, search = '', after }: EntryQuery): Condition[] {
-  // instr, unlike LIKE, gives no character a meaning.
-  const words = searchWords(search).map((word): Condition => ['instr(foldedName, ?) > 0', word]);
-  const conditions = [...within(range), ...words];
+/**
+ * The GLOB only saves time: it turns most names away without copying them. A stem has no
+ * punctuation, and so nothing that GLOB gives a meaning.
+ */
+function matching({ stem, spellings }: SearchTerm): Condition {
+  return [
+    `foldedName GLOB ? AND EXISTS (
+       SELECT 1 FROM json_each(?)
+       WHERE instr(replace(foldedName, ' ', ''), ?) AND instr(' ' || foldedName || ' ', value))`,
+    `*${[...stem].join('*')}*`,
+    JSON.stringify(spellings),
+    stem,
+  ];
+}
+
+function conditionsOf({ order, range, search, after }: EntryQuery): Condition[] {
+  const conditions = [...within(range), ...(search ? searchTerms(search).map(matching) : [])];
   if (after) {
     const beyond = order === 'newest' ? '<' : '>';
     const instant = instantOf(after.eatenAt);
@@ -85,14 +100,18 @@ function listing(query: EntryQuery): [statement: string, params: SqlValue[]] {
 
 /** `zone` is the one that the day keys are in. Only a write has one. */
 export function createEntryRepository(sql: Sql, zone?: string): EntryRepository {
-  const totals = (conditions: Condition[]): Promise<DayTotal[]> => {
+  const totals = async (conditions: Condition[]): Promise<DayTotal[]> => {
     const { clause, params } = where(conditions);
-    return sql.query<DayTotal>(
+    const days = await sql.query<Omit<DayTotal, 'withoutCalories'> & { names: string }>(
       `SELECT dayKey, sum(calories) AS kcal, count(*) AS entryCount,
-         count(*) - count(calories) AS withoutCalories
+         json_group_array(name) FILTER (WHERE calories IS NULL) AS names
        FROM entries ${clause} GROUP BY dayKey ORDER BY dayKey`,
       params,
     );
+    return days.map(({ names, ...day }) => {
+      const foods = (JSON.parse(names) as string[]).map((name) => ({ name, calories: null }));
+      return { ...day, withoutCalories: foods.filter(lacksCalories).length };
+    });
   };
 
   return {
