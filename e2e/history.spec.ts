@@ -42,6 +42,7 @@ test('"log again" copies the entry to now, once for a double tap', async ({ app,
   await app.button('Log again: Soup').dblclick({ delay: 100 });
   await expect(app.button('Undo')).toHaveCount(1);
   await page.clock.fastForward(5000);
+  await app.tap('Show 1 new entry');
   await expect.poll(app.rowNames).toEqual(['Soup', 'Toast', 'Soup']);
   await app.tap(app.button('Log again: Soup').first());
   await app.tap('Undo');
@@ -123,4 +124,45 @@ test('scrolling down past many pinned headings mounts no row twice', async ({ ap
     await expect(app.row('Food 149')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50], timeout: 60_000 });
   expect(await page.evaluate(() => window.rows.size)).toBeLessThanOrEqual(150);
+});
+
+const longList = () =>
+  Array.from({ length: 40 }, (_, n) =>
+    entry(`Food ${n}`, `${plusDays('2026-06-09', -Math.floor(n / 20))}T12:${59 - n}`),
+  );
+
+for (const [where, name] of [
+  ['at the top', 'Food 1'],
+  ['far down', 'Food 24'],
+]) {
+  test(`the rows in view stay where they are after a "log again" ${where}`, async ({
+    app,
+    page,
+  }) => {
+    await app.start({ entries: longList() });
+    await app.tab('History');
+    const spot = await app.spotOf(app.button(`Log again: ${name}`));
+    const place = await app.row(name).boundingBox();
+    await spot.tap();
+    await expect(app.button('Show 1 new entry')).toBeVisible();
+    await page.clock.fastForward(5000);
+    await expect(app.button('Undo')).toHaveCount(0);
+    expect(await app.row(name).boundingBox()).toEqual(place);
+    await app.tap('Show 1 new entry');
+    await expect(app.heading('Today')).toBeInViewport();
+  });
+}
+
+test('"log again" on the lowest rows, one after the other, meets no Undo', async ({ app }) => {
+  await app.start({ entries: longList() });
+  await app.tab('History');
+  const names = ['Food 5', 'Food 4', 'Food 3', 'Food 5'];
+  const spots = [];
+  for (const name of names) spots.push(await app.spotOf(app.button(`Log again: ${name}`)));
+  for (const [index, spot] of spots.entries()) {
+    await spot.tap();
+    await expect(app.text(`Show ${index + 1} new`)).toBeVisible();
+  }
+  await app.tab('Today');
+  await expect.poll(app.rowNames).toEqual(names);
 });

@@ -1,37 +1,23 @@
-import { mealAt, MEALS } from '@/lib/meals';
+import { mealAt } from '@/lib/meals';
 import { plural } from '@/lib/plural';
 import { mealInstant } from '@/lib/time/choice';
-import { dayNameInSentence } from '@/lib/time/labels';
-import { dayAt, floorToMinute, wallAt } from '@/lib/time/zone';
-import { useArrivals } from '@/stores/arrivals.store';
-import { refreshClock, useClock } from '@/stores/clock.store';
-import { showNotice } from '@/stores/notice.store';
+import { floorToMinute, wallAt } from '@/lib/time/zone';
 import { currentReminders } from '@/queries/reminders.queries';
-import { useSettings } from '@/stores/settings.store';
-import { findUndo } from '@/stores/undo.store';
+import { refreshClock } from '@/stores/clock.store';
+import { showNotice } from '@/stores/notice.store';
 import type { Entry, EntryDraft, Favorite, Food, MealType } from '@/types/journal.types';
 import type { DayKey } from '@/types/time.types';
 
 import { attempt } from './attempt';
+import { dayToName, placeOf } from './placeOf';
 import { storeEntries } from './storeEntries';
 import { offerUndo } from './undo.actions';
 
 type Placing = Omit<EntryDraft, 'food'>;
 
-/** Where an entry can be found. */
-function placeOf({ instant, mealType }: Placing): string {
-  const clock = useClock.getState();
-  const day = dayAt(instant, clock.zone);
-  if (day !== clock.today) return dayNameInSentence(day, clock);
-  const { column, group } = MEALS[mealType];
-  const isShown = useSettings.getState().visibleColumns.includes(column);
-  return isShown ? group : `${group}, which is hidden on Today`;
-}
-
-/** On a past day the place is the day, so the meal is what tells one toast from the next. */
-function nameOf(foods: Food[], { instant, mealType }: Placing): string | undefined {
-  const { zone, today } = useClock.getState();
-  if (dayAt(instant, zone) !== today) return mealType;
+/** Where the place is a day, the meal is what tells one toast from the next. */
+function nameOf(foods: Food[], placing: Placing): string | undefined {
+  if (dayToName(placing)) return placing.mealType;
   return foods.length === 1 ? foods[0]?.name : plural(foods.length, 'food');
 }
 
@@ -52,11 +38,7 @@ async function logWithUndo(
   kind: 'log' | 'again' = 'log',
 ): Promise<void> {
   await attempt('save', async () => {
-    const { ids, takeBack } = await storeEntries(foods.map((food) => ({ food, ...placing })));
-    if (kind === 'again') {
-      const waiting = findUndo((undo) => undo.kind === kind) && useArrivals.getState().waitingIds;
-      useArrivals.setState({ waitingIds: [...(waiting ?? []), ...ids] });
-    }
+    const { takeBack } = await storeEntries(foods.map((food) => ({ food, ...placing })));
     offerUndo(kind, `Logged ${nameOf(foods, placing)} to ${placeOf(placing)}`, takeBack);
   });
 }
@@ -69,9 +51,9 @@ export function logAgain(entry: Entry): Promise<void> {
   return logWithUndo([entry], { ...rightNow(), mealType: entry.mealType }, 'again');
 }
 
-/** Logs foods now, under the present meal. */
-export function logNow(foods: Food[]): Promise<void> {
-  return logWithUndo(foods, rightNow());
+/** Logs an earlier meal now, as the same kind of meal. */
+export function copyMeal(foods: Food[], mealType: MealType): Promise<void> {
+  return logWithUndo(foods, { ...rightNow(), mealType });
 }
 
 /** Logs foods as one meal of a day. */

@@ -5,7 +5,7 @@ import { device } from '@test/fakes/device';
 import { resetDisk } from '@test/fakes/disk';
 import { idle, prepare, returnToApp } from '@test/support/stores';
 import { dayIn, instantIn, plusDays, SEED, streaksByCounting, wallIn } from '@test/support/time';
-import { lastMealBefore } from '@/lib/repeat';
+import { offersFor } from '@/lib/repeat';
 import { totalOf } from '@/lib/stats';
 import { targetOn } from '@/lib/targets';
 import { loadFavorites } from '@/queries/favorites.queries';
@@ -111,7 +111,8 @@ const ACTIONS = {
   },
   async repeat(model, { hoursAgo, isStarred: isUndone }) {
     const day = plusDays(today(), -(hoursAgo % 3));
-    const foods = lastMealBefore((await lastWeek()).days, day, 'lunch');
+    const lunch = { mealType: 'lunch', time: '12:30' };
+    const foods = offersFor((await lastWeek()).days, day, lunch, device.zone)[0]?.foods ?? [];
     if (foods.length === 0 || foods.length > 8) return;
     await repeatMeal(foods, 'lunch', day);
     if (isUndone) return undoLast();

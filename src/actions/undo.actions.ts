@@ -16,10 +16,17 @@ const MOST_LOGS = 3;
 
 let lastId = 0;
 
+const offeredLogs = (): PendingUndo[] =>
+  useUndos.getState().undos.filter((undo) => isLog(undo) && undo.status === 'offered');
+
 export function offerUndo(kind: PendingUndo['kind'], message: string, step: UndoStep): void {
   putUndo({ id: ++lastId, kind, message, steps: [step], status: 'offered' });
-  const logs = useUndos.getState().undos.filter((undo) => isLog(undo) && undo.status === 'offered');
-  logs.slice(0, -MOST_LOGS).forEach(({ id }) => dropUndo(id));
+  for (const { id } of offeredLogs().slice(0, -MOST_LOGS)) dropUndo(id);
+}
+
+/** Closes the toasts of one-tap logs. Their entries can still be deleted. */
+export function closeLogToasts(): void {
+  for (const { id } of offeredLogs()) dropUndo(id);
 }
 
 /** Joins the Undo of this kind that is on offer, if there is one. */

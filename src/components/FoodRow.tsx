@@ -33,13 +33,13 @@ export function FoodRow({
   ...props
 }: FoodRowProps): ReactElement {
   const isStacked = useIsLargeText();
-  const facts = [showsPortion && portionLabel(food), detail].filter(Boolean);
+  const facts = [showsPortion && portionLabel(food), detail].filter(Boolean).join(' · ');
   const energy = showsCalories && caloriesLabel(food.calories);
   // What is written comes first and in its order, so that voice control can match it.
   const ending = food.calories === null ? [footnote, energy] : [energy, footnote];
   return (
     <Tap
-      aria-label={[food.name, ...facts, ...ending].filter(Boolean).join(', ')}
+      aria-label={[food.name, facts.replaceAll(' · ', ', '), ...ending].filter(Boolean).join(', ')}
       className={twMerge(
         'min-h-14 px-4 py-2',
         !isStacked && 'flex-row items-center gap-3',
@@ -49,7 +49,7 @@ export function FoodRow({
     >
       <View className={isStacked ? undefined : 'flex-1'}>
         <AppText kind="strong">{food.name}</AppText>
-        {facts.length > 0 && <AppText kind="note">{facts.join(' · ')}</AppText>}
+        {facts !== '' && <AppText kind="note">{facts}</AppText>}
       </View>
       <View className={isStacked ? undefined : 'items-end'}>
         {showsCalories && (

@@ -1,37 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { MAIN_MEALS } from '@/lib/meals';
-import { mealOn } from '@/lib/repeat';
+import { mealToFill } from '@/lib/dayMeals';
+import { mealAt, shownMeals } from '@/lib/meals';
 import { chooseWall, mealInstant } from '@/lib/time/choice';
 import { dayOnShow } from '@/lib/time/days';
 import { floorToMinute, wallAt } from '@/lib/time/zone';
+import { currentReminders } from '@/queries/reminders.queries';
 import { shownDays } from '@/queries/week.queries';
 import { refreshClock } from '@/stores/clock.store';
-import { useReminders } from '@/queries/reminders.queries';
+import { useSettings } from '@/stores/settings.store';
 import { useShownDay } from '@/stores/shownDay.store';
 import type { FormStart } from '@/types/form.types';
-import type { MealType, Reminders } from '@/types/journal.types';
+import type { MealType } from '@/types/journal.types';
 
-function startFor(reminders: Reminders, asked?: MealType): FormStart {
+function startFor(asked?: MealType): FormStart {
   const clock = refreshClock();
   const day = dayOnShow(useShownDay.getState().day, clock.today);
-  const atUsualTime = (type: MealType, isOwn: boolean): FormStart => {
-    const instant = mealInstant(reminders[type], day, clock);
-    const isNow = instant === floorToMinute(clock.now);
-    return { meal: { type, isOwn }, instant: isNow ? undefined : instant };
-  };
-  if (asked) return atUsualTime(asked, true);
-  if (day === clock.today) return {};
+  if (!asked && day === clock.today) return {};
 
-  const days = shownDays();
-  const empty = MAIN_MEALS.find((meal) => mealOn(days, day, meal).length === 0);
-  if (empty) return atUsualTime(empty, false);
-  return { instant: chooseWall({ day, time: wallAt(clock.now, clock.zone).time }, clock).instant };
+  const { time } = wallAt(clock.now, clock.zone);
+  const shown = shownMeals(useSettings.getState().visibleColumns);
+  const type = asked ?? mealToFill({ day, days: shownDays(), shown, present: mealAt(time) });
+  if (!type) return { instant: chooseWall({ day, time }, clock).instant };
+
+  const instant = mealInstant(currentReminders()[type], day, clock);
+  const isNow = instant === floorToMinute(clock.now);
+  return { meal: { type, isOwn: false }, instant: isNow ? undefined : instant };
 }
 
 /** Opens the form on the day that Today shows, and for one of its meals if that is given. */
 export function useOpenAdd(): (mealType?: MealType) => void {
   const navigation = useNavigation();
-  const reminders = useReminders();
-  return (mealType) => navigation.navigate('Entry', startFor(reminders, mealType));
+  return (mealType) => navigation.navigate('Entry', startFor(mealType));
 }

@@ -1,4 +1,4 @@
-import type { MealType, Reminder, Reminders } from '@/types/journal.types';
+import { MEAL_TYPES, type MealType, type Reminder, type Reminders } from '@/types/journal.types';
 import type { Column } from '@/types/settings.types';
 import type { TimeOfDay } from '@/types/time.types';
 
@@ -21,6 +21,11 @@ export function mealAt(time: TimeOfDay): MealType {
   if (time < '10:30') return 'breakfast';
   if (time < '15:00') return 'lunch';
   return time < '21:00' ? 'dinner' : 'snack';
+}
+
+/** The meals whose groups Today shows. */
+export function shownMeals(columns: readonly Column[]): MealType[] {
+  return MEAL_TYPES.filter((meal) => columns.includes(MEALS[meal].column));
 }
 
 /** In the order of the day. */

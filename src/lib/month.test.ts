@@ -18,13 +18,13 @@ const TOTALS = [
 test('empty, partial and low days differ, and each is held to the target that it had', () => {
   const { days } = monthOf(TOTALS, '2026-06-10', TARGETS);
   expect([days.length, days[0].day]).toEqual([30, '2026-05-12']);
-  expect(days.slice(-6).map(({ kind, isOver }) => `${kind}${isOver ? ', over' : ''}`)).toEqual([
-    'partial',
-    'whole',
-    'whole, over',
-    'empty',
-    'partial',
-    'whole',
+  expect(days.slice(-6).map(({ kind, target }) => `${kind} ${target}`)).toEqual([
+    'partial 2200',
+    'whole 2200',
+    'whole 1800',
+    'empty 1800',
+    'partial 1800',
+    'whole 1800',
   ]);
 });
 

@@ -15,7 +15,6 @@ export interface MonthDay {
   target: number | null;
   /** A day is `partial` if its figure leaves foods out, or it has entries and no figure. */
   kind: 'empty' | 'partial' | 'whole';
-  isOver: boolean;
 }
 
 export interface Month {
@@ -44,7 +43,7 @@ function averageWords(average: Average | null): string {
 }
 
 function sentenceOf(days: MonthDay[], average: Average | null, totals: DayTotal[]): string {
-  const over = days.filter(({ isOver }) => isOver).length;
+  const over = days.filter(({ kcal, target }) => target !== null && kcal > target).length;
   const empty = days.length - totals.length;
   const parts = [
     `Last ${MONTH_DAYS} days: ${averageWords(average)}`,
@@ -59,9 +58,8 @@ function sentenceOf(days: MonthDay[], average: Average | null, totals: DayTotal[
 export function monthOf(totals: DayTotal[], today: DayKey, targets: Targets): Month {
   const days = daysIn(lastMonth(today)).map((day) => {
     const total = totals.find(({ dayKey }) => dayKey === day);
-    const kcal = total?.kcal ?? 0;
     const target = targetOn(day, today, targets);
-    return { day, kcal, target, kind: kindOf(total), isOver: target !== null && kcal > target };
+    return { day, kcal: total?.kcal ?? 0, target, kind: kindOf(total) };
   });
   const average = averageOf(totals, today);
   return { days, average, sentence: sentenceOf(days, average, totals) };

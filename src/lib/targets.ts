@@ -12,3 +12,15 @@ export function targetOn(day: DayKey, today: DayKey, { present, past }: Targets)
   const ended = day < today ? past.find(({ until }) => day <= until) : undefined;
   return ended ? ended.target : present;
 }
+
+/**
+ * Whether a target that is set today serves all earlier days too: a journal's first does, and so
+ * does a correction of it on `firstSetOn`, the day on which it was set.
+ */
+export function isFirstTarget(
+  { present, past }: Targets,
+  today: DayKey,
+  firstSetOn?: DayKey,
+): boolean {
+  return past.every(({ target }) => target === null) && (present === null || firstSetOn === today);
+}

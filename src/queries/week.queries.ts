@@ -7,7 +7,7 @@ import {
 
 import { REPEAT_DAYS, type EntriesByDay } from '@/lib/repeat';
 import { shiftDay, weekOf } from '@/lib/time/days';
-import type { Calendar, DayRange } from '@/types/time.types';
+import type { Calendar, DayKey, DayRange } from '@/types/time.types';
 
 import { queryClient } from './client';
 import { read } from './read';
@@ -36,17 +36,19 @@ const weekQuery = (range: DayRange, calendar: Calendar): UseQueryOptions<Week> =
   queryFn: () => loadWeek(range, calendar),
 });
 
-/** So that the first screen is drawn once, with its figures. A failure is left to that screen. */
-export function readThisWeek(calendar: Calendar): Promise<void> {
-  return queryClient.prefetchQuery(weekQuery(weekOf(calendar.today, calendar.today), calendar));
+/** So that a day is drawn once, with its figures. A failure is left to the screen. */
+export function readThisWeek(calendar: Calendar, day: DayKey = calendar.today): Promise<void> {
+  return queryClient.prefetchQuery(weekQuery(weekOf(day, calendar.today), calendar));
 }
 
 /** While another week loads, the last one stays. */
 export function useWeek(range: DayRange, calendar: Calendar): UseQueryResult<Week> {
+  const isInView = useIsInView();
   return useQuery({
     ...weekQuery(range, calendar),
     placeholderData: keepPreviousData,
-    enabled: useIsInView(),
+    // A hidden tab reads a week that it lacks, or it would return showing the one before.
+    enabled: ({ state }) => isInView || state.data === undefined,
   });
 }
 

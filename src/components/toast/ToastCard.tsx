@@ -32,25 +32,33 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   }, [stays, isRunning, seen, subject]);
 
   return (
-    <View className="mt-2 min-h-13 flex-row flex-wrap content-center items-center justify-end rounded-3xl bg-raised py-1 pr-2 pl-5 shadow-raised">
-      <View className={`py-0.5 pr-2 ${isStacked ? 'w-full' : 'flex-1'}`}>
-        <LiveText kind="label" numberOfLines={4} className={isError ? 'text-danger' : undefined}>
+    <View
+      className={`mt-2 min-h-13 flex-row flex-wrap content-center items-center justify-end rounded-3xl bg-raised py-1 pr-2 pl-5 shadow-raised ${toast.isNarrow ? 'mr-14' : ''}`}
+    >
+      <View
+        className={`min-h-11 justify-center py-0.5 pr-2 ${isStacked ? 'w-full' : 'grow basis-32'}`}
+      >
+        <LiveText kind="label" className={isError ? 'text-danger' : undefined} numberOfLines={4}>
           {message}
         </LiveText>
         <ErrorText>{note}</ErrorText>
       </View>
-      {action && (
-        <Tap
-          accessibilityHint={message}
-          onPress={action.run}
-          className="max-w-full justify-center px-3"
-        >
-          <AppText kind="label" className="font-bold text-accent">
-            {action.label}
-          </AppText>
-        </Tap>
-      )}
-      {stays && <IconTap icon={X} label="Dismiss" onPress={toast.close} />}
+      {/* Not cancelable, or the toast library would take any tap that drifts by 2 pt for a swipe. */}
+      <View className="max-w-full flex-row">
+        {action && (
+          <Tap
+            cancelable={false}
+            accessibilityHint={message}
+            onPress={action.run}
+            className="shrink justify-center px-3"
+          >
+            <AppText kind="label" className="font-bold text-accent">
+              {action.label}
+            </AppText>
+          </Tap>
+        )}
+        {stays && <IconTap cancelable={false} icon={X} label="Dismiss" onPress={toast.close} />}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { runUndo } from '@/actions/undo.actions';
 import { dropNotice, useNotices, type Notice } from '@/stores/notice.store';
-import { dropUndo, isLog, useUndos, type PendingUndo } from '@/stores/undo.store';
+import { dropUndo, useUndos, type PendingUndo } from '@/stores/undo.store';
 
 export interface Toast extends Pick<Notice, 'message' | 'action' | 'isError'> {
   key: string;
@@ -12,11 +12,13 @@ export interface Toast extends Pick<Notice, 'message' | 'action' | 'isError'> {
   isRunning?: boolean;
   /** It follows a tap that the user may well repeat. */
   followsLog: boolean;
+  /** It leaves the buttons at the rows' ends free, since the next tap may be for any of them. */
+  isNarrow?: boolean;
   close: () => void;
 }
 
 function ofUndo(undo: PendingUndo): Toast {
-  const { id, message, status, failure } = undo;
+  const { id, kind, message, status, failure } = undo;
   return {
     key: `undo ${id}`,
     subject: undo,
@@ -25,7 +27,8 @@ function ofUndo(undo: PendingUndo): Toast {
     action: { label: failure ? 'Try again' : 'Undo', run: () => void runUndo(id) },
     isLasting: failure !== undefined,
     isRunning: status === 'running',
-    followsLog: isLog(undo),
+    followsLog: kind === 'log',
+    isNarrow: kind === 'again',
     close: () => dropUndo(id),
   };
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -13,12 +14,15 @@ import { DayHeader } from './components/DayHeader';
 import { MealGroups } from './components/MealGroups';
 import { RingCard } from './components/RingCard';
 import { StatsCard } from './components/StatsCard';
+import { useBackToToday } from './hooks/useBackToToday';
 import { useDayView } from './hooks/useDayView';
 
 export function TodayScreen(): ReactElement {
   const { view, isLoaded, isError, refetch } = useDayView();
   const sectionOrder = useSettings((settings) => settings.sectionOrder);
   const scrolling = useRewind(view.day);
+  useScrollToTop(scrolling.ref);
+  useBackToToday(view.isPast);
   const sections = {
     ring: <RingCard view={view} />,
     stats: <StatsCard />,
@@ -33,15 +37,16 @@ export function TodayScreen(): ReactElement {
       >
         {isError && <ReadFailed onRetry={refetch} />}
         {isLoaded &&
-          sectionOrder.map((section, place) => (
+          sectionOrder.map((section, place) =>
             // Only what stands under the meals ever has to move.
-            <Animated.View
-              key={section}
-              layout={place > sectionOrder.indexOf('meals') ? SHIFT : undefined}
-            >
-              {sections[section]}
-            </Animated.View>
-          ))}
+            place > sectionOrder.indexOf('meals') ? (
+              <Animated.View key={section} layout={SHIFT}>
+                {sections[section]}
+              </Animated.View>
+            ) : (
+              <Fragment key={section}>{sections[section]}</Fragment>
+            ),
+          )}
         {isLoaded && <BackupLine />}
       </ScrollView>
     </PageLayout>

@@ -61,8 +61,8 @@ test.each([
 test('each repeat on a past day names its meal, so that its Undo can be told from the others', async () => {
   await launch({ entries: [...entries, entry('Rice', '2026-06-08T12:00')] });
   await tap(/^Show Tue 9 Jun/);
-  await tap(/^Repeat lunch/);
-  await tap(/^Repeat dinner/);
+  await tap(/^Repeat lunch, Rice/);
+  await tap(/^Repeat dinner, Stew/);
   expect(screen.getAllByText(/^Logged/).map((text) => text.props.children)).toEqual([
     'Logged lunch to yesterday',
     'Logged dinner to yesterday',

@@ -15,8 +15,13 @@ import { useCalendar } from '@/stores/clock.store';
 
 import type { EntryItem } from '../hooks/useHistory';
 
+interface HistoryRowProps extends EntryItem {
+  beforeLog: () => void;
+}
+
 /** Compared by value, since one new entry shifts every row in its page. */
-export const HistoryRow = memo(function HistoryRow({ entry, ...cell }: EntryItem): ReactElement {
+export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): ReactElement {
+  const { entry, beforeLog, ...cell } = props;
   const navigation = useNavigation();
   const calendar = useCalendar();
   const entering = useSlideIn(entry.id);
@@ -35,7 +40,10 @@ export const HistoryRow = memo(function HistoryRow({ entry, ...cell }: EntryItem
         tone="accent"
         label={`Log again: ${entry.name}`}
         isOnce
-        onPress={() => void logAgain(entry)}
+        onPress={() => {
+          beforeLog();
+          void logAgain(entry);
+        }}
       />
     </ListCell>
   );

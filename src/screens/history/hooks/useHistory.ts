@@ -2,9 +2,9 @@ import { useDebounce } from 'use-debounce';
 
 import { parseSearch } from '@/lib/validation';
 import { useHistoryPages, type HistoryPage } from '@/queries/history.queries';
-import { useArrivals } from '@/stores/arrivals.store';
-import { useUndos } from '@/stores/undo.store';
 import type { DayTotal, Entry } from '@/types/journal.types';
+
+import { useSteadyEntries, type SteadyEntries } from './useSteadyEntries';
 
 const DEBOUNCE = 200;
 
@@ -14,10 +14,12 @@ export interface EntryItem {
   isLast: boolean;
 }
 
-/** A day's total heads its entries. */
-export type HistoryItem = DayTotal | EntryItem;
+/** The month's card comes first, and a day's total heads its entries. */
+export type HistoryItem = { key: string } & (
+  { month: DayTotal[] } | { total: DayTotal } | { row: EntryItem }
+);
 
-interface History {
+interface History extends Omit<SteadyEntries, 'entries'> {
   /** The search that the items answer. Undefined until there is an answer. */
   search: string | undefined;
   items: HistoryItem[];
@@ -29,15 +31,17 @@ interface History {
   loadMore: () => Promise<void>;
 }
 
-function toItems(pages: HistoryPage[], leftOut: string[] | null): HistoryItem[] {
+function toItems(pages: HistoryPage[], entries: Entry[]): HistoryItem[] {
   const totals = new Map(pages.flatMap((page) => page.totals).map((day) => [day.dayKey, day]));
-  const entries = pages.flatMap((page) => page.entries).filter(({ id }) => !leftOut?.includes(id));
-  return entries.flatMap((entry, index) => {
+  const items = entries.flatMap((entry, index): HistoryItem[] => {
     const isFirst = entries[index - 1]?.dayKey !== entry.dayKey;
-    const item = { entry, isFirst, isLast: entries[index + 1]?.dayKey !== entry.dayKey };
-    const heading = isFirst && totals.get(entry.dayKey);
-    return heading ? [heading, item] : [item];
+    const isLast = entries[index + 1]?.dayKey !== entry.dayKey;
+    const item = { key: entry.id, row: { entry, isFirst, isLast } };
+    const total = isFirst && totals.get(entry.dayKey);
+    return total ? [{ key: total.dayKey, total }, item] : [item];
   });
+  const month = pages[0]?.month;
+  return month && items.length > 0 ? [{ key: 'month', month }, ...items] : items;
 }
 
 export function useHistory(typed: string): History {
@@ -45,16 +49,19 @@ export function useHistory(typed: string): History {
   const [search] = useDebounce(parsed.ok ? parsed.value : '', DEBOUNCE);
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useHistoryPages(search);
 
-  // What was logged again waits for its toasts to go, so that no row moves under the finger.
-  const isHolding = useUndos(({ undos }) => undos.some(({ kind }) => kind === 'again'));
-  const waitingIds = useArrivals((arrivals) => arrivals.waitingIds);
   const pages = parsed.ok ? data?.pages : undefined;
-  const items = toItems(pages ?? [], isHolding ? waitingIds : null);
+  const answered = pages?.[0]?.search;
+  const { entries, ...steady } = useSteadyEntries(
+    pages?.flatMap((page) => page.entries) ?? [],
+    answered,
+  );
+  const items = toItems(pages ?? [], entries);
 
   return {
-    search: pages?.[0]?.search,
+    ...steady,
+    search: answered,
     items,
-    headings: items.flatMap((item, index) => ('entry' in item ? [] : index)),
+    headings: items.flatMap((item, index) => ('total' in item ? index : [])),
     refusal: parsed.ok ? undefined : parsed.message,
     isError,
     refetch,

@@ -7,11 +7,12 @@ import { pageByWeeks, visitDay } from '@/actions/day.actions';
 import { AppText } from '@/components/AppText';
 import { PickerRow } from '@/components/picker/PickerRow';
 import { IconTap, Tap } from '@/components/Tap';
-import { PageTitle } from '@/layouts/Page.layout';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { EARLIEST_DAY } from '@/lib/time/days';
 import {
   bareDateLabel,
   dateLabel,
+  fullDateLabel,
   monthDayLabel,
   nearDayName,
   weekdayName,
@@ -22,9 +23,12 @@ import { WeekStrip } from './WeekStrip';
 import type { DayView } from '../hooks/useDayView';
 
 function PastBanner({ date }: { date: string }): ReactElement {
+  const layout = useIsLargeText() ? 'items-start pt-2' : 'flex-row items-center justify-between';
   return (
-    <View className="mx-3 mb-2 flex-row flex-wrap items-center justify-between rounded-3xl bg-accent-soft">
-      <AppText kind="note" className="shrink px-4 text-foreground">{`Adding to ${date}`}</AppText>
+    <View className={`mx-3 mb-2 rounded-3xl bg-accent-soft ${layout}`}>
+      <AppText kind="label" className="shrink pl-4">
+        {date}
+      </AppText>
       <Tap onPress={() => showDay(null)} className="justify-center px-4">
         <AppText kind="label" className="font-semibold text-accent-soft-foreground">
           Back to today
@@ -34,9 +38,25 @@ function PastBanner({ date }: { date: string }): ReactElement {
   );
 }
 
+/** Its length has no say in where the line wraps, so the arrows and the strip never move. */
+function DayTitle({ children }: { children: string }): ReactElement {
+  return (
+    <AppText
+      kind="title"
+      role="heading"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.6}
+      className={useIsLargeText() ? '-mb-2 w-full' : 'flex-1'}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 function WeekArrows({ isFirst, isLast }: { isFirst: boolean; isLast: boolean }): ReactElement {
   return (
-    <View className="-ml-2 grow flex-row justify-end">
+    <View className="ml-auto flex-row">
       <IconTap
         icon={ChevronLeft}
         label="Previous week"
@@ -55,15 +75,15 @@ function WeekArrows({ isFirst, isLast }: { isFirst: boolean; isLast: boolean }):
 
 export function DayHeader({ view, isLoaded }: { view: DayView; isLoaded: boolean }): ReactElement {
   const { day, range, calendar, isPast } = view;
-  // A longer date would wrap the line and move the arrows. The banner has the year.
-  const text = (isPast ? monthDayLabel : dateLabel)(day, calendar);
+  const isLargeText = useIsLargeText();
+  const text = (isPast || isLargeText ? monthDayLabel : dateLabel)(day, calendar);
 
   return (
     <>
       <View className="pt-2 pr-1 pl-4">
         <PickerRow
           look="bare"
-          before={<PageTitle>{nearDayName(day, calendar) ?? weekdayName(day)}</PageTitle>}
+          before={<DayTitle>{nearDayName(day, calendar) ?? weekdayName(day)}</DayTitle>}
           fields={[{ mode: 'date', label: 'Day shown', value: day, text, onPick: visitDay }]}
           after={
             <WeekArrows isFirst={range.from <= EARLIEST_DAY} isLast={range.to >= calendar.today} />
@@ -71,7 +91,7 @@ export function DayHeader({ view, isLoaded }: { view: DayView; isLoaded: boolean
         />
       </View>
       <WeekStrip view={view} isLoaded={isLoaded} />
-      {isPast && <PastBanner date={bareDateLabel(day, calendar)} />}
+      {isPast && <PastBanner date={(isLargeText ? bareDateLabel : fullDateLabel)(day, calendar)} />}
     </>
   );
 }

@@ -1,31 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import Utensils from 'lucide-react-native/icons/utensils';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { closeLogToasts } from '@/actions/undo.actions';
 import { AddPill } from '@/components/AddPill';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { PillButton } from '@/components/PillButton';
-import { MAIN_MEALS, mealAt, MEALS, mealsDueBy } from '@/lib/meals';
+import { mealsOfDay } from '@/lib/dayMeals';
+import { mealAt, shownMeals } from '@/lib/meals';
 import { plural } from '@/lib/plural';
-import { lastMealBefore, mealOn } from '@/lib/repeat';
 import { wallAt } from '@/lib/time/zone';
+import { useReminders } from '@/queries/reminders.queries';
 import { useClock } from '@/stores/clock.store';
 import { useSettings } from '@/stores/settings.store';
-import { MEAL_TYPES } from '@/types/journal.types';
 
 import { MealGroup } from './MealGroup';
 import type { DayView } from '../hooks/useDayView';
+import { useRowSlots } from '../hooks/useRowSlots';
 
-function NoMeals({ isBrief }: { isBrief: boolean }): ReactElement {
+function NoMeals(): ReactElement {
   const navigation = useNavigation();
   return (
-    <EmptyState
-      icon={isBrief ? undefined : Utensils}
-      title="No meals logged today"
-      note={isBrief ? undefined : 'Add what you ate, or pick a favorite.'}
-    >
+    <EmptyState title="No meals logged today">
       <AddPill />
       <PillButton
         label="Favorites"
@@ -37,34 +34,35 @@ function NoMeals({ isBrief }: { isBrief: boolean }): ReactElement {
 }
 
 export function MealGroups({ view }: { view: DayView }): ReactElement {
-  const { day, days, calendar, isPast } = view;
-  const columns = useSettings((settings) => settings.visibleColumns);
+  const { day, dayId, days, calendar, isPast } = view;
+  const shown = shownMeals(useSettings((settings) => settings.visibleColumns));
   const present = useClock(({ now, zone }) => mealAt(wallAt(now, zone).time));
-  const due = isPast ? MAIN_MEALS : mealsDueBy(present);
-  const all = days[day] ?? [];
+  const meals = mealsOfDay({ day, days, shown, present }, useReminders(), calendar);
+  const { firstIds, hasChanged } = useRowSlots(dayId, days[day]);
+  const hidden = days[day]?.filter(({ mealType }) => !shown.includes(mealType)).length ?? 0;
+  const hasOffers = meals.some(({ offers }) => offers.length > 0);
+  const noMeals = !days[day] && !isPast && <NoMeals />;
 
-  const shown = MEAL_TYPES.filter((meal) => columns.includes(MEALS[meal].column));
-  const hidden = all.filter(({ mealType }) => !shown.includes(mealType)).length;
-  const groups = shown
-    .map((mealType) => {
-      const entries = mealOn(days, day, mealType);
-      const isOffered = entries.length === 0 && due.includes(mealType);
-      return { mealType, entries, offer: isOffered ? lastMealBefore(days, day, mealType) : [] };
-    })
-    // A past day lists its empty meals too, for filling in.
-    .filter(({ entries, offer }) => isPast || entries.length + offer.length > 0);
+  // An Undo left from the day before would lie on these offers, and take their tap.
+  const uncoverOffers = useEffectEvent(() => hasOffers && closeLogToasts());
+  useEffect(() => void uncoverOffers(), [day]);
 
   return (
     <View className="gap-1">
-      {groups.map((group) => (
+      {!hasOffers && noMeals}
+      {meals.map((meal) => (
         <MealGroup
-          key={day + calendar.zone + group.mealType}
-          {...group}
+          key={meal.mealType}
+          {...meal}
           day={day}
+          dayId={dayId}
+          isPast={isPast}
           calendar={calendar}
+          firstIds={firstIds[meal.mealType]}
+          glides={hasChanged}
         />
       ))}
-      {all.length === 0 && !isPast && <NoMeals isBrief={groups.length > 0} />}
+      {hasOffers && noMeals}
       {hidden > 0 && (
         <AppText kind="note" className="pt-2 text-center">
           The total includes {plural(hidden, 'entry', 'entries')} in hidden meal groups.

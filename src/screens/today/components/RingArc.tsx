@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { COUNT_DURATION } from '@/components/CountingText';
@@ -30,16 +30,7 @@ function arcOf(width: number, stroke: number): Arc {
 }
 
 const LARGE = arcOf(216, 14);
-const SMALL = arcOf(28, 4);
-
-function filling(
-  length: number,
-  fill: number,
-): Pick<PathProps, 'strokeDashoffset' | 'strokeOpacity'> {
-  'worklet';
-  // An empty dash would still draw its round cap.
-  return { strokeDashoffset: length * (1 - fill), strokeOpacity: fill > 0 ? 1 : 0 };
-}
+const SMALL = arcOf(34, 4);
 
 function useGauge({ path, length }: Arc, isOver = false): PathProps {
   const stroke = useTone(isOver ? 'warning' : 'gauge');
@@ -48,48 +39,59 @@ function useGauge({ path, length }: Arc, isOver = false): PathProps {
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-export function RingArc({ fill, isOver }: Progress): ReactElement {
-  const track = useTone('track');
+function Gauge({ fill, isOver }: Progress): ReactElement {
   const gauge = useGauge(LARGE, isOver);
   const { length } = LARGE;
-  const shown = useSharedValue(fill);
-  useEffect(() => shown.set(withTiming(fill, { duration: COUNT_DURATION })), [fill, shown]);
-  const animatedProps = useAnimatedProps(() => filling(length, shown.get()));
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: withTiming(length * (1 - fill), { duration: COUNT_DURATION }),
+  }));
+  // An empty dash would still draw its round cap.
+  return <AnimatedPath {...gauge} strokeOpacity={fill > 0 ? 1 : 0} animatedProps={animatedProps} />;
+}
 
+export function RingArc({
+  progress,
+  dayId,
+}: {
+  progress: Progress | null;
+  dayId: string;
+}): ReactElement {
   return (
     <Svg aria-hidden {...LARGE.size}>
-      <Path {...LARGE.path} stroke={track} />
-      <AnimatedPath {...gauge} animatedProps={animatedProps} />
+      <Path {...LARGE.path} stroke={useTone('track')} />
+      {progress && <Gauge key={dayId} {...progress} />}
     </Svg>
   );
 }
 
-/** Drawn in the middle, so that no state is told by colour alone. */
-const MARKS = { over: 'M10 14h8M14 10v8', dash: 'M10.5 14h7', dot: 'M13 14a1 1 0 1 0 0 -0.01' };
+/** Drawn in the arc's opening, so that no state is told by colour alone. */
+const MARKS = { over: 'M14 29.5h6M17 26.5v6', dash: 'M14 29.5h6', dot: 'M17 29.5h0.01' };
+
+export type RingMark = keyof typeof MARKS | 'empty';
 
 interface SmallRingProps {
-  progress: Progress | null;
+  fill: number;
   /** An empty day has a dotted track. */
-  mark?: keyof typeof MARKS | 'empty';
+  mark?: RingMark;
 }
 
-export function SmallRing({ progress, mark }: SmallRingProps): ReactElement {
+export function SmallRing({ fill, mark }: SmallRingProps): ReactElement {
   const [track, muted] = [useTone('track'), useTone('muted')];
-  const gauge = useGauge(SMALL, progress?.isOver);
+  const gauge = useGauge(SMALL, mark === 'over');
   return (
-    <Svg aria-hidden {...SMALL.size}>
+    <Svg aria-hidden width={SMALL.size.width} height={SMALL.size.width}>
       {mark === 'empty' ? (
         <Path {...SMALL.path} stroke={muted} strokeWidth={1.5} strokeDasharray={[0.1, 4.6]} />
       ) : (
-        <Path {...SMALL.path} stroke={track} />
+        fill < 1 && <Path {...SMALL.path} stroke={track} />
       )}
-      {progress && <Path {...gauge} {...filling(SMALL.length, progress.fill)} />}
+      {fill > 0 && <Path {...gauge} strokeDashoffset={SMALL.length * (1 - fill)} />}
       {mark && mark !== 'empty' && (
         <Path
           {...SMALL.path}
           d={MARKS[mark]}
           stroke={mark === 'dash' ? muted : gauge.stroke}
-          strokeWidth={mark === 'dot' ? 4 : 2}
+          strokeWidth={mark === 'dot' ? 5 : 2}
         />
       )}
     </Svg>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,7 +10,7 @@ import { attempt } from '@/actions/attempt';
 import { deleteEntry } from '@/actions/delete.actions';
 import { FoodRow } from '@/components/FoodRow';
 import { Icon } from '@/components/Icon';
-import { SHIFT, useSlideIn } from '@/hooks/useSlideIn';
+import { useSlideIn, type SHIFT } from '@/hooks/useSlideIn';
 import { useSettings } from '@/stores/settings.store';
 import type { Entry } from '@/types/journal.types';
 
@@ -24,23 +24,28 @@ interface SwipeRowProps {
   time?: string;
   showsTime: boolean;
   isFirst: boolean;
+  layout?: typeof SHIFT;
 }
 
-export function SwipeRow({ entry, time, showsTime, isFirst }: SwipeRowProps): ReactElement {
+export function SwipeRow({ entry, time, showsTime, isFirst, layout }: SwipeRowProps): ReactElement {
   const navigation = useNavigation();
   const columns = useSettings((settings) => settings.visibleColumns);
-  const entering = useSlideIn(entry.id);
+  const { id } = entry;
+  const entering = useSlideIn(id);
   const offset = useSharedValue(0);
-  // True until the row is back at rest: with a mouse, letting go also counts as a press.
-  const [isSwiping, setIsSwiping] = useState(false);
+  // Set until the row is back at rest: with a mouse, letting go also counts as a press.
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const isSwiping = swipedId === id;
+  // Another day's entry may take this row over in the middle of a swipe.
+  useEffect(() => offset.set(0), [id, offset]);
 
   const slideBack = (): void =>
-    offset.set(withTiming(0, { duration: 150 }, () => scheduleOnRN(setIsSwiping, false)));
+    offset.set(withTiming(0, { duration: 150 }, () => scheduleOnRN(setSwipedId, null)));
   const remove = async (): Promise<void> => {
-    if (!(await attempt('delete', () => deleteEntry(entry.id)))) slideBack();
+    if (!(await attempt('delete', () => deleteEntry(id)))) slideBack();
   };
   const release = (isFarEnough: boolean): void => {
-    if (!isFarEnough) return slideBack();
+    if (!isFarEnough || (swipedId ?? id) !== id) return slideBack();
     offset.set(withTiming(OFF_SCREEN, { duration: 150 }));
     void remove();
   };
@@ -48,7 +53,7 @@ export function SwipeRow({ entry, time, showsTime, isFirst }: SwipeRowProps): Re
   const swipe = Gesture.Pan()
     .activeOffsetX(-START_AT)
     .failOffsetY([-START_AT, START_AT])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => scheduleOnRN(setSwipedId, id))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
     .onEnd(({ translationX }, isReleased) =>
       scheduleOnRN(release, isReleased && translationX < -DELETE_AT),
@@ -56,7 +61,7 @@ export function SwipeRow({ entry, time, showsTime, isFirst }: SwipeRowProps): Re
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <Animated.View layout={SHIFT} entering={entering}>
+    <Animated.View layout={layout} entering={entering}>
       {isSwiping && (
         <View aria-hidden className="absolute inset-0 items-end justify-center bg-danger pr-6">
           <Icon of={Trash} tone="background" />

@@ -8,13 +8,13 @@ import { Tap } from '@/components/Tap';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTargets } from '@/queries/targets.queries';
 import { caloriesLabel } from '@/lib/food';
-import { progressOf, totalOf } from '@/lib/stats';
+import { progressOf, totalOf, type Progress } from '@/lib/stats';
 import { targetOn } from '@/lib/targets';
 import { daysIn } from '@/lib/time/days';
 import { dateLabel, weekdayName } from '@/lib/time/labels';
 import type { Calendar, DayKey } from '@/types/time.types';
 
-import { SmallRing } from './RingArc';
+import { SmallRing, type RingMark } from './RingArc';
 import type { DayView } from '../hooks/useDayView';
 
 interface StripDayProps {
@@ -22,6 +22,7 @@ interface StripDayProps {
   calendar: Calendar;
   /** Undefined for a day with no entries. */
   kcal: number | null | undefined;
+  isPartial: boolean;
   target: number | null;
   isShown: boolean;
 }
@@ -31,17 +32,27 @@ function spokenTotal(kcal: StripDayProps['kcal'], target: number | null): string
   return kcal === null || target === null ? caloriesLabel(kcal) : `${kcal} of ${target} kcal`;
 }
 
-function StripDay({ day, calendar, kcal, target, isShown }: StripDayProps): ReactElement {
+function markOf(
+  { kcal, isPartial }: StripDayProps,
+  progress: Progress | null,
+): RingMark | undefined {
+  if (kcal === undefined) return 'empty';
+  if (progress?.isOver) return 'over';
+  if (kcal === null || isPartial) return 'dash';
+  return progress ? undefined : 'dot';
+}
+
+function StripDay(props: StripDayProps): ReactElement {
+  const { day, calendar, kcal, target, isShown } = props;
   const isLargeText = useIsLargeText();
   const progress = typeof kcal === 'number' && target !== null ? progressOf(kcal, target) : null;
-  const mark = progress ? (progress.isOver ? 'over' : undefined) : kcal === null ? 'dash' : 'dot';
   return (
     <Tap
       aria-label={`Show ${dateLabel(day, calendar)}, ${spokenTotal(kcal, target)}`}
       aria-current={isShown ? 'date' : undefined}
       accessibilityState={{ selected: isShown }}
       onPress={() => visitDay(day)}
-      className={`flex-1 items-center gap-0.5 rounded-2xl py-1.5 ${isShown ? 'bg-surface-secondary' : ''}`}
+      className={`flex-1 items-center gap-0.5 rounded-2xl pt-1.5 pb-0.75 ${isShown ? 'bg-surface-secondary' : ''}`}
     >
       <AppText
         kind="caption"
@@ -50,7 +61,14 @@ function StripDay({ day, calendar, kcal, target, isShown }: StripDayProps): Reac
       >
         {weekdayName(day).slice(0, isLargeText ? 1 : 3)}
       </AppText>
-      <SmallRing progress={progress} mark={kcal === undefined ? 'empty' : mark} />
+      <AppText
+        kind="caption"
+        maxFontSizeMultiplier={isLargeText ? 2 : 1}
+        className={`font-medium text-foreground tabular-nums ${isLargeText ? '' : 'absolute bottom-3 leading-[16px]'}`}
+      >
+        {Number(day.slice(8))}
+      </AppText>
+      <SmallRing fill={progress?.fill ?? 0} mark={markOf(props, progress)} />
     </Tap>
   );
 }
@@ -75,13 +93,14 @@ export function WeekStrip({ view, isLoaded }: WeekStripProps): ReactElement {
       <View collapsable={false} className="min-h-16 flex-row px-1.5 pb-2">
         {isLoaded &&
           daysIn(range).map((day, place) => {
-            const entries = days[day];
+            const total = days[day] && totalOf(days[day]);
             return (
               <StripDay
                 key={place}
                 day={day}
                 calendar={calendar}
-                kcal={entries && totalOf(entries).kcal}
+                kcal={total?.kcal}
+                isPartial={Boolean(total?.withoutCalories)}
                 target={targetOn(day, calendar.today, targets)}
                 isShown={day === view.day}
               />

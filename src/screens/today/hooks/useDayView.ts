@@ -10,6 +10,8 @@ import type { DayKey } from '@/types/time.types';
 /** Everything on the screen is drawn from this, so title, ring and rows always agree. */
 export interface DayView extends Week {
   day: DayKey;
+  /** A flight changes this too. Figures count and rows glide within a day, never between two. */
+  dayId: string;
   isPast: boolean;
 }
 
@@ -36,7 +38,12 @@ export function useDayView(): DayQuery {
   if (day !== drawn) setDrawn(day);
 
   return {
-    view: { ...week, day, isPast: day < week.calendar.today },
+    view: {
+      ...week,
+      day,
+      dayId: `${day} ${week.calendar.zone}`,
+      isPast: day < week.calendar.today,
+    },
     isLoaded: week === data,
     isError,
     refetch,
