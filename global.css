@@ -6,9 +6,13 @@
 @import './node_modules/heroui-native/lib/module/styles/base.css';
 @import './node_modules/heroui-native/lib/module/styles/utilities.css';
 @import './node_modules/heroui-native/lib/module/styles/theme.css';
+@import './node_modules/heroui-native/lib/module/styles/components/button.css';
+@import './node_modules/heroui-native/lib/module/styles/components/chip.css';
 @import './node_modules/heroui-native/lib/module/styles/components/dialog.css';
+@import './node_modules/heroui-native/lib/module/styles/components/input.css';
 @import './node_modules/heroui-native/lib/module/styles/components/surface.css';
-@source './node_modules/heroui-native/lib/module/components/{dialog,surface}';
+@import './node_modules/heroui-native/lib/module/styles/components/switch.css';
+@source './node_modules/heroui-native/lib/module/components/{button,dialog,input}';
 
 @theme {
   --font-normal: 'Inter_400Regular';

@@ -1,19 +1,19 @@
+import { Chip as HeroChip } from 'heroui-native/chip';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Tap, type TapProps } from './Tap';
+import { useControl, type TapProps } from './Tap';
 
 const LOOKS = {
-  filled: 'border-default bg-default',
-  outlined: 'border-outline',
-  chosen: 'border-accent bg-accent-soft',
-};
+  filled: { variant: 'secondary', border: 'border-default' },
+  outlined: { variant: 'tertiary', border: 'border-outline' },
+  chosen: { variant: 'soft', border: 'border-accent' },
+} as const;
 
-export interface ChipProps extends TapProps {
+export interface ChipProps extends Omit<TapProps, 'children'> {
   title: string;
   caption?: string;
   icon?: LucideIcon;
@@ -28,18 +28,16 @@ export function Chip({
   icon,
   isIconFilled,
   look = 'outlined',
-  className,
+  className = '',
   ...props
 }: ChipProps): ReactElement {
+  const { variant, border } = LOOKS[look];
+  const control = useControl({
+    ...props,
+    className: `max-w-68 gap-1.5 self-auto rounded-3xl border py-0 ${border} ${className}`,
+  });
   return (
-    <Tap
-      className={twMerge(
-        'max-w-68 flex-row items-center justify-center gap-1.5 rounded-3xl border px-3',
-        LOOKS[look],
-        className,
-      )}
-      {...props}
-    >
+    <HeroChip variant={variant} {...control}>
       {icon && <Icon of={icon} tone="accent" size={15} isFilled={isIconFilled} />}
       <View className="shrink">
         <AppText kind="label" numberOfLines={1} className="leading-tight">
@@ -51,7 +49,7 @@ export function Chip({
           </AppText>
         ) : null}
       </View>
-    </Tap>
+    </HeroChip>
   );
 }
 

@@ -1,11 +1,11 @@
+import { Input } from 'heroui-native/input';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
-import { useTone } from './Icon';
 import { ErrorText } from './LiveText';
 
 interface LabelledProps {
@@ -52,19 +52,19 @@ export function BareField({
   className,
   ...props
 }: FieldProps): ReactElement {
-  const [muted, accent] = [useTone('muted'), useTone('accent')];
   return (
-    <TextInput
+    <Input
+      // The primary one is raised on Android, and would hide an icon that is laid over it.
+      variant="secondary"
+      isInvalid={error !== undefined}
       aria-label={label}
       aria-invalid={error !== undefined}
       accessibilityHint={error ?? hint}
       autoComplete="off"
-      placeholderTextColor={muted}
-      cursorColor={accent}
       className={twMerge(
-        'min-h-12 w-full rounded-3xl border px-4 font-normal text-(length:--text-base) text-foreground',
-        isOnCard ? 'border-default bg-default' : 'border-separator bg-field',
-        error === undefined ? 'focus:border-accent' : 'border-danger',
+        'w-full rounded-3xl border px-4 text-(length:--text-base)',
+        isOnCard ? 'bg-default' : 'bg-field',
+        error === undefined ? 'border-separator android:border-separator' : 'border-danger',
         className,
       )}
       {...props}

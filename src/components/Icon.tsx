@@ -11,6 +11,7 @@ export type Tone =
   | 'danger'
   | 'warning'
   | 'gauge'
+  | 'switch-off'
   | 'track';
 
 const colors = new Map<string, string>();

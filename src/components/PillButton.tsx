@@ -1,50 +1,43 @@
+import { Button } from 'heroui-native/button';
 import type { ReactElement } from 'react';
-import { twMerge } from 'tailwind-merge';
 
-import { AppText } from './AppText';
-import { Tap } from './Tap';
-
-/** heroui's button variants, on the app's own control so that the tap guard covers them. */
-const VARIANTS = {
-  primary: { box: 'bg-accent', text: 'text-accent-foreground' },
-  secondary: { box: 'bg-default', text: 'text-accent-soft-foreground' },
-  tertiary: { box: 'bg-default', text: 'text-foreground' },
-  danger: { box: 'bg-danger', text: 'text-danger-foreground' },
-  'danger-soft': { box: 'bg-danger-soft', text: 'text-danger-soft-foreground' },
-};
+import { useControl } from './Tap';
 
 export interface PillButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANTS;
+  variant?: 'primary' | 'secondary' | 'tertiary' | 'danger' | 'danger-soft';
   isDisabled?: boolean;
+  isOnce?: boolean;
   className?: string;
   labelClassName?: string;
 }
 
+/** It grows with its text, where heroui's own height is fixed. */
 export function PillButton({
   label,
   onPress,
-  variant = 'primary',
-  isDisabled,
-  className,
-  labelClassName,
+  isOnce,
+  className = '',
+  labelClassName = '',
+  ...props
 }: PillButtonProps): ReactElement {
-  const { box, text } = VARIANTS[variant];
+  const control = useControl({
+    isOnce,
+    className: `h-auto min-h-12 max-w-full px-5 py-1 ${className}`,
+    onPress: () => onPress(),
+  });
   return (
-    <Tap
+    <Button
       aria-label={label.replace('\n', ' ')}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      className={twMerge(
-        'min-h-12 max-w-full justify-center rounded-3xl px-5 py-1',
-        box,
-        className,
-      )}
+      feedbackVariant="none"
+      isAnimatedStyleActive={false}
+      {...props}
+      {...control}
     >
-      <AppText kind="strong" className={twMerge('text-center font-semibold', text, labelClassName)}>
+      <Button.Label className={`shrink text-center font-semibold ${labelClassName}`}>
         {label}
-      </AppText>
-    </Tap>
+      </Button.Label>
+    </Button>
   );
 }

@@ -1,9 +1,9 @@
+import { Chip } from 'heroui-native/chip';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { AppText } from './AppText';
-import { Tap } from './Tap';
+import { useControl } from './Tap';
 
 export interface Option<Value> {
   value: Value;
@@ -20,6 +20,27 @@ interface SegmentedProps<Value> {
   className?: string;
 }
 
+interface SegmentProps extends Omit<Option<unknown>, 'value'> {
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+function Segment({ label, name = label, isChosen, onPress }: SegmentProps): ReactElement {
+  const control = useControl({ role: 'radio', className: 'grow rounded-3xl px-1', onPress });
+  return (
+    <Chip
+      variant={isChosen ? 'primary' : 'tertiary'}
+      color={isChosen ? 'accent' : 'default'}
+      aria-label={name}
+      aria-checked={isChosen}
+      {...control}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+/** Chips on a track. heroui's Tabs can't wrap onto a second line, as large text needs. */
 export function Segmented<Value>({
   label,
   options,
@@ -33,26 +54,14 @@ export function Segmented<Value>({
       aria-label={label}
       className={twMerge('flex-row flex-wrap rounded-3xl bg-default', className)}
     >
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <Tap
-            key={option.label}
-            role="radio"
-            aria-checked={isChosen}
-            aria-label={option.name ?? option.label}
-            onPress={() => onChange(option.value)}
-            className={twMerge(
-              'grow items-center justify-center rounded-3xl px-1',
-              isChosen && 'bg-accent',
-            )}
-          >
-            <AppText kind="label" className={isChosen ? 'text-accent-foreground' : undefined}>
-              {option.label}
-            </AppText>
-          </Tap>
-        );
-      })}
+      {options.map(({ value: own, ...words }) => (
+        <Segment
+          key={words.label}
+          {...words}
+          isChosen={own === value}
+          onPress={() => onChange(own)}
+        />
+      ))}
     </View>
   );
 }

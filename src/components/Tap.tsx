@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { useTapGuard } from '@/hooks/useTapGuard';
@@ -12,21 +12,27 @@ export interface TapProps extends PressableProps {
   isOnce?: boolean;
 }
 
-/** The base of every control: a role, a thumb-sized target, a pressed look and the tap guard. */
-export function Tap({ className, isOnce, onPress, ...props }: TapProps): ReactElement {
+/** What every control has: a role, a thumb-sized target, a pressed look and the tap guard. */
+export function useControl<Props extends TapProps>({
+  isOnce,
+  ...props
+}: Props): Omit<Props, 'isOnce'> {
   const counts = useTapGuard(isOnce);
-  return (
-    <Pressable
-      role="button"
-      className={twMerge(
-        'min-h-11 min-w-11 active:opacity-60',
-        props.disabled && 'opacity-40',
-        className,
-      )}
-      onPress={(event) => counts(event) && onPress?.(event)}
-      {...props}
-    />
-  );
+  return {
+    role: 'button',
+    ...props,
+    className: twMerge(
+      'min-h-11 min-w-11 active:opacity-60',
+      props.disabled && 'opacity-40',
+      props.className,
+    ),
+    onPress: (event: GestureResponderEvent) => counts(event) && props.onPress?.(event),
+  };
+}
+
+/** A control with no look of its own, for rows, icons and bare text. */
+export function Tap(props: TapProps): ReactElement {
+  return <Pressable {...useControl(props)} />;
 }
 
 interface IconTapProps extends TapProps {

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Switch } from 'heroui-native/switch';
+import type { ReactElement, ReactNode } from 'react';
 
+import { useTone } from './Icon';
 import { Tap } from './Tap';
 
 export interface ToggleProps {
@@ -9,10 +9,13 @@ export interface ToggleProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
+  /** Stands before the switch, and takes a tap for it. */
+  children?: ReactNode;
 }
 
-/** Drawn like heroui's switch, which is only 24 high and sets an ARIA attribute that is invalid. */
-export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): ReactElement {
+/** heroui's switch only draws here: it is 24 high, and has an ARIA attribute that its role forbids. */
+export function Toggle({ label, isOn, onChange, isDisabled, children }: ToggleProps): ReactElement {
+  const tracks: [off: string, on: string] = [useTone('switch-off'), useTone('accent')];
   return (
     <Tap
       role="switch"
@@ -20,19 +23,17 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      className="justify-center"
+      className="flex-row items-center gap-2"
     >
-      <View className={`w-12 rounded-full p-0.5 ${isOn ? 'bg-accent' : 'bg-switch-off'}`}>
-        <Animated.View
-          style={{
-            transform: [{ translateX: isOn ? 16 : 0 }],
-            transitionProperty: 'transform',
-            transitionDuration: 150,
-          }}
-        >
-          <View className="h-5 w-7 rounded-full bg-white" />
-        </Animated.View>
-      </View>
+      {children}
+      <Switch
+        isSelected={isOn}
+        animation={{ backgroundColor: { value: tracks } }}
+        aria-hidden
+        role="none"
+        tabIndex={-1}
+        pointerEvents="none"
+      />
     </Tap>
   );
 }
