@@ -24,6 +24,7 @@ import { queryClient } from '@/queries/client';
 import { FailureScreen } from '@/screens/failure/Failure.screen';
 import { holdSplash, releaseSplash } from '@/services/appearance.service';
 import { reportError } from '@/services/log.service';
+import { noteTouch } from '@/stores/idle.store';
 import { isFailure, useStartup } from '@/stores/startup.store';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
@@ -68,10 +69,16 @@ function Journal(): ReactElement | null {
   );
 }
 
+/** Sees every touch on its way to a control, and claims none. */
+function watchTouch(): boolean {
+  noteTouch();
+  return false;
+}
+
 export function App(): ReactElement {
   const { theme } = useUniwind();
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onStartShouldSetResponderCapture={watchTouch}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <HeroUINativeProviderRaw config={HEROUI}>

@@ -1,6 +1,6 @@
-import { MINUTE } from '@/lib/time/zone';
 import { onForeground, watchClock } from '@/services/clock.service';
 import { refreshClock, useClock } from '@/stores/clock.store';
+import { checkIdle, noteTouch, onIdle } from '@/stores/idle.store';
 import { useJournal } from '@/stores/journal.store';
 import { usePermission } from '@/stores/permission.store';
 import { showDay } from '@/stores/shownDay.store';
@@ -9,9 +9,6 @@ import { attempt } from './attempt';
 import { commit } from './commit';
 import { refreshPermission } from './permission.actions';
 import { rescheduleReminders } from './reminder.actions';
-
-/** After this long away, the user no longer expects the past day that they left open. */
-const LONG_AWAY = 10 * MINUTE;
 
 /** Every commit first gives each entry its day in the present zone, so an empty one does just that. */
 export async function moveDaysToZone(): Promise<void> {
@@ -29,18 +26,22 @@ export function followDevice(): () => void {
     usePermission.subscribe(({ isAllowed }, before) => {
       if (isAllowed && !before.isAllowed) void rescheduleReminders();
     }),
+    onIdle(() => showDay(null)),
     watchClock(() => {
+      // True when the last move to a new zone failed.
       const isBehind = useJournal.getState().keyedZone !== useClock.getState().zone;
       refreshClock();
+      checkIdle();
       if (isBehind) void moveDaysToZone();
     }),
     onForeground((left) => {
-      const { now, today } = refreshClock();
-      if (today !== left.today || Math.abs(now - left.now) >= LONG_AWAY) showDay(null);
+      if (refreshClock().today !== left.today) showDay(null);
+      checkIdle();
       void refreshPermission();
     }),
   ];
-  // Android may have ended the activity long ago, and no return to the app is heard without one.
+  // Android can end the activity and keep the runtime. Nothing listened meanwhile, so catch up.
+  noteTouch();
   showDay(null);
   refreshClock();
   void refreshPermission();

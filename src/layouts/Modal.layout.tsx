@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -23,6 +23,7 @@ export interface ModalLayoutProps {
   /** For a form, all of which must fit above the keyboard. */
   isTight?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  onScrollLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
@@ -33,6 +34,7 @@ export function ModalLayout({
   failure,
   isTight,
   scrollRef,
+  onScrollLayout,
   children,
 }: ModalLayoutProps): ReactElement {
   const navigation = useNavigation();
@@ -64,6 +66,7 @@ export function ModalLayout({
       </View>
       <KeyboardAwareScrollView
         ref={scrollRef}
+        onLayout={onScrollLayout}
         bottomOffset={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

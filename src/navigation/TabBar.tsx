@@ -28,10 +28,11 @@ interface TabProps {
   name: keyof TabRoutes;
   icon: LucideIcon;
   isCurrent: boolean;
+  routeKey: string | undefined;
   navigation: BottomTabBarProps['navigation'];
 }
 
-function Tab({ name, icon, isCurrent, navigation }: TabProps): ReactElement {
+function Tab({ name, icon, isCurrent, routeKey, navigation }: TabProps): ReactElement {
   const isLargeText = useIsLargeText();
   // Large labels stand in two rows. Either way, the middle is left to "+".
   const place = isLargeText ? 'w-[39%]' : `flex-1 py-2 ${name === 'History' ? 'mr-16' : ''}`;
@@ -43,6 +44,8 @@ function Tab({ name, icon, isCurrent, navigation }: TabProps): ReactElement {
       aria-selected={isCurrent}
       onPress={() => {
         if (isCurrent) showDay(null);
+        // `useScrollToTop` listens for it.
+        navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
         navigation.navigate(name);
       }}
       className={`items-center justify-center gap-0.5 rounded-2xl ${place}`}
@@ -86,6 +89,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               name={name}
               icon={icon}
               isCurrent={name === current}
+              routeKey={state.routes.find((route) => route.name === name)?.key}
               navigation={navigation}
             />
           ))}

@@ -41,10 +41,9 @@ export async function tap(name, role?) {
 }
 
 export async function type(label, text) {
-  fireEvent.changeText(
-    screen.getAllByLabelText(label).find((node) => node.type === 'TextInput'),
-    text,
-  );
+  const input = screen.getAllByLabelText(label).find((node) => node.type === 'TextInput');
+  fireEvent(input, 'focus', { nativeEvent: {} });
+  fireEvent.changeText(input, text);
   await wait();
 }
 
@@ -100,7 +99,7 @@ export async function pick(name, value) {
   await tap(name);
   if (Platform.OS === 'ios') {
     await turnIosPicker(value);
-    return tap(name);
+    return iosPicker() && tap(name);
   }
   const dialog = dialogs.date ?? dialogs.time;
   dialog.shown = value;

@@ -1,8 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useCalendar } from '@/stores/clock.store';
 
 import { AppText } from '../AppText';
@@ -12,25 +13,31 @@ import type { PickerField, PickerLook, PickerRowProps } from './picker.types';
 import { pickerText } from './pickerValue';
 
 const BOXES: Record<PickerLook, string> = {
-  field: 'grow bg-field px-3 shadow-field',
+  field: 'bg-field px-3 shadow-field',
   card: 'bg-default px-3',
   bare: 'px-1',
 };
 
-export function pickerBox(look: PickerLook = 'field'): string {
-  return `min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl ${BOXES[look]}`;
+export function pickerBox({ isAccented }: PickerField, look: PickerLook = 'field'): string {
+  return twMerge(
+    'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl',
+    BOXES[look],
+    isAccented && 'bg-accent',
+  );
 }
 
 interface PickerLineProps extends PickerRowProps {
   renderField: (field: PickerField) => ReactNode;
 }
 
-export function PickerLine({ fields, before, after, renderField }: PickerLineProps): ReactElement {
+export function PickerLine(props: PickerLineProps): ReactElement {
+  const { fields, look = 'field', before, after, renderField } = props;
+  const isAfterBelow = useIsLargeText() && look === 'field';
   return (
-    <View className="flex-row flex-wrap items-center gap-2">
+    <View className={`flex-row flex-wrap items-center ${look === 'field' ? 'gap-1.5' : 'gap-2'}`}>
       {before}
       {fields.map(renderField)}
-      {after}
+      {isAfterBelow ? <View className="w-full flex-row items-center gap-1.5">{after}</View> : after}
     </View>
   );
 }
@@ -43,11 +50,18 @@ interface FaceProps {
 
 export function PickerFace({ field, look, isOpen }: FaceProps): ReactElement {
   const calendar = useCalendar();
-  const hasRoom = useWindowDimensions().width >= 375 && look !== 'card';
+  const hasIcon = useWindowDimensions().width >= 375 && look === 'bare';
   return (
     <>
-      {hasRoom && <Icon of={field.mode === 'date' ? Calendar : Clock} tone="accent" size={16} />}
-      <AppText kind="label" className={`shrink tabular-nums ${isOpen ? 'text-accent' : ''}`}>
+      {hasIcon && <Icon of={Calendar} tone="accent" size={16} />}
+      <AppText
+        kind="label"
+        className={twMerge(
+          'shrink tabular-nums',
+          isOpen && 'text-accent',
+          field.isAccented && 'text-accent-foreground',
+        )}
+      >
         {pickerText(field, calendar)}
       </AppText>
     </>
@@ -61,7 +75,7 @@ function PickerButton({ onPress, ...face }: FaceProps & { onPress: () => void })
       aria-label={face.field.label}
       aria-valuetext={pickerText(face.field, calendar)}
       aria-expanded={face.isOpen}
-      className={pickerBox(face.look)}
+      className={pickerBox(face.field, face.look)}
       onPress={onPress}
     >
       <PickerFace {...face} />

@@ -28,6 +28,12 @@ export function PickerRow(props: PickerRowProps): ReactElement {
     setOpenMode(mode === openMode ? null : mode);
   };
 
+  const onPick = (value: string): void => {
+    // In a header, the calendar would stand where the picked day is about to be shown.
+    if (props.look === 'bare') setOpenMode(null);
+    unfolded?.onPick(value);
+  };
+
   return (
     <>
       <PickerButtons {...props} isOpen={(field) => field === unfolded} onPress={toggle} />
@@ -36,7 +42,7 @@ export function PickerRow(props: PickerRowProps): ReactElement {
           <SystemPicker
             // A view that is reused keeps the limits of the other mode.
             key={unfolded.mode}
-            {...nativePickerProps(unfolded, calendar)}
+            {...nativePickerProps({ ...unfolded, onPick }, calendar)}
             display={unfolded.mode === 'date' ? 'inline' : 'spinner'}
             themeVariant={theme}
             accentColor={accent}

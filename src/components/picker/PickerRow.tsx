@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { pickableDays } from '@/lib/time/days';
 import { useCalendar } from '@/stores/clock.store';
+import { noteTouch } from '@/stores/idle.store';
 
 import type { PickerField, PickerLook, PickerRowProps } from './picker.types';
 import { pickerBox, PickerFace, PickerLine } from './PickerParts';
@@ -18,7 +19,7 @@ function BrowserField({ field, look }: { field: PickerField; look?: PickerLook }
   const days = field.mode === 'date' ? pickableDays(today, field.value) : null;
 
   return (
-    <View className={pickerBox(look)}>
+    <View className={pickerBox(field, look)}>
       <PickerFace field={field} look={look} />
       <input
         type={field.mode}
@@ -31,6 +32,7 @@ function BrowserField({ field, look }: { field: PickerField; look?: PickerLook }
         onClick={(event) => counts(event) && event.currentTarget.showPicker()}
         onKeyDown={() => setIsTyping(true)}
         onChange={({ target }) => {
+          noteTouch();
           setUnfinished(target.validity.valid ? null : target.value);
           if (target.validity.valid) field.onPick(target.value);
         }}

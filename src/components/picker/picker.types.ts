@@ -8,11 +8,13 @@ export interface PickerField {
   value: string;
   /** What the button shows, if not the value's usual label. */
   text?: string;
+  /** Fills the button with the accent colour, for a value that the user should notice. */
+  isAccented?: boolean;
   /** In a browser, a typed date may be out of range. */
   onPick: (value: string) => void;
 }
 
-/** A form's field, a button on a card, or bare text in a header. */
+/** A form's pill, a button on a card, or bare text in a header. */
 export type PickerLook = 'field' | 'card' | 'bare';
 
 /** A line of picker buttons, with other content before and after them. */
@@ -20,5 +22,6 @@ export interface PickerRowProps {
   fields: PickerField[];
   look?: PickerLook;
   before?: ReactNode;
+  /** In a form it may fill the rest of the line, and it goes below when text is large. */
   after?: ReactNode;
 }

@@ -1,6 +1,7 @@
 import { pickableDays, shiftDay, STEADY_DAY } from '@/lib/time/days';
 import { shortDayLabel, timeLabel } from '@/lib/time/labels';
 import { instantsAt, wallAt } from '@/lib/time/zone';
+import { noteTouch } from '@/stores/idle.store';
 import type { Calendar } from '@/types/time.types';
 
 import type { PickerField } from './picker.types';
@@ -29,8 +30,11 @@ export function nativePickerProps(field: PickerField, calendar: Calendar): Nativ
   const shared = {
     mode,
     timeZoneName: zone,
-    onValueChange: (_event: unknown, picked: Date): void =>
-      onPick(wallAt(picked.getTime(), zone)[mode === 'date' ? 'day' : 'time']),
+    onValueChange(_event: unknown, picked: Date): void {
+      // The app sees no touch on the system's own views.
+      noteTouch();
+      onPick(wallAt(picked.getTime(), zone)[mode === 'date' ? 'day' : 'time']);
+    },
   };
   if (mode === 'time') return { ...shared, value: at(STEADY_DAY, value) };
   const { from, to } = pickableDays(calendar.today, value);
