@@ -8,12 +8,14 @@ import { attempt, tryTo } from './attempt';
 import { commit } from './commit';
 import { notificationQueue, obtainPermission, refreshPermission } from './permission.actions';
 
+export const reminderId = (mealType: MealType): string => `reminder-${mealType}`;
+
 /**
  * Makes the system's schedule match the reminder. Its fixed id makes this safe to repeat. iOS
  * refuses to schedule without permission, so then it waits for `rescheduleReminders`.
  */
 async function schedule({ mealType, enabled, time }: Reminder): Promise<string | null> {
-  const id = `reminder-${mealType}`;
+  const id = reminderId(mealType);
   if (enabled && usePermission.getState().isAllowed && notifier.canSchedule) {
     const message = { title: `${MEALS[mealType].name} time`, body: 'Your journal is a tap away.' };
     return notifier.scheduleDaily(id, time, message);
@@ -46,7 +48,7 @@ export async function changeReminder(
 export async function rescheduleReminders(): Promise<void> {
   const setAll = async (): Promise<void> => {
     const isAllowed = await refreshPermission();
-    // What is on is left with the system, to ring if permission returns while the app is closed.
+    // Without permission, one that is on stays scheduled, and rings again once permission returns.
     const settable = Object.values(await loadReminders()).filter(
       ({ enabled }) => isAllowed || !enabled,
     );

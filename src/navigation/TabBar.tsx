@@ -16,6 +16,7 @@ import { showDay } from '@/stores/shownDay.store';
 import type { TabRoutes } from '@/types/routes.types';
 
 import { AddButton } from './AddButton';
+import { useReminderTaps } from './useReminderTaps';
 
 const TABS: [keyof TabRoutes, LucideIcon][] = [
   ['Today', Utensils],
@@ -71,6 +72,7 @@ function Tab({ name, icon, isCurrent, routeKey, navigation }: TabProps): ReactEl
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const [height, setHeight] = useState(0);
+  useReminderTaps();
   const current = state.routes[state.index]?.name;
   return (
     <>

@@ -24,7 +24,7 @@ export function useReminders(): Reminders {
   return useQuery(remindersQuery).data ?? USUAL;
 }
 
-/** As the screens show them, for an action that can't wait for a read. */
+/** For an action that can't wait for a read. The tab bar holds the query, which keeps it fresh. */
 export function currentReminders(): Reminders {
   return queryClient.getQueryData(remindersQuery.queryKey) ?? USUAL;
 }

@@ -1,5 +1,5 @@
 // Follows expo-notifications 57: src/scheduleNotificationAsync.ts, SchedulerModule.swift
-// and the Android delegate.
+// and the Android delegate, and for taps EmitterModule.swift and NotificationsEmitter.kt.
 import { Platform } from 'react-native';
 
 export const system = {};
@@ -15,7 +15,17 @@ export function resetNotifications() {
     channels: new Set(),
     scheduled: new Map(),
     shown: [],
+    lastResponse: null,
+    responseListeners: new Set(),
   });
+}
+
+/** The module keeps a tap until it is cleared, and tells only those who are already listening. */
+export function tapNotification(identifier, cameAt = Date.now()) {
+  const date = Platform.OS === 'ios' ? cameAt / 1000 : cameAt;
+  const response = { notification: { date, request: { identifier } } };
+  system.lastResponse = response;
+  system.responseListeners.forEach((listener) => listener(response));
 }
 
 const needsChannel = (channelId) => Platform.OS === 'android' && !system.channels.has(channelId);
@@ -50,6 +60,12 @@ export const notifications = {
     const { shouldShowBanner, shouldPlaySound } = (await handler?.handleNotification()) ?? {};
     if (system.isGranted && shouldShowBanner && shouldPlaySound) system.shown.push(content);
     return identifier;
+  },
+  getLastNotificationResponse: () => system.lastResponse,
+  clearLastNotificationResponse: () => void (system.lastResponse = null),
+  addNotificationResponseReceivedListener(listener) {
+    system.responseListeners.add(listener);
+    return { remove: () => system.responseListeners.delete(listener) };
   },
   cancelScheduledNotificationAsync: async (id) => void system.scheduled.delete(id),
   cancelAllScheduledNotificationsAsync: async () => system.scheduled.clear(),

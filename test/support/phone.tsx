@@ -14,9 +14,10 @@ export async function wait(ms = 0) {
 }
 
 /** Starts the whole app. With no arguments after an earlier launch, that is a restart. */
-export async function launch(setup?) {
+export async function launch({ beforeStart, ...setup } = {}) {
   await cleanupAsync();
   await prepare(setup);
+  beforeStart?.();
   render(<App />);
   await wait();
 }

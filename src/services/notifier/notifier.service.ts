@@ -1,14 +1,18 @@
 import {
+  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
   dismissAllNotificationsAsync,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
+  type NotificationResponse,
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
@@ -70,6 +74,19 @@ export const notifier: Notifier = {
       content: message,
       trigger: { channelId: await channel('nudge') },
     });
+  },
+
+  onTap(listener) {
+    const report = ({ notification: { request, date } }: NotificationResponse): void => {
+      // Or it would be found again when Android recreates the activity.
+      clearLastNotificationResponse();
+      // iOS gives seconds, and Android milliseconds.
+      listener(request.identifier, Platform.OS === 'ios' ? date * 1000 : date);
+    };
+    const subscription = addNotificationResponseReceivedListener(report);
+    const earlier = getLastNotificationResponse();
+    if (earlier) report(earlier);
+    return () => subscription.remove();
   },
 
   async clear() {

@@ -14,5 +14,6 @@ export const notifier: Notifier = {
   async sendNow({ title, body }) {
     shown = new Notification(title, { body });
   },
+  onTap: () => () => {},
   clear: async () => shown?.close(),
 };

@@ -1,4 +1,4 @@
-import type { TimeOfDay } from '@/types/time.types';
+import type { Instant, TimeOfDay } from '@/types/time.types';
 
 export interface Message {
   title: string;
@@ -16,6 +16,11 @@ export interface Notifier {
   scheduleDaily(id: string, time: TimeOfDay, message: Message): Promise<string>;
   cancel(id: string): Promise<void>;
   sendNow(message: Message): Promise<void>;
+  /**
+   * Reports each tap on a notification once, including the one that launched the app, until the
+   * returned function is called.
+   */
+  onTap(listener: (id: string, cameAt: Instant) => void): () => void;
   /** Removes scheduled and delivered notifications alike. */
   clear(): Promise<void>;
 }
