@@ -159,6 +159,33 @@ test('a target that was refused is told when the user leaves the tab', async ({ 
   await app.tab('Today');
   await expect(app.text('Not saved. Target must be from 500 to 10000')).toBeInViewport();
   await expect(app.ring()).toHaveAccessibleName(/of 2000/);
+  await app.tab('Settings');
+  await expect(app.field('Daily target')).toHaveValue('2000');
+  await expect(app.text('Target must be from 500 to 10000')).toHaveCount(0);
+});
+
+test('"Set a daily target" leads into its field', async ({ app }) => {
+  await app.start();
+  await app.tap('Set a daily target');
+  await expect(app.field('Daily target')).toBeFocused();
+});
+
+test('meal times can be changed in a browser, which has no reminders', async ({ app }) => {
+  await app.start();
+  await app.tab('Settings');
+  await expect(app.heading('Meal times')).toBeVisible();
+  await app.type('Dinner time', '20:15');
+  await expect(app.text('20:15')).toBeVisible();
+  expect((await app.stored()).reminders).toMatchObject([{ time: '20:15', enabled: 0 }]);
+});
+
+test("a switch's thumb shows its state", async ({ app }) => {
+  await app.start();
+  await app.tab('Settings');
+  const left = async () => (await app.toggle('Lunch').locator('.switch__thumb').boundingBox()).x;
+  const whenOn = await left();
+  await app.tap(app.toggle('Lunch'));
+  await expect.poll(left).toBe(whenOn - 16);
 });
 
 test('the reason for a refused permission is in view, wherever the switch is', async ({ app }) => {

@@ -93,6 +93,17 @@ test('a setting that cannot be stored says so and stays as it was', async () => 
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
 });
 
+test("a failed log's error stays when another food's works, and goes when its own does", async () => {
+  await launch({ favorites: [favorite('Kefir', 150, 90), favorite('Plum', 60, 30)] });
+  await tap('Favorites');
+  failOnce(/INTO entries/);
+  await tap(/^Kefir,/);
+  await tap(/^Plum,/);
+  expect(screen.getByText("Couldn't save Kefir, try again")).toBeOnTheScreen();
+  await tap(/^Kefir,/);
+  expect([screen.queryByText(/^Couldn't/), stored().entries.length]).toEqual([null, 2]);
+});
+
 test('a failed zone change is told, and tried again on the next minute', async () => {
   await launch({ entries });
   failOnce(/UPDATE entries/);

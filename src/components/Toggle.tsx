@@ -6,6 +6,8 @@ import { Tap } from './Tap';
 
 export interface ToggleProps {
   label: string;
+  /** What a screen reader says after the label. */
+  hint?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
@@ -14,12 +16,20 @@ export interface ToggleProps {
 }
 
 /** heroui's switch only draws here: it is 24 high, and has an ARIA attribute that its role forbids. */
-export function Toggle({ label, isOn, onChange, isDisabled, children }: ToggleProps): ReactElement {
+export function Toggle({
+  label,
+  hint,
+  isOn,
+  onChange,
+  isDisabled,
+  children,
+}: ToggleProps): ReactElement {
   const tracks: [off: string, on: string] = [useTone('switch-off'), useTone('accent')];
   return (
     <Tap
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}

@@ -76,3 +76,10 @@ test('an entry dated after today lies within the limit', async () => {
   await tap('Date');
   expect(iosPicker().props.maximumDate).toBeGreaterThan(iosPicker().props.date);
 });
+
+test("the header's calendar folds after a pick", async () => {
+  await launch();
+  await tap('Day shown');
+  await turnIosPicker('2026-05-01');
+  expect([valueOf('Day shown'), iosPicker()]).toEqual([expect.stringMatching(/1 May/), undefined]);
+});

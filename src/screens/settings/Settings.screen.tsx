@@ -9,8 +9,12 @@ import { ColumnToggles, MealGroupToggles } from './components/ColumnGroups';
 import { DataGroup } from './components/DataGroup';
 import { NotificationGroups } from './components/NotificationGroups';
 import { SectionOrderList } from './components/SectionOrderList';
+import { GroupNote } from './components/SettingsRows';
 import { TargetGroup } from './components/TargetGroup';
 import { ThemeGroup } from './components/ThemeGroup';
+
+const CREDIT =
+  "Typical food figures come from USDA's National Nutrient Database for Standard Reference, release 28.";
 
 export function SettingsScreen({
   route,
@@ -20,8 +24,11 @@ export function SettingsScreen({
   const focusTarget = route.params?.focusTarget;
   useEffect(() => {
     if (!focusTarget) return;
-    targetRef.current?.focus();
-    navigation.setParams({ focusTarget: false });
+    // Until then the tab is not in the window, where a field can't bring up the keyboard.
+    return navigation.addListener('transitionEnd', () => {
+      targetRef.current?.focus();
+      navigation.setParams({ focusTarget: false });
+    });
   }, [focusTarget, navigation]);
 
   return (
@@ -39,6 +46,7 @@ export function SettingsScreen({
           <View className="gap-4 pt-4">
             <NotificationGroups />
             <DataGroup />
+            <GroupNote>{CREDIT}</GroupNote>
           </View>
         }
       />

@@ -1,4 +1,3 @@
-import { Surface } from 'heroui-native/surface';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { switchNudge } from '@/actions/nudge.actions';
 import { NOTIFICATIONS_OFF, OPEN_SETTINGS } from '@/actions/permission.actions';
 import { changeReminder } from '@/actions/reminder.actions';
 import { changeSettings } from '@/actions/settings.actions';
+import { Card } from '@/components/Card';
 import { LiveText } from '@/components/LiveText';
 import { MEAL_ICONS } from '@/components/mealIcons';
 import { PickerRow } from '@/components/picker/PickerRow';
@@ -48,12 +48,12 @@ function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
 
 function PermissionNotice(): ReactElement {
   return (
-    <Surface variant="secondary" className="gap-3">
+    <Card variant="secondary" className="gap-3">
       <LiveText kind="label" className="text-warning">
         {NOTIFICATIONS_OFF}
       </LiveText>
       {OPEN_SETTINGS && <PillButton label={OPEN_SETTINGS.label} onPress={OPEN_SETTINGS.run} />}
-    </Surface>
+    </Card>
   );
 }
 
@@ -62,16 +62,16 @@ export function NotificationGroups(): ReactElement {
   const { isAllowed } = usePermission();
   const { goalNudgeEnabled, goalNudgePercent, dailyTarget } = useSettings();
   const isWanted = goalNudgeEnabled || MEAL_TYPES.some((meal) => reminders[meal].enabled);
-  const when = notifier.canSchedule
-    ? 'Reminders come around these times.'
+  const aboutReminders = notifier.canSchedule
+    ? 'Switch one on for a reminder around then.'
     : 'Reminders need the phone app.';
 
   return (
     <>
       {isWanted && !isAllowed && <PermissionNotice />}
       <Group
-        title="Reminders"
-        note={`${when} The form's time chips and Repeat use these times too.`}
+        title="Meal times"
+        note={`The form's time chips and Repeat use these times. ${aboutReminders}`}
       >
         {MEAL_TYPES.map((meal) => (
           <ReminderRow key={meal} reminder={reminders[meal]} />

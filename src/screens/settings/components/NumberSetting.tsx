@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/Field';
@@ -35,15 +35,14 @@ export function NumberSetting<Value extends number | null>({
       if (isStored) setDraft((latest) => (latest === draft ? null : latest));
     });
   };
-  // On a phone, a field can keep its focus while the user leaves the tab.
-  useEffect(() =>
-    navigation.addListener('blur', () => {
-      save();
-      const parsed = draft && parse(draft.text);
-      if (parsed?.ok !== false) return;
-      showNotice({ topic: field.label, message: `Not saved. ${parsed.message}`, isError: true });
-    }),
-  );
+  const leave = useEffectEvent((): void => {
+    const parsed = draft && parse(draft.text);
+    // On a phone, a field can keep its focus while the user leaves the tab.
+    if (!parsed || parsed.ok) return save();
+    setDraft(null);
+    showNotice({ topic: field.label, message: `Not saved. ${parsed.message}`, isError: true });
+  });
+  useEffect(() => navigation.addListener('blur', () => leave()), [navigation]);
 
   const saveAndClose = (): void => {
     save();

@@ -4,6 +4,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Toggle, type ToggleProps } from '@/components/Toggle';
@@ -12,6 +13,14 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 export function GroupCaption({ children }: { children: string }): ReactElement {
   return (
     <AppText kind="note" role="heading" aria-level={2} className="px-2 pb-1.5 font-medium">
+      {children}
+    </AppText>
+  );
+}
+
+export function GroupNote({ children }: { children: string }): ReactElement {
+  return (
+    <AppText kind="caption" className="px-2 pt-1.5">
       {children}
     </AppText>
   );
@@ -29,18 +38,14 @@ export function Group({
   return (
     <View>
       <GroupCaption>{title}</GroupCaption>
-      <View className="rounded-3xl bg-surface">
+      <Card className="p-0">
         {Children.toArray(children).map((row, index) => (
           <View key={index} className={`px-4 py-1 ${index > 0 ? 'border-t border-separator' : ''}`}>
             {row}
           </View>
         ))}
-      </View>
-      {note ? (
-        <AppText kind="caption" className="px-2 pt-1.5">
-          {note}
-        </AppText>
-      ) : null}
+      </Card>
+      {note ? <GroupNote>{note}</GroupNote> : null}
     </View>
   );
 }
@@ -75,10 +80,9 @@ export function ToggleRow({
   ...title
 }: RowTitleProps & Pick<ToggleProps, 'isOn' | 'onChange'>): ReactElement {
   return (
-    <View className="flex-row items-center gap-2">
+    <Toggle label={title.title} hint={title.description} isOn={isOn} onChange={onChange}>
       <RowTitle {...title} />
-      <Toggle label={title.title} isOn={isOn} onChange={onChange} />
-    </View>
+    </Toggle>
   );
 }
 
