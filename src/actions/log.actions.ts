@@ -37,10 +37,12 @@ async function logWithUndo(
   placing: Placing,
   kind: 'log' | 'again' = 'log',
 ): Promise<void> {
-  await attempt('save', async () => {
+  const name = nameOf(foods, placing);
+  const log = async (): Promise<void> => {
     const { takeBack } = await storeEntries(foods.map((food) => ({ food, ...placing })));
-    offerUndo(kind, `Logged ${nameOf(foods, placing)} to ${placeOf(placing)}`, takeBack);
-  });
+    offerUndo(kind, `Logged ${name} to ${placeOf(placing)}`, takeBack);
+  };
+  await attempt('save', log, name);
 }
 
 export function logFavorite(favorite: Favorite): Promise<void> {

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { mealToFill } from '@/lib/dayMeals';
 import { mealAt, shownMeals } from '@/lib/meals';
-import { chooseWall, mealInstant } from '@/lib/time/choice';
+import { mealStart } from '@/lib/mealStart';
+import { chooseWall } from '@/lib/time/choice';
 import { dayOnShow } from '@/lib/time/days';
-import { floorToMinute, wallAt } from '@/lib/time/zone';
+import { wallAt } from '@/lib/time/zone';
 import { currentReminders } from '@/queries/reminders.queries';
 import { shownDays } from '@/queries/week.queries';
 import { refreshClock } from '@/stores/clock.store';
@@ -21,11 +22,9 @@ function startFor(asked?: MealType): FormStart {
   const { time } = wallAt(clock.now, clock.zone);
   const shown = shownMeals(useSettings.getState().visibleColumns);
   const type = asked ?? mealToFill({ day, days: shownDays(), shown, present: mealAt(time) });
-  if (!type) return { instant: chooseWall({ day, time }, clock).instant };
-
-  const instant = mealInstant(currentReminders()[type], day, clock);
-  const isNow = instant === floorToMinute(clock.now);
-  return { meal: { type, isOwn: false }, instant: isNow ? undefined : instant };
+  return type
+    ? mealStart(currentReminders()[type], day, clock)
+    : { instant: chooseWall({ day, time }, clock).instant };
 }
 
 /** Opens the form on the day that Today shows, and for one of its meals if that is given. */

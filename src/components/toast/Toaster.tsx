@@ -54,7 +54,6 @@ export function Toaster({ above }: { above: number }): ReactElement {
     return Math.abs(lastTap.getState().y - centre) < PLACE_HEIGHT / 2 + FINGER;
   });
 
-  const [places, setPlaces] = useState<StackProps['places']>([]);
   useEffect(() => {
     let slots: Slots = [];
     const place = (): void => {
@@ -64,14 +63,11 @@ export function Toaster({ above }: { above: number }): ReactElement {
         [...toasts.keys()],
         (key, at) => toasts.get(key)?.followsLog === true && isUnderFinger(at),
       );
-      const next = slots.map((key) => toasts.get(key ?? ''));
-      setPlaces(next);
+      ToastMessage.show({ props: { places: slots.map((key) => toasts.get(key ?? '')) } });
     };
     place();
     return watchToasts(place);
   }, []);
-
-  useEffect(() => ToastMessage.show({ props: { places } }), [places]);
 
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0" style={{ bottom }}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { MONTH_DAYS, monthOf } from '@/lib/month';
 import { totalLabel } from '@/lib/stats';
 import { useTargets } from '@/queries/targets.queries';
@@ -26,12 +27,7 @@ export function MonthCard({ totals }: { totals: DayTotal[] }): ReactElement {
   const today = useClock((clock) => clock.today);
   const { days, average, sentence } = monthOf(totals, today, targets);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={sentence}
-      className="mt-2 gap-2 rounded-3xl bg-surface p-4"
-    >
+    <Card accessible role="img" aria-label={sentence} className="mt-2 gap-2">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <View className="max-w-full">
           <AppText kind="heading">{`Last ${MONTH_DAYS} days`}</AppText>
@@ -51,6 +47,6 @@ export function MonthCard({ totals }: { totals: DayTotal[] }): ReactElement {
         <Key swatch="h-2.5 w-1.5 rounded-t-full border border-gauge">Calories missing</Key>
         <Key swatch="size-0.75 rounded-full bg-muted">No entries</Key>
       </View>
-    </View>
+    </Card>
   );
 }

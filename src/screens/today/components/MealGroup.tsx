@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { Card } from '@/components/Card';
 import { SHIFT } from '@/hooks/useSlideIn';
 import type { DayMeal } from '@/lib/dayMeals';
 import { eatenTimeLabel } from '@/lib/time/labels';
@@ -31,9 +31,7 @@ export const MealGroup = memo(function MealGroup(props: MealGroupProps): ReactEl
         <Offers offers={offers} mealType={mealType} day={day} calendar={calendar} />
       )}
       {entries.length > 0 && (
-        <View
-          className={`overflow-hidden rounded-3xl bg-surface ${offers.length > 0 ? 'mt-1.5' : ''}`}
-        >
+        <Card className={`p-0 ${offers.length > 0 ? 'mt-1.5' : ''}`}>
           {entries.map((entry, index) => (
             <SwipeRow
               key={firstIds?.includes(entry.id) ? firstIds.indexOf(entry.id) : entry.id}
@@ -44,7 +42,7 @@ export const MealGroup = memo(function MealGroup(props: MealGroupProps): ReactEl
               layout={layout}
             />
           ))}
-        </View>
+        </Card>
       )}
     </Animated.View>
   );

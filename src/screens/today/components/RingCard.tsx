@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { CountingText } from '@/components/CountingText';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
@@ -103,7 +104,7 @@ export function RingCard({ view }: { view: DayView }): ReactElement {
   const target = targetOn(day, calendar.today, useTargets());
   const entries = days[day];
   return (
-    <View className="items-center rounded-3xl bg-surface p-4">
+    <Card className="items-center">
       <Ring
         kcal={entries ? totalOf(entries).kcal : 0}
         target={target}
@@ -112,6 +113,6 @@ export function RingCard({ view }: { view: DayView }): ReactElement {
       />
       {target === null && !isPast && <TargetPrompt />}
       {entries && <MissingLine entries={entries} />}
-    </View>
+    </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { ReadFailed } from '@/components/EmptyState';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { plural } from '@/lib/plural';
@@ -55,7 +56,7 @@ export function StatsCard(): ReactElement {
   if (isError) return <ReadFailed onRetry={refetch} />;
 
   return (
-    <View className={`rounded-3xl bg-surface py-3 ${isStacked ? '' : 'flex-row'}`}>
+    <Card className={`px-0 py-3 ${isStacked ? '' : 'flex-row'}`}>
       <Stat
         isFirst
         figure={stats?.current}
@@ -68,6 +69,6 @@ export function StatsCard(): ReactElement {
         spoken={stats && `Best streak: ${plural(stats.best, 'day')}`}
       />
       <Stat figure={stats?.average?.kcal} {...averageWords(stats?.average)} />
-    </View>
+    </Card>
   );
 }
