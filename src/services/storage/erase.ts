@@ -13,11 +13,12 @@ function emptyTables(sql: Sql): Promise<void> {
   });
 }
 
-export async function eraseDatabase(sql: Sql): Promise<void> {
+export async function eraseDatabase(connected: () => Promise<Sql>): Promise<void> {
   try {
-    await emptyTables(sql);
+    await emptyTables(await connected());
   } catch (error) {
     if (!isStorageFull(error)) throw error;
+    const sql = await connected();
     // Deleting first copies every page to a rollback file, for which there is now no room.
     await sql.exec('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
     try {
@@ -25,7 +26,7 @@ export async function eraseDatabase(sql: Sql): Promise<void> {
       // The data is gone by now, whether or not its room can be given back.
       await sql.exec('VACUUM').catch((cause) => reportError('shrink the journal', cause));
     } finally {
-      await sql.exec('PRAGMA journal_mode = DELETE');
+      if (!sql.isClosed()) await sql.exec('PRAGMA journal_mode = DELETE');
     }
   }
 }

@@ -8,12 +8,23 @@ export interface Sql {
   query<Row = never>(sql: string, params?: SqlValue[]): Promise<Row[]>;
   /** For a statement that returns no rows. */
   run(sql: string, params: SqlValue[]): Promise<void>;
+  /** If it can't be rolled back, the connection is closed. */
   transaction<T>(work: () => Promise<T>): Promise<T>;
+  /** Never rejects, and is safe to repeat. */
+  close(): Promise<void>;
+  isClosed(): boolean;
 }
 
 /** Each call to SQLite crosses a thread, so a statement is prepared once and kept. */
 export function createSql(connection: SqlConnection): Sql {
   const prepared = new Map<string, SqlStatement>();
+  let isClosed = false;
+
+  async function close(): Promise<void> {
+    if (isClosed) return;
+    isClosed = true;
+    await connection.closeAsync().catch((cause) => reportError('close the journal', cause));
+  }
 
   async function withStatement<T>(
     sql: string,
@@ -32,6 +43,8 @@ export function createSql(connection: SqlConnection): Sql {
   }
 
   return {
+    close,
+    isClosed: () => isClosed,
     exec: (sql) => connection.execAsync(sql),
     query: <Row>(sql: string, params: SqlValue[] = []) =>
       withStatement(sql, async (statement) =>
@@ -49,7 +62,12 @@ export function createSql(connection: SqlConnection): Sql {
         await connection.execAsync('COMMIT');
         return result;
       } catch (error) {
-        await connection.execAsync('ROLLBACK').catch((cause) => reportError('roll back', cause));
+        await connection.execAsync('ROLLBACK').catch((cause) => {
+          reportError('roll back', cause);
+          // It may hold half of the work, which its next commit would store. A new connection
+          // starts from the file, and first finishes the rollback there.
+          return close();
+        });
         throw error;
       }
     },

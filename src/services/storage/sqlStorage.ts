@@ -21,8 +21,8 @@ function repositoriesOver(sql: Sql, zone?: string): Repositories {
   };
 }
 
-/** Migrates the database and wraps it. If that fails, the connection is closed. */
-export async function openSqlStorage(connection: SqlConnection): Promise<JournalStorage> {
+/** Migrates the database. If that fails, the connection is closed. */
+async function setUp(connection: SqlConnection): Promise<Sql> {
   const sql = createSql(connection);
   try {
     // secure_delete overwrites what is deleted, so that it can't be read out of the file.
@@ -31,22 +31,38 @@ export async function openSqlStorage(connection: SqlConnection): Promise<Journal
     await sql.exec('PRAGMA cache_size = -32000');
     await migrate(sql);
   } catch (error) {
-    await connection.closeAsync();
+    await sql.close();
     throw error;
   }
+  return sql;
+}
+
+/** `reconnect` is called only after the last connection was closed: Android can't have two. */
+export async function openSqlStorage(
+  connection: SqlConnection,
+  reconnect: () => Promise<SqlConnection>,
+): Promise<JournalStorage> {
+  let latest = await setUp(connection);
+  const connected = async (): Promise<Sql> => {
+    if (latest.isClosed()) latest = await setUp(await reconnect());
+    return latest;
+  };
 
   // On one connection, anything that overlaps a transaction would join it or roll it back.
   const queue = new Mutex();
-  const forReading = repositoriesOver(sql);
   let keyedZone: string | undefined;
 
   return {
-    read: (work) => queue.runExclusive(() => work(forReading)),
+    read: (work) => queue.runExclusive(async () => work(repositoriesOver(await connected()))),
 
     write: (zone, work) =>
       queue.runExclusive(async () => {
+        const sql = await connected();
+        const isKeyed = zone === keyedZone;
+        // A commit that reports a failure may have been stored all the same.
+        keyedZone = undefined;
         const result = await sql.transaction(async () => {
-          if (zone !== keyedZone) await moveToZone(sql, zone);
+          if (!isKeyed) await moveToZone(sql, zone);
           return work(repositoriesOver(sql, zone));
         });
         keyedZone = zone;
@@ -56,7 +72,7 @@ export async function openSqlStorage(connection: SqlConnection): Promise<Journal
     erase: () =>
       queue.runExclusive(() => {
         keyedZone = undefined;
-        return eraseDatabase(sql);
+        return eraseDatabase(connected);
       }),
   };
 }
