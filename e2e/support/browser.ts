@@ -74,5 +74,7 @@ export async function readDatabaseFiles(page) {
 
 export async function storeSettings(page, settings) {
   const row = typeof settings === 'string' ? settings : JSON.stringify(settings);
-  await page.evaluate((json) => localStorage.setItem('mmkv.default\\settings', json), row);
+  // With a revision that is ahead of any copy that the app has made.
+  const items = { 'mmkv.default\\settings': row, 'settings revision': Date.now() };
+  await page.evaluate((all) => void Object.assign(localStorage, all), items);
 }

@@ -3,12 +3,19 @@ import { settingsRepository } from '@/services/storage/settings.repository';
 import { useSettings } from '@/stores/settings.store';
 import type { Settings } from '@/types/settings.types';
 
-import { attempt } from './attempt';
+import { attempt, tryTo } from './attempt';
 
 export function loadSettings(): void {
   const settings = settingsRepository.read();
   useSettings.setState(settings);
   applyTheme(settings.theme);
+}
+
+/** Never rejects: at worst, the settings are those from before the last change. */
+export async function recoverSettings(): Promise<void> {
+  await tryTo('recover the settings', async () => {
+    if (await settingsRepository.recover()) loadSettings();
+  });
 }
 
 /** The screens change only once the change is stored. Throws if it was not. */

@@ -13,15 +13,17 @@ import { isFailure, useStartup } from '@/stores/startup.store';
 import { tryTo } from './attempt';
 import { moveDaysToZone } from './device.actions';
 import { rescheduleReminders } from './reminder.actions';
-import { loadSettings } from './settings.actions';
+import { loadSettings, recoverSettings } from './settings.actions';
 
 async function openJournal(): Promise<void> {
   useStartup.setState({ status: 'opening' });
   try {
     loadSettings();
+    const recovering = recoverSettings();
     if (!useJournal.getState().storage) useJournal.setState({ storage: await openStorage() });
     await moveDaysToZone();
     await Promise.all([
+      recovering,
       queryClient.fetchQuery(remindersQuery),
       queryClient.fetchQuery(pastTargetsQuery),
       readThisWeek(calendarOf(useClock.getState())),

@@ -69,10 +69,18 @@ export interface MetaRepository {
   set(key: string, value: string): Promise<void>;
 }
 
-export interface SettingsRepository {
+/** Where a platform keeps the settings' JSON. */
+export interface SettingsRow {
+  get(): string | undefined;
+  set(json: string): void;
+  clear(): void;
+  /** Brings back a write that was lost when the app was killed. Resolves to whether it did. */
+  recover(): Promise<boolean>;
+}
+
+export interface SettingsRepository extends Pick<SettingsRow, 'clear' | 'recover'> {
   read(): Settings;
   write(settings: Settings): void;
-  clear(): void;
 }
 
 export interface Repositories {
