@@ -3,8 +3,17 @@ import type { Favorite, Food } from '@/types/journal.types';
 import { fold } from './fold';
 import { nameKey } from './food';
 
+/** No two favorites have the same name and portion. */
+export function favoriteKey(food: Food): string {
+  return `${food.portionAmount} ${food.unit} ${nameKey(food)}`;
+}
+
 export function isSameFavorite(a: Food, b: Food): boolean {
-  return a.portionAmount === b.portionAmount && a.unit === b.unit && nameKey(a) === nameKey(b);
+  return favoriteKey(a) === favoriteKey(b);
+}
+
+export function lastUseOf(a: Favorite, b: Favorite): string | null {
+  return (b.lastUsedAt ?? '') > (a.lastUsedAt ?? '') ? b.lastUsedAt : a.lastUsedAt;
 }
 
 /** The favorite that is this very food, calories and all. */
@@ -15,7 +24,6 @@ export function exactFavorite(favorites: Favorite[], food: Food): Favorite | und
 /** `kept` updated by another of the same name and portion. Nothing known is replaced by nothing. */
 export function mergeFavorite(kept: Favorite, update: Favorite): Favorite {
   const { calories, basis } = update.calories === null ? kept : update;
-  const isUsedLater = (update.lastUsedAt ?? '') > (kept.lastUsedAt ?? '');
   return {
     ...kept,
     name: update.name,
@@ -24,7 +32,7 @@ export function mergeFavorite(kept: Favorite, update: Favorite): Favorite {
     measure: update.measure ?? kept.measure,
     mealType: update.mealType ?? kept.mealType,
     useCount: kept.useCount + update.useCount,
-    lastUsedAt: isUsedLater ? update.lastUsedAt : kept.lastUsedAt,
+    lastUsedAt: lastUseOf(kept, update),
   };
 }
 
