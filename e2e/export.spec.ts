@@ -20,6 +20,19 @@ test('the CSV of last week, twice', async ({ app }) => {
   expect(await app.exportCsv('Last week')).toEqual(first);
 });
 
+test('a double tap on Generate gives one file', async ({ app, page }) => {
+  await app.start({ entries: [ago(1)] });
+  await app.openExport('Last week', 'CSV');
+  await expect(app.button('Generate')).toBeEnabled();
+  const files = [];
+  page.on('download', (file) => files.push(file));
+  await (await app.spotOf(app.button('Generate'))).doubleTap();
+  await expect(app.button('Generate')).toBeEnabled();
+  await app.tap('Close');
+  await app.open();
+  expect(files).toHaveLength(1);
+});
+
 test('each range counts its own entries', async ({ app }) => {
   await app.start({ entries: [6, 7, 29, 30].map((days) => ago(days)) });
   await app.openExport('Last week', 'PDF');

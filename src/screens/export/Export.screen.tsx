@@ -1,8 +1,8 @@
-import { Surface } from 'heroui-native/surface';
 import { useState, type ReactElement } from 'react';
 
 import { exportJournal } from '@/actions/export.actions';
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { ReadFailed } from '@/components/EmptyState';
 import { Labelled } from '@/components/Field';
 import { LiveText } from '@/components/LiveText';
@@ -49,7 +49,7 @@ export function ExportScreen(): ReactElement {
         <Segmented label="Format" options={FORMATS} value={format} onChange={setFormat} />
       </Labelled>
       {isError && <ReadFailed onRetry={refetch} />}
-      <Surface className="my-1 items-center gap-1 py-6">
+      <Card className="my-1 items-center gap-1 py-6">
         {count === undefined ? (
           <AppText kind="figure" className="text-xl text-muted">
             …
@@ -64,9 +64,10 @@ export function ExportScreen(): ReactElement {
             ? `${dateLabel(range.from, calendar)} – ${dateLabel(range.to, calendar)}`
             : 'Your whole journal'}
         </AppText>
-      </Surface>
+      </Card>
       <PillButton
         label={isBusy ? 'Generating…' : 'Generate'}
+        isOnce
         isDisabled={isBusy || !count}
         onPress={() => void run('export', () => exportJournal(period, format, untilClosed()))}
       />

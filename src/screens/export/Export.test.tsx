@@ -54,6 +54,7 @@ test.each(['CSV', 'PDF'])(
   async (format) => {
     await openExport(format);
     await tap('Generate');
+    await wait(1000);
     await tap('Generate');
     expect([cache.shared.length, cache.files.size, screen.queryByText(/Couldn't|sent/i)]).toEqual([
       2,

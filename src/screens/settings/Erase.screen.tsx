@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { eraseEverything } from '@/actions/erase.actions';
 import { AppText } from '@/components/AppText';
 import { Field } from '@/components/Field';
+import { LiveText } from '@/components/LiveText';
 import { PillButton } from '@/components/PillButton';
 import { useFormExit } from '@/hooks/useFormExit';
 import { ModalLayout } from '@/layouts/Modal.layout';
@@ -30,11 +31,16 @@ export function EraseScreen(): ReactElement {
         returnKeyType="done"
       />
       <PillButton
-        label="Delete everything"
+        label={isBusy ? 'Deleting…' : 'Delete everything'}
         variant="danger"
         isDisabled={!isConfirmed || isBusy}
         onPress={erase}
       />
+      {isBusy && (
+        <LiveText kind="note" className="text-center">
+          Overwriting your journal. A long one can take a minute.
+        </LiveText>
+      )}
     </ModalLayout>
   );
 }

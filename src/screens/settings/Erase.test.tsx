@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { disk, fillDisk, stored } from '@test/fakes/disk';
+import { disk, fillDisk, slowDown, stored } from '@test/fakes/disk';
 import { cache } from '@test/fakes/files';
 import { system } from '@test/fakes/notifications';
 import { entry, favorite } from '@test/support/journal';
-import { add, control, eraseAll, launch, swipeAway, tap, type } from '@test/support/phone';
+import { add, control, eraseAll, launch, swipeAway, tap, type, wait } from '@test/support/phone';
 import { select } from '@test/support/sqlite';
 
 const rowCount = () => Object.values(stored()).filter(Array.isArray).flat().length;
@@ -58,6 +58,16 @@ test('every screen is as new', async () => {
   expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   await tap('Add entry');
   expect(screen.queryByText(/Soup|Feast/)).toBeNull();
+});
+
+test('a slow erase shows that it is working', async () => {
+  await tap('Settings');
+  slowDown(/DELETE FROM "entries"/, 60_000);
+  await eraseAll();
+  expect(control('Deleting…')).toBeDisabled();
+  expect(screen.getByText(/can take a minute/)).toBeOnTheScreen();
+  await wait(60_000);
+  expect(screen.getByText('All data deleted')).toBeOnTheScreen();
 });
 
 test('a table that is added later is emptied too', async () => {
