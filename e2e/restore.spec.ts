@@ -151,13 +151,13 @@ test("the journal's own CSV adds nothing, also as a spreadsheet saves it", async
 test('dates in doubt are asked about, and rows of one minute keep their names and order', async ({
   app,
 }) => {
-  await app.start();
+  await app.start({ now: '2026-10-06T12:40:00+02:00' });
   const rows = [`"'=1+1"`, "'Nduja", 'Zest', 'Apple'].map(
     (name) => `6/10/2026,08:00,breakfast,${name},1,g,`,
   );
   await chooseFile(app, [HEADER, ...rows].join('\n'));
   await says(app, 'Which day is 6/10/2026?');
-  await app.tap('Month first: Wed 10 Jun 2026');
+  await app.tap('Day first: Tue 6 Oct 2026');
   await says(app, '4 entries to add');
   await confirm(app);
   await expect.poll(app.rowNames).toEqual(['=1+1', "'Nduja", 'Zest', 'Apple']);

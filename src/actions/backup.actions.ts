@@ -2,8 +2,8 @@ import { backupFileName, writeBackup } from '@/lib/backup/writeBackup';
 import { read } from '@/queries/read';
 import { loadWholeJournal } from '@/queries/wholeJournal';
 import { exporter } from '@/services/exporter/exporter.service';
-import { filePicker } from '@/services/filePicker/filePicker.service';
 import { changeBackupFacts } from '@/services/storage/backupFacts';
+import type { Repositories } from '@/services/storage/storage.types';
 import { useBackup } from '@/stores/backup.store';
 import { refreshClock } from '@/stores/clock.store';
 import { showNotice } from '@/stores/notice.store';
@@ -11,7 +11,14 @@ import { showNotice } from '@/stores/notice.store';
 import { attempt } from './attempt';
 import { commit } from './commit';
 
-async function writeAndShare(): Promise<void> {
+/** Hands over the file, and resolves to whether that counts as a backup. */
+type Delivery = (fileName: string, text: string) => Promise<boolean>;
+
+async function isEmpty({ entries, favorites }: Repositories): Promise<boolean> {
+  return (await entries.count()) === 0 && (await favorites.list()).length === 0;
+}
+
+async function writeAndDeliver(deliver: Delivery): Promise<void> {
   const { today } = refreshClock();
   const { journal, held } = await read(async (repositories) => ({
     journal: await loadWholeJournal(repositories),
@@ -20,11 +27,10 @@ async function writeAndShare(): Promise<void> {
   const text = writeBackup(journal, today);
 
   // Asked anew, so that no file is left behind an erase that was waiting for its turn.
-  const remaining = await read(({ entries }) => entries.list({ order: 'newest', limit: 1 }));
-  if (journal.entries.length === 0 || remaining.length === 0) {
+  if (journal.entries.length + journal.favorites.length === 0 || (await read(isEmpty))) {
     return showNotice({ topic: 'backup', message: 'No entries to back up yet' });
   }
-  await exporter.shareBackup(backupFileName(today), text);
+  if (!(await deliver(backupFileName(today), text))) return;
   // On a full disk the file is what matters, so this failure must not read as the backup's.
   await attempt('note the day of this backup', () =>
     commit(({ meta }) => changeBackupFacts(meta, { madeOn: today, held, dismissedOn: null })),
@@ -32,29 +38,35 @@ async function writeAndShare(): Promise<void> {
 }
 
 /** Ignored while one is under way: Android refuses a second share sheet. */
-export async function backUp(): Promise<void> {
+async function makeBackup(deliver: Delivery): Promise<void> {
   if (useBackup.getState().isBackingUp) return;
   useBackup.setState({ isBackingUp: true });
-  await attempt('back up', writeAndShare);
+  await attempt('back up', () => writeAndDeliver(deliver));
   useBackup.setState({ isBackingUp: false });
+}
+
+/** Where this is so, sharing is a second choice, which may save nothing and so doesn't count. */
+export const BACKS_UP_TO_FOLDER = exporter.saveBackup !== undefined;
+
+export function shareBackup(): Promise<void> {
+  return makeBackup(async (fileName, text) => {
+    await exporter.shareBackup(fileName, text);
+    return !BACKS_UP_TO_FOLDER;
+  });
+}
+
+export function backUp(): Promise<void> {
+  const { saveBackup } = exporter;
+  if (!saveBackup) return shareBackup();
+  return makeBackup(async (fileName, text) => {
+    const isSaved = await saveBackup(fileName, text);
+    if (isSaved) showNotice({ topic: 'backup', message: 'Backup saved' });
+    return isSaved;
+  });
 }
 
 export async function dismissBackupLine(): Promise<void> {
   await attempt('save', () =>
     commit(({ meta }, { today }) => changeBackupFacts(meta, { dismissedOn: today })),
   );
-}
-
-/** Resolves to whether there is now a new file to restore from. */
-export async function pickFile(): Promise<boolean> {
-  const { isPicking, picked: before } = useBackup.getState();
-  if (isPicking) return false;
-  useBackup.setState({ isPicking: true });
-  await attempt('open that file', async () => {
-    const picked = await filePicker.pick();
-    if (picked) useBackup.setState({ picked });
-  });
-  useBackup.setState({ isPicking: false });
-  const { picked } = useBackup.getState();
-  return picked !== null && picked !== before;
 }

@@ -7,15 +7,16 @@ import { read } from '@/queries/read';
 import { loadWholeJournal } from '@/queries/wholeJournal';
 import { device } from '@test/fakes/device';
 import { disk, stored } from '@test/fakes/disk';
-import { cache } from '@test/fakes/files';
+import { backups, cache } from '@test/fakes/files';
 import { anyJournal, anyMutationOf, csvOf, NOW, TODAY, ZONES } from '@test/support/backups';
 import { entry, favorite } from '@test/support/journal';
-import { idle, prepare } from '@test/support/stores';
+import { idle, prepare, toast } from '@test/support/stores';
 import { dayIn, SEED } from '@test/support/time';
 
 import { backUp } from './backup.actions';
 import { commit } from './commit';
 import { eraseEverything } from './erase.actions';
+import { removeFavorite, saveFavorite } from './favorite.actions';
 import { examineFile, restore } from './restore.actions';
 import { startUp } from './startup.actions';
 
@@ -59,7 +60,7 @@ test('the journal that 1.0.0 stored can be backed up and restored', async () => 
   const { entries, favorites } = stored();
   await backUp();
   await eraseEverything();
-  await restoreFrom(cache.shared[0].content);
+  await restoreFrom(backups()[0].content);
   expect(stored()).toMatchObject({ entries, favorites });
 });
 
@@ -74,10 +75,12 @@ test('back up, erase and restore gives the same journal in any zone', () => {
     await backUp();
     await eraseEverything();
     device.zone = to;
-    await restoreFrom(cache.shared.at(-1).content);
+    await restoreFrom(backups().at(-1).content);
     await backUp();
 
-    const [before, after] = cache.shared.slice(-2).map(({ content }) => JSON.parse(content));
+    const [before, after] = backups()
+      .slice(-2)
+      .map(({ content }) => JSON.parse(content));
     const asSet = ({ entries, favorites, reminders, settings }) => [
       [entries, favorites, reminders].map((rows) => new Set(rows)),
       settings,
@@ -105,7 +108,7 @@ test('a backup is one state, though the user logs while its pages are read', asy
     await favorites.put([favorite('Soup', 1, 1)]);
   });
   await backingUp;
-  const { entries, favorites } = JSON.parse(cache.shared[0].content);
+  const { entries, favorites } = JSON.parse(backups()[0].content);
   expect([new Set(entries.map(({ id }) => id)).size, entries.length, favorites]).toEqual([
     5001,
     5001,
@@ -116,9 +119,9 @@ test('a backup is one state, though the user logs while its pages are read', asy
 test('a double tap makes one backup, and one that an erase overtakes leaves no file', async () => {
   await start({ entries: many(1) });
   await Promise.all([backUp(), backUp()]);
-  expect(cache.shared).toHaveLength(1);
+  expect(backups()).toHaveLength(1);
   await Promise.all([backUp(), eraseEverything()]);
-  expect([cache.shared.length, cache.files.size]).toEqual([1, 0]);
+  expect([backups().length, cache.files.size]).toEqual([1, 0]);
 });
 
 test('a damaged file stores exactly what its preview said, or nothing', () => {
@@ -136,4 +139,43 @@ test('a damaged file stores exactly what its preview said, or nothing', () => {
     expect(new Set(records)).toEqual(new Set(finding.contents.entries));
   });
   return fc.assert(property, { seed: SEED, numRuns: 100 });
+});
+
+test('a journal with favorites and no entries is backed up and restored', async () => {
+  await start({ favorites: [favorite('Latte', 250, 190, { measure: { count: 1, name: 'mug' } })] });
+  const { favorites } = stored();
+  await backUp();
+  await eraseEverything();
+  await restoreFrom(backups()[0].content);
+  expect([stored().favorites, toast().message]).toEqual([favorites, 'Restored 1 favorite']);
+});
+
+test("a second phone's edits are stored, and an older backup doesn't take them back", async () => {
+  const [rice] = many(1);
+  const [small, large] = [favorite('Latte', 250, 190), favorite('Latte', 400, 300)];
+  const journal = { entries: [rice], favorites: [small, large] };
+  await start(journal);
+  await backUp();
+  await commit(({ entries }) =>
+    entries.put([{ ...rice, calories: 5, updatedAt: new Date().toISOString() }]),
+  );
+  await removeFavorite(large.id);
+  await saveFavorite({ ...small, portionAmount: 400, calories: 120 });
+  await backUp();
+
+  await start(journal);
+  const [older, newer] = backups();
+  for (const { content } of [newer, older]) {
+    await restoreFrom(content);
+    expect(stored()).toMatchObject({
+      entries: [{ calories: 5 }],
+      favorites: [{ portionAmount: 400, calories: 120 }],
+    });
+  }
+});
+
+test("an old CSV's figures don't become a food's latest", async () => {
+  await start({ entries: [entry('Skyr', '2026-06-09T08:00', 62)] });
+  await restoreFrom(csvOf([entry('Skyr', '2026-01-09T08:00', 90)]));
+  expect(await read(({ entries }) => entries.latestFoods(9))).toMatchObject([{ calories: 62 }]);
 });

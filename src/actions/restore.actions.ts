@@ -1,6 +1,6 @@
 import { withDays } from '@/lib/backup/heldDays';
 import { inPages } from '@/lib/backup/inPages';
-import { daysOf, planRestore } from '@/lib/backup/planRestore';
+import { daysOf, entriesToStore, planRestore } from '@/lib/backup/planRestore';
 import { readFile } from '@/lib/backup/readFile';
 import { resultOf, summaryOf } from '@/lib/backup/summary';
 import { read } from '@/queries/read';
@@ -37,7 +37,8 @@ export async function examineFile(
     await pace(share * 0.7);
   };
   const contents = await readFile(bytes, { ...clock, newId, dateOrder }, breathe);
-  if (contents.kind === 'refused' || contents.kind === 'question') return contents;
+  if (contents.kind === 'refused') return contents;
+  if (contents.kind === 'question') return { ...contents, bytes };
 
   const own = await read((repositories) => loadWholeJournal(repositories, within(pace, 0.7, 1)));
   return { kind: 'preview', contents, ...summaryOf(planRestore(own, contents, clock), clock) };
@@ -59,11 +60,12 @@ export async function restore(contents: FileContents, pace: Pace): Promise<void>
     const own = await loadWholeJournal(repositories, within(pace, 0, 0.2));
     const plan = planRestore(own, contents, clock);
 
-    const records = plan.newEntries.concat(plan.editedEntries);
+    const records = entriesToStore(plan);
     await inPages(records, within(pace, own.entries.length > 0 ? 0.2 : 0, 1), (page) =>
       entries.put(page),
     );
-    await favorites.put([...plan.newFavorites, ...plan.mergedFavorites]);
+    await favorites.put([...plan.newFavorites, ...plan.editedFavorites]);
+    for (const { id } of plan.absorbedFavorites) await favorites.remove(id);
     await targets.put(plan.pastTargets);
     await reminders.put(plan.reminders.map((one) => ({ ...one, notificationId: null })));
     if (contents.kind === 'backup') {

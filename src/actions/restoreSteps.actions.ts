@@ -1,87 +1,92 @@
-// The steps of the Restore screen: read the file, perhaps ask, preview, write.
+// The steps of a restore: pick a file, read it, perhaps ask, preview, write.
 import { refusalOfSize } from '@/lib/backup/readFile';
 import { failureMessage } from '@/lib/failure';
 import { filePicker } from '@/services/filePicker/filePicker.service';
 import type { PickedFile } from '@/services/filePicker/filePicker.types';
 import { reportError } from '@/services/log.service';
 import { showNotice } from '@/stores/notice.store';
-import { READING, useRestore } from '@/stores/restore.store';
+import { useRestore } from '@/stores/restore.store';
 import type { FileContents, Finding, Pace } from '@/types/backup.types';
 import type { DateOrder } from '@/types/time.types';
 
-import { tryTo } from './attempt';
+import { attempt, tryTo } from './attempt';
 import { examineFile, restore } from './restore.actions';
 
+/** `what` completes "Couldn't …". */
+const READ = { label: 'Reading the file…', what: 'read the file' };
+const WRITE = { label: 'Restoring…', what: 'restore' };
 const CANCELLED = new Error('The restore was cancelled');
 
-/** The work on one file. */
-let visit: { isOpen: boolean; isBusy: boolean; bytes?: Uint8Array } = {
-  isOpen: false,
-  isBusy: false,
-};
-
-/** Ignored while an earlier step is under way. */
-async function step(
-  label: string,
-  what: string,
+/**
+ * Shows the work's progress and then its finding. Resolves to whether it was done with its file
+ * still open. Ignored while other work is under way.
+ */
+async function runStep(
+  step: typeof READ,
   work: (pace: Pace) => Promise<Finding | void>,
-): Promise<'done' | 'failed' | 'cancelled' | 'ignored'> {
-  const own = visit;
-  if (own.isBusy || !own.isOpen) return 'ignored';
-  own.isBusy = true;
-  useRestore.setState({ progress: { label, percent: 0 }, failure: null });
+): Promise<boolean> {
+  const { file, stage: before } = useRestore.getState();
+  if (!file || before?.kind === 'working') return false;
+  const isOpen = (): boolean => useRestore.getState().file === file;
+  const pace: Pace = async (share) => {
+    if (!isOpen()) throw CANCELLED;
+    const percent = Math.round(share * 100);
+    useRestore.setState({ stage: { kind: 'working', label: step.label, percent }, failure: null });
+  };
+
   try {
-    const finding = await work(async (share) => {
-      if (!own.isOpen) throw CANCELLED;
-      useRestore.setState({ progress: { label, percent: Math.round(share * 100) } });
-    });
+    await pace(0);
+    const finding = await work(pace);
     // After the last step the screen closes, and its progress stays until it has.
-    if (own.isOpen && finding) useRestore.setState({ progress: null, finding });
-    own.isBusy = !finding;
-    return 'done';
+    if (finding && isOpen()) useRestore.setState({ stage: finding });
+    return isOpen();
   } catch (error) {
-    own.isBusy = false;
-    if (error === CANCELLED) return 'cancelled';
-    reportError(what, error);
-    const message = `${failureMessage(what, error)}. Nothing was changed.`;
-    if (own.isOpen) useRestore.setState({ progress: null, failure: message });
-    else showNotice({ topic: 'restore', message, isError: true });
-    return 'failed';
+    if (error !== CANCELLED) {
+      reportError(step.what, error);
+      const message = `${failureMessage(step.what, error)}. Nothing was changed.`;
+      if (isOpen()) useRestore.setState({ stage: before, failure: message });
+      else showNotice({ topic: 'restore', message, isError: true });
+    } else if (step === WRITE) {
+      showNotice({ topic: 'restore', message: 'Restore cancelled. Nothing was changed.' });
+    }
+    return false;
   }
 }
 
-/** Works on `file` until the returned function is called, which cancels whatever is under way. */
-export function openFile(file: PickedFile): () => void {
-  const own: typeof visit = { isOpen: true, isBusy: false };
-  visit = own;
-  void step(READING, 'read the file', async (pace) => {
-    try {
-      const refusal = refusalOfSize(file.size);
-      if (refusal) return refusal;
-      own.bytes = await file.read();
-    } finally {
-      void tryTo('remove the copy of a picked file', async () => filePicker.removeCopies());
-    }
-    return examineFile(own.bytes, pace);
-  });
-  return () => {
-    own.isOpen = false;
-    own.bytes = undefined;
-    useRestore.setState(useRestore.getInitialState());
-  };
+async function readPicked(file: PickedFile, pace: Pace): Promise<Finding> {
+  try {
+    return refusalOfSize(file.size) ?? (await examineFile(await file.read(), pace));
+  } finally {
+    void tryTo('remove the copy of a picked file', async () => filePicker.removeCopies());
+  }
 }
 
-export function answerDateOrder(order: DateOrder): void {
-  const { bytes } = visit;
-  if (bytes) void step(READING, 'read the file', (pace) => examineFile(bytes, pace, order));
+/** Resolves to whether a file was picked, which is then being read. */
+export async function pickFile(): Promise<boolean> {
+  if (useRestore.getState().isPicking) return false;
+  useRestore.setState({ isPicking: true });
+  let isPicked = false;
+  await attempt('open that file', async () => {
+    const file = await filePicker.pick();
+    if (!file) return;
+    isPicked = true;
+    useRestore.setState({ file, stage: null });
+    void runStep(READ, (pace) => readPicked(file, pace));
+  });
+  useRestore.setState({ isPicking: false });
+  return isPicked;
+}
+
+export function answerDateOrder(bytes: Uint8Array, order: DateOrder): void {
+  void runStep(READ, (pace) => examineFile(bytes, pace, order));
 }
 
 /** Resolves to whether the screen is still open on a restore that is done. */
-export async function confirmRestore(contents: FileContents): Promise<boolean> {
-  const own = visit;
-  const outcome = await step('Restoring…', 'restore', (pace) => restore(contents, pace));
-  if (outcome === 'cancelled') {
-    showNotice({ topic: 'restore', message: 'Restore cancelled. Nothing was changed.' });
-  }
-  return outcome === 'done' && own.isOpen;
+export function confirmRestore(contents: FileContents): Promise<boolean> {
+  return runStep(WRITE, (pace) => restore(contents, pace));
+}
+
+/** Cancels whatever is under way. */
+export function closeFile(): void {
+  useRestore.setState({ file: null, stage: null, failure: null });
 }

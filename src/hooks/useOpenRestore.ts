@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { pickFile } from '@/actions/backup.actions';
+import { pickFile } from '@/actions/restoreSteps.actions';
 
 /** Opens the system's file picker, and then the Restore screen if a file was picked. */
 export function useOpenRestore(): () => void {

@@ -1,24 +1,26 @@
 import { create } from 'zustand';
 
+import type { PickedFile } from '@/services/filePicker/filePicker.types';
 import type { Finding } from '@/types/backup.types';
 
-export interface Progress {
+export interface Working {
+  kind: 'working';
   label: string;
   percent: number;
 }
 
 interface RestoreState {
-  /** Null while nothing is under way. */
-  progress: Progress | null;
-  finding: Finding | null;
+  isPicking: boolean;
+  /** Work on a file goes on only while it is this one. */
+  file: PickedFile | null;
+  /** What the screen shows. Null if the file couldn't be read. */
+  stage: Working | Finding | null;
   failure: string | null;
 }
 
-export const READING = 'Reading the file…';
-
-/** Between files it holds what the screen shows first. */
 export const useRestore = create<RestoreState>(() => ({
-  progress: { label: READING, percent: 0 },
-  finding: null,
+  isPicking: false,
+  file: null,
+  stage: null,
   failure: null,
 }));

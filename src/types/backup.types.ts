@@ -48,22 +48,41 @@ export interface DateQuestion {
   choices: { order: DateOrder; day: DayKey }[];
 }
 
-export type Reading = FileContents | Refusal | DateQuestion;
+export type ParsedFile = FileContents | Refusal | DateQuestion;
 
 /** Told the share of a long job that is done. It lets the screen draw, and rejects to cancel. */
 export type Pace = (share: number) => Promise<void>;
 
-/** What a restore writes. Nothing is ever removed. */
-export interface RestorePlan {
+/** What becomes of each entry of a file. No stored entry is ever removed. */
+export interface EntryPlan {
   newEntries: EntryRecord[];
   /** Later edits of entries that are stored. */
   editedEntries: EntryRecord[];
+  /** Stored entries that came from a CSV, with what a CSV leaves out. */
+  completedEntries: EntryRecord[];
+  /** Stored entries that differ from the file's, and stay as they are. */
+  keptEntries: EntryRecord[];
   alreadyThere: number;
+  isFromOtherZone: boolean;
+}
+
+export interface FavoritePlan {
   newFavorites: Favorite[];
-  mergedFavorites: Favorite[];
+  editedFavorites: Favorite[];
+  /** Stored favorites that go, since an edit gives them the name and portion of another. */
+  absorbedFavorites: Favorite[];
+}
+
+export interface RestorePlan extends EntryPlan, FavoritePlan {
   pastTargets: PastTarget[];
   reminders: PortableReminder[];
   settings: Partial<PortableSettings>;
+}
+
+export interface SummaryDetail {
+  title: string;
+  /** The first few of the things that the title counts. */
+  names: string[];
 }
 
 export interface Summary {
@@ -71,7 +90,9 @@ export interface Summary {
   headline: string;
   /** With the year, since a misread date shows here. */
   span: string | null;
-  details: string[];
+  /** The first few new entries. */
+  names: string[];
+  details: SummaryDetail[];
 }
 
 export interface Preview extends Summary {
@@ -79,5 +100,10 @@ export interface Preview extends Summary {
   contents: FileContents;
 }
 
+/** With the file's bytes, since the app's copy of it is gone by the time of the answer. */
+export interface OpenQuestion extends DateQuestion {
+  bytes: Uint8Array;
+}
+
 /** What is known of a picked file before anything is written. */
-export type Finding = Preview | Refusal | DateQuestion;
+export type Finding = Preview | Refusal | OpenQuestion;

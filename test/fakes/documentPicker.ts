@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { cache } from './files';
 
+const TEMPORARY = 'file:///app/tmp';
 const COPIES = 'file:///cache/DocumentPicker';
 
 /** `open` holds the options and the promise of the picker that is up. */
@@ -38,12 +39,18 @@ export function pickDocument(content, details = {}) {
   if (!types.includes('*/*') && !types.includes(mimeType)) throw new Error('It is greyed out');
 
   const id = ++picker.count;
-  // iOS hands over a file outside the folders that expo-file-system promises to read.
-  let uri = Platform.OS === 'ios' ? `file:///tmp/Inbox/${id}` : `content://documents/${id}`;
-  if (copyToCacheDirectory) {
-    uri = `${COPIES}/${id}`;
-    cache.folders.add(COPIES);
-    cache.files.set(uri, content);
-  } else if (Platform.OS === 'android') cache.documents.set(uri, content);
+  const copyTo = (folder) => {
+    cache.folders.add(folder);
+    cache.files.set(`${folder}/${id}`, content);
+    return `${folder}/${id}`;
+  };
+  let uri = `content://documents/${id}`;
+  if (Platform.OS === 'android') cache.documents.set(uri, content);
+  else {
+    // The system makes a copy, which the library leaves there when it makes its own.
+    cache.folders.add(TEMPORARY);
+    uri = copyTo(`${TEMPORARY}/app.example.journal-Inbox`);
+  }
+  if (copyToCacheDirectory) uri = copyTo(COPIES);
   resolve({ canceled: false, assets: [{ uri, name, mimeType, size, lastModified: Date.now() }] });
 }

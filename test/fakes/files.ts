@@ -1,4 +1,6 @@
 // Follows expo-file-system, expo-print and expo-sharing 57, including what they refuse.
+import { Platform } from 'react-native';
+
 import { disk } from './disk';
 
 export const cache = {};
@@ -10,22 +12,64 @@ export function resetFiles() {
     documents: new Map(),
     reads: 0,
     folders: new Set(),
+    /** What the user does in Android's folder picker: 'picks' or 'cancels'. */
+    folderPicker: 'picks',
     shared: [],
+    /** 'closes' at once or 'stays' up, until `closeShareSheet` is called. */
+    shareSheet: 'closes',
+    closeShareSheet: null,
     printJobs: [],
     printer: 'works',
   });
 }
 
 const ROOT = 'file:///cache';
+const PICKED_FOLDER = 'content://documents/tree/Backups';
+const isContent = (uri) => uri.startsWith('content://');
+const nameOf = (uri) => uri.split('/').at(-1);
+const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 const inside = (folder) => [...cache.files.keys()].filter((uri) => uri.startsWith(`${folder}/`));
 
+/** The files in the folder that the user picked, oldest first. */
+export const savedFiles = () =>
+  [...cache.documents]
+    .filter(([uri]) => parentOf(uri) === PICKED_FOLDER)
+    .map(([uri, content]) => ({ name: nameOf(uri), content }));
+
+/** What "Back up" has made on this platform. */
+export const backups = () => (Platform.OS === 'android' ? savedFiles() : cache.shared);
+
 class Directory {
+  static async pickDirectoryAsync() {
+    if (cache.folderPicker === 'picks') return new Directory(PICKED_FOLDER);
+    const cancelled = new Error('The file picker was cancelled by the user');
+    throw Object.assign(cancelled, { code: 'ERR_PICKER_CANCELLED' });
+  }
   constructor(...parts) {
     this.uri = join(parts);
   }
   get exists() {
     return cache.folders.has(this.uri);
+  }
+  get name() {
+    return nameOf(this.uri);
+  }
+  get parentDirectory() {
+    return new Directory(parentOf(this.uri));
+  }
+  list() {
+    if (!this.exists) throw new Error('It does not exist');
+    const folders = [...cache.folders].filter((uri) => parentOf(uri) === this.uri);
+    return folders.map((uri) => new Directory(uri));
+  }
+  /** As Android's provider does, it numbers a name that is taken. */
+  createFile(name) {
+    let file = new File(this, name);
+    for (let n = 1; cache.documents.has(file.uri); n++)
+      file = new File(this, name.replace(/\.\w+$/, ` (${n})$&`));
+    cache.documents.set(file.uri, '');
+    return file;
   }
   create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error('It already exists');
@@ -38,7 +82,7 @@ class Directory {
 }
 
 function put(uri, content, overwrite) {
-  if (!cache.folders.has(uri.slice(0, uri.lastIndexOf('/')))) throw new Error('No such folder');
+  if (!cache.folders.has(parentOf(uri))) throw new Error('No such folder');
   if (cache.files.has(uri) && !overwrite) throw new Error('It already exists');
   cache.files.set(uri, content);
 }
@@ -48,6 +92,7 @@ class File {
     this.uri = join(parts);
   }
   create({ overwrite } = {}) {
+    if (isContent(this.uri)) throw new Error('File.create does not work with content:// uris');
     put(this.uri, '', overwrite);
   }
   get size() {
@@ -63,10 +108,12 @@ class File {
   async write(content) {
     await Promise.resolve();
     if (disk.isFull) throw new Error('write failed: ENOSPC (No space left on device)');
-    put(this.uri, content, true);
+    if (cache.documents.has(this.uri)) cache.documents.set(this.uri, content);
+    else put(this.uri, content, true);
   }
   delete() {
-    if (!cache.files.delete(this.uri)) throw new Error('It does not exist');
+    const files = isContent(this.uri) ? cache.documents : cache.files;
+    if (!files.delete(this.uri)) throw new Error('It does not exist');
   }
   async move(destination, { overwrite } = {}) {
     await Promise.resolve();
@@ -76,7 +123,11 @@ class File {
   }
 }
 
-export const fileSystem = { Directory, File, Paths: { cache: new Directory(ROOT) } };
+export const fileSystem = {
+  Directory,
+  File,
+  Paths: { cache: new Directory(ROOT), document: new Directory('file:///app/Documents') },
+};
 
 export const print = {
   async printToFileAsync(options) {
@@ -93,6 +144,10 @@ export const sharing = {
   /** Resolves the same way whether the user sends or cancels. */
   async shareAsync(uri, options) {
     if (!cache.files.has(uri)) throw new Error('No such file');
-    cache.shared.push({ name: uri.split('/').at(-1), content: cache.files.get(uri), ...options });
+    if (Platform.OS === 'android' && cache.closeShareSheet)
+      throw new Error('Another share request is being processed now.');
+    cache.shared.push({ name: nameOf(uri), content: cache.files.get(uri), ...options });
+    if (cache.shareSheet === 'stays') await new Promise((close) => (cache.closeShareSheet = close));
+    cache.closeShareSheet = null;
   },
 };

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import { entriesToStore, planRestore } from '@/lib/backup/planRestore';
 import { readFile } from '@/lib/backup/readFile';
+import { summaryOf } from '@/lib/backup/summary';
+import { writeBackup } from '@/lib/backup/writeBackup';
 import { createCsvWriter } from '@/lib/export/csv';
 import { scaleCalories } from '@/lib/food';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
@@ -37,6 +40,31 @@ export function csvOf(entries, zone = 'Europe/Berlin') {
   const writer = createCsvWriter(zone);
   writer.add(entries);
   return writer.finish();
+}
+
+export const backupOf = (journal, madeOn = TODAY) => read(writeBackup(journal, madeOn));
+export const plan = (own, file, zone = 'Europe/Berlin') =>
+  planRestore(own, file, { zone, today: TODAY });
+export const preview = (own, file, zone = 'Europe/Berlin') =>
+  summaryOf(plan(own, file, zone), { zone, today: TODAY, hour12: false, dateOrder: 'dmy' });
+
+/** As a table stores them: a later row replaces one with the same key. */
+export const put = (key, ...lists) =>
+  [...new Map(lists.flat().map((row) => [row[key], row])).values()].sort((a, b) =>
+    a[key].localeCompare(b[key]),
+  );
+
+/** The journal after a restore. */
+export function restored(own, file, zone?) {
+  const made = plan(own, file, zone);
+  const staying = own.favorites.filter((one) => !made.absorbedFavorites.includes(one));
+  return {
+    entries: put('id', own.entries, entriesToStore(made)),
+    favorites: put('id', staying, made.newFavorites, made.editedFavorites),
+    pastTargets: put('until', own.pastTargets, made.pastTargets),
+    reminders: put('mealType', own.reminders, made.reminders),
+    settings: { ...own.settings, ...made.settings },
+  };
 }
 
 const anyName = fc

@@ -46,19 +46,23 @@ export function readDay(text: string, order: DateOrder): DayKey | null {
   return dayFrom(yearOf(year), monthOf(month), Number(day));
 }
 
-/** The one order that reads all these dates, or the question that settles it. */
-export function settleDateOrder(dates: Set<string>): DateOrder | DateQuestion {
+/** The one order that reads all these dates, none of them after `latest`, or else a question. */
+export function findDateOrder(dates: Set<string>, latest: DayKey): DateOrder | DateQuestion {
   const open = [...dates]
     .map((text) => ({ text, days: ORDERS.map((order) => readDay(text, order)) }))
     .filter(({ days }) => new Set(days).size > 1);
-  const reading = (how: 'every' | 'some'): DateOrder[] =>
-    ORDERS.filter((_, index) => open[how](({ days }) => days[index] !== null));
+  const ordersFor = (how: 'every' | 'some', until = '9999'): DateOrder[] =>
+    ORDERS.filter((_, index) => open[how](({ days: { [index]: day } }) => day && day <= until));
 
-  const fitting = reading('every');
+  const fitting = ordersFor('every');
   // Points go with the day first, wherever they are used.
   if (fitting[0] === 'dmy' && open.every(({ text }) => text.includes('.'))) return 'dmy';
 
-  const orders = fitting.length > 0 ? fitting : reading('some');
+  // Any short date is long past if it is read year first, so that proves nothing.
+  const [past, ...alsoPast] = ordersFor('every', latest);
+  if (past && past !== 'ymd' && alsoPast.length === 0) return past;
+
+  const orders = fitting.length > 0 ? fitting : ordersFor('some');
   const examples = open.map(({ text }) => ({
     example: text,
     choices: orders.flatMap((order) => {

@@ -3,10 +3,26 @@ import Papa from 'papaparse';
 
 import type { Refusal } from '@/types/backup.types';
 
-import { CSV_COLUMNS } from '../export/csv';
-import { MAX_ROWS, refuseFile, TOO_MANY_ROWS } from './format';
+import {
+  hasMoreThan,
+  MAX_ROWS,
+  MAX_VALUES,
+  refuseFile,
+  TOO_MANY_ROWS,
+  TOO_MANY_VALUES,
+} from './format';
 
-export type CsvColumn = (typeof CSV_COLUMNS)[number];
+/** What every release has exported. A column that the export gains must stay optional here. */
+export const NEEDED_COLUMNS = [
+  'date',
+  'time',
+  'meal',
+  'name',
+  'portion',
+  'unit',
+  'calories',
+] as const;
+export type CsvColumn = (typeof NEEDED_COLUMNS)[number];
 
 export interface CsvRow {
   line: number;
@@ -41,7 +57,7 @@ function findHeader(text: string): {
     .map((line, index) => {
       const { data, meta } = Papa.parse<string[]>(line);
       const names = (data[0] ?? []).map(columnName);
-      const missing = CSV_COLUMNS.filter((column) => !names.includes(column));
+      const missing = NEEDED_COLUMNS.filter((column) => !names.includes(column));
       return { index, line, separator: meta.delimiter, names, missing };
     })
     .reduce((best, next) => (next.missing.length < best.missing.length ? next : best));
@@ -54,6 +70,9 @@ function closeUp(text: string, separator: string): string {
 }
 
 export function readTable(file: string): CsvTable | Refusal {
+  if (['\n', '\r'].some((end) => hasMoreThan(2 * MAX_ROWS, end, file))) {
+    return refuseFile(TOO_MANY_ROWS);
+  }
   const text = file.replace(/\r\n?/g, '\n');
   const { index, line: header, separator, names, missing } = findHeader(text);
   if (missing.length > 0) {
@@ -62,8 +81,11 @@ export function readTable(file: string): CsvTable | Refusal {
       `This file is not a backup or a CSV from this app: it is missing the ${columns} ${missing.join(', ')}.`,
     );
   }
-  const twice = CSV_COLUMNS.find((column) => names.indexOf(column) !== names.lastIndexOf(column));
+  const twice = NEEDED_COLUMNS.find(
+    (column) => names.indexOf(column) !== names.lastIndexOf(column),
+  );
   if (twice) return refuseFile(`This CSV has two columns named ${twice}. Remove one of them.`);
+  if (hasMoreThan(MAX_VALUES, separator, text)) return refuseFile(TOO_MANY_VALUES);
 
   const below = text.slice(text.split('\n', index + 1).join('\n').length + 1);
   const body = header.includes(`${separator} `) ? closeUp(below, separator) : below;

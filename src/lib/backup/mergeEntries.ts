@@ -1,61 +1,57 @@
-import type { FileContents, RestorePlan } from '@/types/backup.types';
+import isEqual from 'fast-deep-equal';
+
+import type { EntryPlan, FileContents } from '@/types/backup.types';
 import type { EntryRecord } from '@/types/journal.types';
 
-import { instantOf, offsetAt, offsetOf } from '../time/zone';
+import { foodOf } from '../food';
 import { isFromCsv } from './csvIds';
+import { atExportedTime } from './exportZone';
+import { matchEntries } from './matchEntries';
+import { contentOf } from './pairUp';
 
-/** A CSV from 1.0.0 writes the names `=1` and `'=1` alike, so leading apostrophes don't count. */
-function contentKey(entry: EntryRecord, offset: number): string {
-  const { eatenAt, mealType, portionAmount, unit, calories, name } = entry;
-  const wall = instantOf(eatenAt) + offset;
-  return `${wall} ${mealType} ${portionAmount} ${unit} ${calories} ${name.replace(/^'+/, '')}`;
+/** A CSV leaves out the label's figures and the measure, so lacking them is no choice. */
+const isBareRow = (entry: EntryRecord): boolean =>
+  isFromCsv(entry) && entry.basis === null && entry.measure === null;
+
+/** Entries with different ids were matched by their time, perhaps on different clocks. */
+function saysTheSame(entry: EntryRecord, own: EntryRecord): boolean {
+  if (entry.id === own.id && entry.eatenAt !== own.eatenAt) return false;
+  return entry.mealType === own.mealType && isEqual(foodOf(entry), foodOf(own));
 }
 
-/** The rows that are left when each stored entry has stood for one row of the same content. */
-function withoutTwins(rows: EntryRecord[], stored: EntryRecord[], zone: string): EntryRecord[] {
-  // A CSV has the times of the zone in which it was exported: this one, or that of the meal.
-  const clocks = [
-    ({ eatenAt }: EntryRecord) => offsetAt(instantOf(eatenAt), zone),
-    ({ eatenAt }: EntryRecord) => offsetOf(eatenAt),
-  ];
-  let left = rows;
-  let unused = stored;
-  for (const offset of clocks) {
-    if (left.length === 0 || unused.length === 0) break;
-    const twins = new Map<string, EntryRecord[]>();
-    for (const entry of unused) {
-      const key = contentKey(entry, offset(entry));
-      const group = twins.get(key);
-      if (group) group.push(entry);
-      else twins.set(key, [entry]);
-    }
-    left = left.filter((row) => !twins.get(contentKey(row, offset(row)))?.pop());
-    unused = [...twins.values()].flat();
-  }
-  return left;
-}
-
-type EntryPlan = Pick<RestorePlan, 'newEntries' | 'editedEntries'>;
+/** What came from a CSV may have been edited at any time up to its restore, its `createdAt`. */
+const isLaterEdit = ({ updatedAt }: EntryRecord, own: EntryRecord): boolean =>
+  updatedAt > own.updatedAt && (!isFromCsv(own) || updatedAt > own.createdAt);
 
 export function mergeEntries(stored: EntryRecord[], file: FileContents, zone: string): EntryPlan {
-  if (file.kind === 'csv') {
-    return { newEntries: withoutTwins(file.entries, stored, zone), editedEntries: [] };
-  }
+  const { twins, exportZone } = matchEntries(file.entries, stored, zone);
+  const rowZone = file.kind === 'csv' ? exportZone : undefined;
+  const plan: EntryPlan = {
+    newEntries: [],
+    editedEntries: [],
+    completedEntries: [],
+    keptEntries: [],
+    alreadyThere: 0,
+    isFromOtherZone: rowZone !== undefined,
+  };
 
-  const unmatched = new Map(stored.map((entry) => [entry.id, entry]));
-  const unknown: EntryRecord[] = [];
-  const editedEntries: EntryRecord[] = [];
   for (const entry of file.entries) {
-    const own = unmatched.get(entry.id);
-    unmatched.delete(entry.id);
-    if (!own) unknown.push(entry);
-    else if (entry.updatedAt > own.updatedAt) editedEntries.push(entry);
+    const own = twins.get(entry);
+    if (!own) {
+      plan.newEntries.push(rowZone ? atExportedTime(entry, rowZone, zone) : entry);
+      continue;
+    }
+    const isCopy = entry.id !== own.id && contentOf(entry) === contentOf(own);
+    const { basis, measure } = entry;
+    if (isCopy && isBareRow(own) && (basis || measure)) {
+      plan.completedEntries.push({ ...own, basis, measure });
+    } else if ((isCopy && isBareRow(entry)) || saysTheSame(entry, own)) {
+      plan.alreadyThere++;
+    } else if (file.kind === 'backup' && isLaterEdit(entry, own)) {
+      plan.editedEntries.push({ ...entry, id: own.id });
+    } else {
+      plan.keptEntries.push(own);
+    }
   }
-
-  // An entry that came through a CSV, on either side, has lost its first id.
-  const others = [...unmatched.values()];
-  const left = withoutTwins(unknown, others.filter(isFromCsv), zone);
-  const isOriginal = (entry: EntryRecord): boolean => !isFromCsv(entry);
-  const leftFromCsv = withoutTwins(left.filter(isFromCsv), others.filter(isOriginal), zone);
-  return { newEntries: left.filter(isOriginal).concat(leftFromCsv), editedEntries };
+  return plan;
 }

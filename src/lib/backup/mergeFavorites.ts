@@ -1,37 +1,35 @@
 import isEqual from 'fast-deep-equal';
 
-import type { RestorePlan } from '@/types/backup.types';
+import type { FavoritePlan } from '@/types/backup.types';
 import type { Favorite } from '@/types/journal.types';
 
-import { isSameFavorite, mergeFavorite } from '../favorites';
+import { favoriteKey, lastUseOf } from '../favorites';
+import { groupBy } from './pairUp';
 
-type FavoritePlan = Pick<RestorePlan, 'newFavorites' | 'mergedFavorites'>;
-
-/** Uses are not added up, or restoring twice would count them twice. */
-function update(own: Favorite, other: Favorite): Favorite {
-  return { ...mergeFavorite(own, other), useCount: Math.max(own.useCount, other.useCount) };
+/** The later edit, or else `first`. Uses are not added up, or each restore would count them anew. */
+function laterOf(first: Favorite, second: Favorite): Favorite {
+  return {
+    ...((second.updatedAt ?? '') > (first.updatedAt ?? '') ? second : first),
+    useCount: Math.max(first.useCount, second.useCount),
+    lastUsedAt: lastUseOf(first, second),
+  };
 }
 
-export function mergeFavorites(stored: Favorite[], incoming: Favorite[]): FavoritePlan {
-  const byId = new Map(stored.map((favorite) => [favorite.id, favorite]));
-  const incomingIds = new Set(incoming.map(({ id }) => id));
-  const merged = new Map<string, Favorite>();
-  const newFavorites: Favorite[] = [];
+/** Two favorites are one if they have the same id, or then have the same name and portion. */
+export function mergeFavorites(stored: Favorite[], inFile: Favorite[]): FavoritePlan {
+  const storedById = new Map(stored.map((favorite) => [favorite.id, favorite]));
+  const versions = groupBy([...stored, ...inFile], ({ id }) => id);
+  const latest = [...versions.values()].map((group) => group.reduce(laterOf));
 
-  for (const favorite of incoming) {
-    const own = byId.get(favorite.id);
-    if (own) {
-      // A favorite has no time of edit, so only a later use shows that the file's is the newer.
-      const isNewer = (favorite.lastUsedAt ?? '') > (own.lastUsedAt ?? '');
-      if (isNewer && isSameFavorite(own, favorite)) merged.set(own.id, update(own, favorite));
-      continue;
-    }
-    const twin = stored.find((other) => isSameFavorite(other, favorite));
-    if (!twin) newFavorites.push(favorite);
-    else if (!incomingIds.has(twin.id)) {
-      merged.set(twin.id, update(merged.get(twin.id) ?? twin, favorite));
+  const plan: FavoritePlan = { newFavorites: [], editedFavorites: [], absorbedFavorites: [] };
+  for (const group of groupBy(latest, favoriteKey).values()) {
+    const winner = group.reduce(laterOf);
+    const [own, ...others] = group.flatMap(({ id }) => storedById.get(id) ?? []);
+    plan.absorbedFavorites.push(...others);
+    if (!own) plan.newFavorites.push(winner);
+    else if (!isEqual(own, { ...winner, id: own.id, updatedAt: own.updatedAt })) {
+      plan.editedFavorites.push({ ...winner, id: own.id });
     }
   }
-  const mergedFavorites = [...merged.values()].filter((one) => !isEqual(one, byId.get(one.id)));
-  return { newFavorites, mergedFavorites };
+  return plan;
 }

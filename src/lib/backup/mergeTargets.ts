@@ -16,7 +16,12 @@ interface Days {
  * The past targets to store, so that each day keeps the target of the journal in which it was
  * logged. They reach to yesterday, and so hold whatever becomes of the present target.
  */
-export function mergeTargets(own: Journal, file: BackupContents, days: Days): PastTarget[] {
+export function mergeTargets(
+  own: Journal,
+  file: BackupContents,
+  days: Days,
+  isNewPhone: boolean,
+): PastTarget[] {
   const { today, logged, inFile } = days;
   const [firstLogged = today] = [...logged].sort();
   const targetIn = ({ pastTargets, settings }: Journal, day: DayKey): number | null =>
@@ -25,6 +30,7 @@ export function mergeTargets(own: Journal, file: BackupContents, days: Days): Pa
   const targetOf = (day: DayKey): number | null => {
     const here = targetIn(own, day);
     const there = targetIn(file, day);
+    if (!isNewPhone) return inFile.has(day) && !logged.has(day) ? there : here;
     if (logged.has(day)) return inFile.has(day) ? (here ?? there) : here;
     return inFile.has(day) || (day < firstLogged && day <= file.madeOn) ? there : (here ?? there);
   };

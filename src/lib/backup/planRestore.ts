@@ -29,14 +29,23 @@ function settingsToTake(own: PortableSettings, file: PortableSettings): Partial<
   return Object.fromEntries(taken.map((key) => [key, file[key]]));
 }
 
-function isUntouched({ mealType, enabled, time }: Journal['reminders'][number]): boolean {
-  return !enabled && time === MEALS[mealType].usualTime;
+function isChosen({ mealType, enabled, time }: Journal['reminders'][number]): boolean {
+  return enabled || time !== MEALS[mealType].usualTime;
+}
+
+export function entriesToStore(plan: RestorePlan): EntryRecord[] {
+  return plan.newEntries.concat(plan.editedEntries, plan.completedEntries);
 }
 
 export function changesAnything(plan: RestorePlan): boolean {
-  const { newEntries, editedEntries, newFavorites, mergedFavorites, reminders, settings } = plan;
-  const parts = [newEntries, editedEntries, newFavorites, mergedFavorites, reminders];
+  const { newFavorites, editedFavorites, absorbedFavorites, reminders, settings } = plan;
+  const parts = [entriesToStore(plan), newFavorites, editedFavorites, absorbedFavorites, reminders];
   return [...parts, Object.keys(settings)].some((part) => part.length > 0);
+}
+
+function sharesAnId(own: Journal, file: Journal): boolean {
+  const ids = new Set([...own.entries, ...own.favorites].map(({ id }) => id));
+  return [...file.entries, ...file.favorites].some(({ id }) => ids.has(id));
 }
 
 export function planRestore(
@@ -44,29 +53,30 @@ export function planRestore(
   file: FileContents,
   { zone, today }: Pick<Calendar, 'zone' | 'today'>,
 ): RestorePlan {
-  const { newEntries, editedEntries } = mergeEntries(own.entries, file, zone);
   const plan: RestorePlan = {
-    newEntries,
-    editedEntries,
-    alreadyThere: file.entries.length - newEntries.length - editedEntries.length,
+    ...mergeEntries(own.entries, file, zone),
     newFavorites: [],
-    mergedFavorites: [],
+    editedFavorites: [],
+    absorbedFavorites: [],
     pastTargets: [],
     reminders: [],
     settings: {},
   };
   if (file.kind === 'csv') return plan;
+  Object.assign(plan, mergeFavorites(own.favorites, file.favorites));
 
-  const touched = own.reminders.filter((one) => !isUntouched(one)).map(({ mealType }) => mealType);
-  const merged = {
-    ...plan,
-    ...mergeFavorites(own.favorites, file.favorites),
-    reminders: file.reminders.filter((one) => !isUntouched(one) && !touched.includes(one.mealType)),
-    settings: settingsToTake(own.settings, file.settings),
-  };
-  if (!changesAnything(merged)) return merged;
-
-  const logged = daysOf(own.entries, zone);
-  const inFile = daysOf(file.entries, zone);
-  return { ...merged, pastTargets: mergeTargets(own, file, { today, logged, inFile }) };
+  // Settings have no time of edit. Only on a new phone is a default sure not to be a newer choice.
+  const isNewPhone = !sharesAnId(own, file);
+  if (isNewPhone) {
+    const chosen = own.reminders.filter(isChosen).map(({ mealType }) => mealType);
+    plan.reminders = file.reminders.filter(
+      (one) => isChosen(one) && !chosen.includes(one.mealType),
+    );
+    plan.settings = settingsToTake(own.settings, file.settings);
+  }
+  if (changesAnything(plan)) {
+    const [logged, inFile] = [daysOf(own.entries, zone), daysOf(file.entries, zone)];
+    plan.pastTargets = mergeTargets(own, file, { today, logged, inFile }, isNewPhone);
+  }
+  return plan;
 }

@@ -72,6 +72,8 @@ test.each([
   [{ eatenAt: '2026-02-30T12:00:00+01:00' }, 'eatenAt must be'],
   [{ eatenAt: '2026-06-10T12:00:00' }, 'eatenAt must be'],
   [{ basis: { calories: 1, amount: 0, unit: 'g', isLabel: false } }, 'Portion must be more than 0'],
+  [{ measure: { count: 0, name: 'cup' } }, 'count must be a number over 0'],
+  [{ measure: { count: 1, name: ' ' } }, 'name must be a few words'],
   [{ id: oats.id }, 'the same "id"'],
 ])('an entry with %j is listed as unreadable, and the rest are read', async (change, cause) => {
   expect(await read(withRice(change))).toMatchObject({
@@ -96,6 +98,11 @@ test('a bad favorite, target, reminder or setting is listed too', async () => {
     'Setting dailyTarget',
   ]);
   expect(settings).toMatchObject({ dailyTarget: null, theme: 'dark' });
+});
+
+test('a measure that was retyped is read', async () => {
+  const { entries } = await read(withRice({ measure: { count: '0.5', name: ' cup ' } }));
+  expect(entries[1].measure).toEqual({ count: 0.5, name: 'cup' });
 });
 
 test('calories that were edited in the file become their own basis', async () => {

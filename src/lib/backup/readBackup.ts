@@ -11,9 +11,20 @@ import type {
 
 import { parseSettings } from '../settings';
 import { excerpt } from './excerpt';
-import { FORMAT, GARBLED, MAX_ROWS, refuseFile, TOO_MANY_ROWS, VERSION } from './format';
+import {
+  FORMAT,
+  hasMoreThan,
+  MAX_ROWS,
+  MAX_VALUES,
+  refuseFile,
+  TOO_MANY_ROWS,
+  TOO_MANY_VALUES,
+  VERSION,
+} from './format';
 import { inPages } from './inPages';
 import { createRowSchemas, type Schema } from './rowSchemas';
+
+const NOT_A_BACKUP = 'This JSON file is not a backup from this app.';
 
 const json = v.pipe(v.string(), v.parseJson());
 const stamp = v.object({
@@ -34,15 +45,18 @@ function readSettings(written: Record<string, unknown>, faults: Unreadable[]): P
 }
 
 export async function readBackup(text: string, pace: Pace): Promise<BackupContents | Refusal> {
-  if (text.includes(GARBLED)) {
-    return refuseFile('This backup has garbled letters. Use the original, or save it as UTF-8.');
+  if (!text.includes(FORMAT)) return refuseFile(NOT_A_BACKUP);
+  // A row is up to three objects: itself, its basis and its measure.
+  if (hasMoreThan(3 * MAX_ROWS, '{', text) || hasMoreThan(MAX_ROWS, '[', text)) {
+    return refuseFile(TOO_MANY_ROWS);
   }
+  if (hasMoreThan(MAX_VALUES, ',', text)) return refuseFile(TOO_MANY_VALUES);
   const parsed = v.safeParse(json, text);
   if (!parsed.success) {
     return refuseFile('This backup is cut short or damaged: it is not whole JSON. Copy it again.');
   }
   const stamped = v.safeParse(stamp, parsed.output);
-  if (!stamped.success) return refuseFile('This JSON file is not a backup from this app.');
+  if (!stamped.success) return refuseFile(NOT_A_BACKUP);
   if (stamped.output.version > VERSION) {
     return refuseFile('This backup is from a newer version of the app. Update the app first.');
   }
@@ -61,7 +75,9 @@ export async function readBackup(text: string, pace: Pace): Promise<BackupConten
     return refuseFile(`This backup is damaged: "${v.getDotPath(whole.issues[0])}" can't be read.`);
   }
   const file = whole.output;
-  if (file.entries.length === 0) return refuseFile('This backup has no entries.');
+  if (file.entries.length + file.favorites.length === 0) {
+    return refuseFile('This backup has no favorites and no entries.');
+  }
   const lists = [file.entries, file.favorites, file.pastTargets, file.reminders];
   if (lists.some(({ length }) => length > MAX_ROWS)) return refuseFile(TOO_MANY_ROWS);
 

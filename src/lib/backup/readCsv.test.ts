@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { anyJournal, csvOf, read, ZONES } from '@test/support/backups';
+import { anyJournal, csvOf, journalOf, plan, read, ZONES } from '@test/support/backups';
+import { entry } from '@test/support/journal';
 import { SEED, wallIn } from '@test/support/time';
 
 const HEADER = 'date,time,meal,name,portion,unit,calories';
@@ -74,6 +75,31 @@ test.each([
 ])('dates that %s are asked about', async (_, dates) => {
   expect(await read(onDays(...dates))).toMatchObject({ kind: 'question', example: dates.at(-1) });
 });
+
+test.each([
+  [['1/2/2027', '1/5/2027'], '2027-01-02'],
+  [['2/1/2027', '1/1/2027'], '2027-01-02'],
+  [['1/7/2027'], '2027-01-07'],
+])('on 6 January 2027, %j is not read in the order that lies in the future', async (dates, day) => {
+  const { entries } = await read(onDays(...dates), { now: Date.parse('2027-01-06T12:00Z') });
+  expect(entries[0].eatenAt).toContain(day);
+});
+
+test.each(['3/4/2027', '07/03/27'])(
+  '%s is asked about, since it may lie in the future',
+  async (date) => {
+    expect(await read(onDays(date))).toMatchObject({ kind: 'question' });
+  },
+);
+
+test.each(['Caf\ufffd', '\u3164'])(
+  "the app's own CSV with the name %j adds nothing",
+  async (name) => {
+    const entries = [entry(name, '2026-06-10T12:00')];
+    const file = await read(csvOf(entries));
+    expect([file.unreadable, plan(journalOf({ entries }), file).alreadyThere]).toEqual([[], 1]);
+  },
+);
 
 test('a row that breaks a rule is listed by line and cause, and the rest are read', async () => {
   const reading = await read(

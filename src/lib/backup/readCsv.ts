@@ -1,19 +1,21 @@
-import type { Pace, Reading, Unreadable } from '@/types/backup.types';
+import type { Pace, ParsedFile, Unreadable } from '@/types/backup.types';
 import type { EntryRecord } from '@/types/journal.types';
-import type { DateOrder, Instant } from '@/types/time.types';
+import type { DateOrder, Instant, WallTime } from '@/types/time.types';
 
-import { CSV_COLUMNS, unescapeFormula } from '../export/csv';
-import { instantsAt, toEatenAt } from '../time/zone';
-import { accept, parseCalories, parseName, parsePortion, refuse, type Parsed } from '../validation';
+import { unescapeFormula } from '../export/csv';
+import { DAY, dayAt, instantsAt, toEatenAt } from '../time/zone';
+import { accept, parseCalories, parsePortion, refuse, type Parsed } from '../validation';
 import { YEAR_LIMITS } from './calendar';
-import { readDay, readTime, settleDateOrder } from './csvDates';
+import { findDateOrder, readDay, readTime } from './csvDates';
 import { asCsvId } from './csvIds';
 import { decimalMarkOf, plainNumber } from './csvNumbers';
-import { readTable, type CsvColumn } from './csvTable';
+import { NEEDED_COLUMNS, readTable, type CsvColumn } from './csvTable';
 import { excerpt } from './excerpt';
-import { GARBLED, refuseFile } from './format';
+import { GARBLED, type FileText } from './fileText';
+import { refuseFile } from './format';
 import { inPages } from './inPages';
 import { remember } from './remember';
+import { parseStoredName } from './storedName';
 import { parseMeal, parseUnit } from './words';
 
 export interface CsvOptions {
@@ -31,15 +33,19 @@ const NOT_UTF8 = 'Its letters are garbled. Save the file as “CSV UTF-8”';
 const found = <T>(value: T | null, message: string): Parsed<T> =>
   value === null ? refuse(message) : accept(value);
 
-/** Adds the cell's text to a rule's message. */
-function cellRule<T>(rule: (text: string) => Parsed<T>): (text: string) => Parsed<T> {
-  return remember((text) => {
-    const parsed = text.includes(GARBLED) ? refuse(NOT_UTF8) : rule(text);
-    return parsed.ok || text === '' ? parsed : refuse(`${excerpt(text)}: ${parsed.message}`);
-  });
+/** Keeps a time that this zone's clocks skip, since it may be another zone's. */
+function asWritten(wall: WallTime, instant: Instant, zone: string): string {
+  const eatenAt = toEatenAt(instant, zone);
+  const written = `${wall.day}T${wall.time}`;
+  if (eatenAt.startsWith(written)) return eatenAt;
+  return written + toEatenAt(instant - DAY, zone).slice(written.length);
 }
 
-export async function readCsv(text: string, options: CsvOptions, pace: Pace): Promise<Reading> {
+export async function readCsv(
+  { text, hasLostLetters }: FileText,
+  options: CsvOptions,
+  pace: Pace,
+): Promise<ParsedFile> {
   const table = readTable(text);
   if (table.kind === 'refused') return table;
   const { cell } = table;
@@ -49,10 +55,18 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
   );
   if (rows.length === 0) return refuseFile('This CSV has no entries.');
 
+  const { zone, now, newId } = options;
   const column = (name: CsvColumn): Set<string> => new Set(rows.map((row) => cell(row, name)));
-  const order = options.dateOrder ?? settleDateOrder(column('date'));
+  // The export may come from a zone in which it is tomorrow.
+  const order = options.dateOrder ?? findDateOrder(column('date'), dayAt(now + DAY, zone));
   if (typeof order !== 'string') return order;
 
+  /** Adds the cell's text to a rule's message. */
+  const cellRule = <T>(rule: (value: string) => Parsed<T>): typeof rule =>
+    remember((value) => {
+      const parsed = hasLostLetters && value.includes(GARBLED) ? refuse(NOT_UTF8) : rule(value);
+      return parsed.ok || value === '' ? parsed : refuse(`${excerpt(value)}: ${parsed.message}`);
+    });
   const mark = decimalMarkOf(column('portion'));
   const rules = {
     date: cellRule((date) =>
@@ -60,14 +74,12 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
     ),
     time: cellRule((time) => found(readTime(time), 'Time must be like 19:05 or 7:05 PM')),
     meal: cellRule(parseMeal),
-    name: cellRule((name) => parseName(unescapeFormula(name))),
+    name: cellRule((name) => parseStoredName(unescapeFormula(name))),
     portion: cellRule((portion) => parsePortion(plainNumber(portion, mark))),
     unit: cellRule(parseUnit),
     calories: cellRule((calories) => parseCalories(plainNumber(calories, mark))),
   } satisfies Record<CsvColumn, unknown>;
 
-  const { zone, now, newId } = options;
-  const updatedAt = new Date(now).toISOString();
   const entries: EntryRecord[] = [];
   const unreadable: Unreadable[] = [];
   const countAt = new Map<Instant, number>();
@@ -86,7 +98,7 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
         row.fault ||
         !(day.ok && time.ok && meal.ok && name.ok && portion.ok && unit.ok && calories.ok)
       ) {
-        const failed = CSV_COLUMNS.map((key) => rules[key](cell(row, key))).find(
+        const failed = NEEDED_COLUMNS.map((key) => rules[key](cell(row, key))).find(
           (parsed) => !parsed.ok,
         );
         const { line, lastLine } = row;
@@ -97,8 +109,9 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
         continue;
       }
 
+      const wall = { day: day.value, time: time.value };
       // When the clocks go back a time comes twice, and the row above tells which this is.
-      const [first, second = first] = instantsAt({ day: day.value, time: time.value }, zone);
+      const [first, second = first] = instantsAt(wall, zone);
       const instant = first < previous && previous <= second ? second : first;
       previous = instant;
       // Entries of one minute are listed by createdAt, which so keeps the file's order.
@@ -113,9 +126,10 @@ export async function readCsv(text: string, options: CsvOptions, pace: Pace): Pr
         basis: null,
         measure: null,
         mealType: meal.value,
-        eatenAt: toEatenAt(instant, zone),
-        createdAt: new Date(Math.min(instant, now) + place).toISOString(),
-        updatedAt,
+        eatenAt: asWritten(wall, instant, zone),
+        createdAt: new Date(now + place).toISOString(),
+        // The earliest that it can be, so that an old row's figures don't pass for the newest.
+        updatedAt: new Date(Math.min(instant, now)).toISOString(),
       });
     }
   });

@@ -1,7 +1,6 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import type { Pace, ParsedFile, Refusal } from '@/types/backup.types';
 
-import type { Pace, Reading, Refusal } from '@/types/backup.types';
-
+import { textOf } from './fileText';
 import { FORMAT, refuseFile } from './format';
 import { readBackup } from './readBackup';
 import { readCsv, type CsvOptions } from './readCsv';
@@ -21,19 +20,22 @@ export async function readFile(
   bytes: Uint8Array,
   options: CsvOptions,
   pace: Pace,
-): Promise<Reading> {
-  const text = legacyHookDecode(bytes);
+): Promise<ParsedFile> {
+  const { text, hasLostLetters } = textOf(bytes);
   const start = text.slice(0, 1000).trimStart();
   if (text.trim() === '') return refuseFile(`This file is empty. ${WANTED}`);
   if (start.startsWith('%PDF')) return refuseFile(`A PDF can't be restored. ${WANTED}`);
   if (start.startsWith('PK\x03\x04')) {
     return refuseFile('This is a workbook or a zip file. Save it as “CSV UTF-8”, or unzip it.');
   }
-  if (/^(\{|\[\s*[{\]])/.test(start) || start.includes(`"${FORMAT}"`))
-    return readBackup(text, pace);
+  if (/^(\{|\[\s*[{\]])/.test(start) || start.includes(`"${FORMAT}"`)) {
+    return hasLostLetters
+      ? refuseFile('This backup has garbled letters. Use the original, or save it as UTF-8.')
+      : readBackup(text, pace);
+  }
 
-  const reading = await readCsv(text, options, pace);
-  return reading.kind === 'refused' && start.includes('\0')
+  const parsed = await readCsv({ text, hasLostLetters }, options, pace);
+  return parsed.kind === 'refused' && start.includes('\0')
     ? refuseFile(`This file is not text: it may be a photo or another kind of file. ${WANTED}`)
-    : reading;
+    : parsed;
 }

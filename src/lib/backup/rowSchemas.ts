@@ -119,8 +119,13 @@ export function createRowSchemas(): RowSchemas {
   const COUNT_RULE = "A measure's count must be a number over 0";
   const MEASURE_RULE = "A measure's name must be a few words";
   const measure = row({
-    count: v.pipe(v.number(COUNT_RULE), v.finite(COUNT_RULE), v.gtValue(0, COUNT_RULE)),
-    name: v.nullish(v.pipe(v.string(MEASURE_RULE), v.regex(/^\S.{0,79}$/, MEASURE_RULE)), null),
+    count: figure("A measure's count", (text) =>
+      Number(text) > 0 && Number(text) < Infinity ? accept(Number(text)) : refuse(COUNT_RULE),
+    ),
+    name: v.nullish(
+      v.pipe(v.string(MEASURE_RULE), v.trim(), v.regex(/^.{1,80}$/, MEASURE_RULE)),
+      null,
+    ),
   });
   const food = {
     id: v.pipe(v.string(ID_RULE), v.regex(/^[\w-]{1,64}$/, ID_RULE)),

@@ -3,7 +3,7 @@ import type { EntryRecord, Favorite, PastTarget } from '@/types/journal.types';
 import type { DayKey } from '@/types/time.types';
 
 import { BASIS_KEYS, keysOf, MEASURE_KEYS } from '../storedKeys';
-import { FORMAT, GARBLED, VERSION } from './format';
+import { FORMAT, VERSION } from './format';
 
 const FOOD = {
   id: true,
@@ -62,6 +62,5 @@ export function writeBackup(journal: Journal, madeOn: DayKey): string {
       return `"${list}":[${rows.join(',')}\n]`;
     }),
   ];
-  // Escaped, so that the bare character in a file always means damage.
-  return `{\n${members.join(',\n')}\n}\n`.replaceAll(GARBLED, '\\ufffd');
+  return `{\n${members.join(',\n')}\n}\n`;
 }

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
-import { pickFile } from '@/actions/backup.actions';
-import { confirmRestore, openFile } from '@/actions/restoreSteps.actions';
+import { closeFile, confirmRestore, pickFile } from '@/actions/restoreSteps.actions';
 import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/PillButton';
 import { ModalLayout } from '@/layouts/Modal.layout';
-import { useBackup } from '@/stores/backup.store';
 import { useRestore } from '@/stores/restore.store';
 import type { FileContents } from '@/types/backup.types';
 
@@ -17,11 +15,9 @@ import { RefusalCard } from './components/RefusalCard';
 
 export function RestoreScreen(): ReactElement {
   const navigation = useNavigation();
-  const file = useBackup(({ picked }) => picked);
-  const { progress, finding, failure } = useRestore();
-  useEffect(() => (file ? openFile(file) : undefined), [file]);
+  const { file, stage, failure } = useRestore();
+  useEffect(() => closeFile, []);
 
-  const shown = progress ? null : finding;
   const confirm = async (contents: FileContents): Promise<void> => {
     if (await confirmRestore(contents)) navigation.goBack();
   };
@@ -31,17 +27,17 @@ export function RestoreScreen(): ReactElement {
       <AppText kind="note" className="px-1">
         {file?.name}
       </AppText>
-      {progress && <ProgressCard {...progress} />}
-      {shown?.kind === 'refused' && <RefusalCard message={shown.message} />}
-      {shown?.kind === 'question' && <DateChoice question={shown} />}
-      {shown?.kind === 'preview' && (
-        <PreviewCard preview={shown} onConfirm={() => void confirm(shown.contents)} />
+      {stage?.kind === 'working' && <ProgressCard {...stage} />}
+      {stage?.kind === 'refused' && <RefusalCard message={stage.message} />}
+      {stage?.kind === 'question' && <DateChoice question={stage} />}
+      {stage?.kind === 'preview' && (
+        <PreviewCard preview={stage} onConfirm={() => void confirm(stage.contents)} />
       )}
       <PillButton
         label="Choose another file"
         variant="tertiary"
         onPress={() => void pickFile()}
-        isDisabled={progress !== null}
+        isDisabled={stage?.kind === 'working'}
       />
     </ModalLayout>
   );

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { writeBackup } from '@/lib/backup/writeBackup';
 import { disk, failOnce, resetDisk, stored } from '@test/fakes/disk';
 import { cancelPicker, failPicker, pickDocument, picker } from '@test/fakes/documentPicker';
-import { cache } from '@test/fakes/files';
+import { backups, cache } from '@test/fakes/files';
 import { system } from '@test/fakes/notifications';
 import { csvOf, journalOf } from '@test/support/backups';
 import { entry, favorite } from '@test/support/journal';
@@ -22,7 +22,7 @@ const names = () =>
     .entries.map(({ name }) => name)
     .sort();
 const shown = (text) => expect(screen.getAllByText(text).length).toBeGreaterThan(0);
-const copies = () => [...cache.files.keys()].filter((uri) => uri.includes('DocumentPicker'));
+const copies = () => [...cache.files.keys()].filter((uri) => /DocumentPicker|Inbox/.test(uri));
 const daily = (count, last = TODAY) =>
   Array.from({ length: count }, (_, n) => entry('Tea', `${plusDays(last, -2 * n)}T08:00`));
 
@@ -64,12 +64,8 @@ test('a backup moves the journal to a new phone in another zone, and adds nothin
   await tap(/^Dinner reminder/, 'switch');
   await tap('Back up, None made yet');
   shown('Last made today');
-  const [{ content, ...file }] = cache.shared;
-  expect(file).toEqual({
-    name: 'food-journal-backup-2026-06-10.json',
-    mimeType: 'application/json',
-    UTI: 'public.json',
-  });
+  const [{ content, name }] = backups();
+  expect(name).toBe('food-journal-backup-2026-06-10.json');
   const old = { ...stored(), settings: JSON.parse(disk.mmkv.get('settings')) };
 
   await resetDisk();
@@ -78,6 +74,8 @@ test('a backup moves the journal to a new phone in another zone, and adds nothin
   await tap('Restore from a file');
   await pick(content);
   shown('2 entries to add');
+  shown('Pizza, 400 g, 1000 kcal');
+  shown('Daily target: 2000 kcal');
   expect(names()).toEqual([]);
   await tap('Restore');
 
@@ -189,7 +187,7 @@ test('dates in doubt are asked about, and exported names lose only the added apo
 });
 
 test('whichever statement of a restore fails, the journal is as it was and the user is told', async () => {
-  await launch({ entries: [oats], favorites: [favorite('Pizza', 400, 900)] });
+  await launch({ entries: [{ ...oats, id: 'other' }], favorites: [favorite('Pizza', 400, 900)] });
   const before = [stored(), new Map(disk.mmkv)];
   await open(
     backup({
@@ -268,7 +266,7 @@ test('a backup that fails says so and is not counted, and an empty journal gives
   await tap(/^Back up/);
   shown("Couldn't back up, try again");
   shown('None made yet');
-  expect(cache.shared).toEqual([]);
+  expect(backups()).toEqual([]);
 });
 
 describe('the line on Today', () => {
@@ -279,7 +277,7 @@ describe('the line on Today', () => {
     expect([line(), screen.queryByText('Restore from a file')]).toEqual([null, null]);
     await add('Rice', '100');
     await tap(/^Back up/);
-    expect(JSON.parse(cache.shared[0].content).entries).toHaveLength(14);
+    expect(JSON.parse(backups()[0].content).entries).toHaveLength(14);
     expect(line()).toBeNull();
   });
 

@@ -4,10 +4,12 @@ import { shareAsync, type SharingOptions } from 'expo-sharing';
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
+import { filePicker } from '../filePicker/filePicker.service';
 import { PAGE_MARGIN, type Exporter } from './exporter.types';
 
 const FOLDER = 'exports';
-const LIBRARY_FOLDERS = ['Print', 'expo-sharing-tmp', 'DocumentPicker'];
+const LIBRARY_FOLDERS = ['Print', 'expo-sharing-tmp'];
+const JSON_TYPE = 'application/json';
 const A4 = { width: 595, height: 842 };
 /** expo-print never answers if its web view dies. */
 const PRINT_TIMEOUT = 180_000;
@@ -26,6 +28,23 @@ async function shareText(fileName: string, text: string, options: SharingOptions
   await shareAsync(file.uri, options);
 }
 
+async function saveToFolder(fileName: string, text: string): Promise<boolean> {
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+  if (!folder) return false;
+  // If the name is taken, Android numbers the new file, so an earlier backup is never harmed.
+  const file = folder.createFile(fileName, JSON_TYPE);
+  try {
+    await file.write(text);
+    return true;
+  } catch (error) {
+    // Half a file would pass for a backup.
+    file.delete();
+    throw error;
+  }
+}
+
 export const exporter: Exporter = {
   // iOS takes margins only as an option, and Android only from CSS.
   cssPageMargin: Platform.OS === 'ios' ? 0 : PAGE_MARGIN,
@@ -34,7 +53,9 @@ export const exporter: Exporter = {
     shareText(fileName, text, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }),
 
   shareBackup: (fileName, text) =>
-    shareText(fileName, text, { mimeType: 'application/json', UTI: 'public.json' }),
+    shareText(fileName, text, { mimeType: JSON_TYPE, UTI: 'public.json' }),
+
+  saveBackup: Platform.OS === 'android' ? saveToFolder : undefined,
 
   async sharePdf(fileName, html, signal) {
     const margins = {
@@ -64,5 +85,6 @@ export const exporter: Exporter = {
       const folder = new Directory(Paths.cache, name);
       if (folder.exists) folder.delete();
     }
+    filePicker.removeCopies();
   },
 };

@@ -4,6 +4,13 @@ import { Platform } from 'react-native';
 
 import type { FilePicker } from './filePicker.types';
 
+/** iOS hands over a picked file as a copy in the app's `tmp/<bundle id>-Inbox`. */
+function inboxes(): (Directory | File)[] {
+  if (Platform.OS !== 'ios') return [];
+  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+  return temporary.exists ? temporary.list().filter(({ name }) => name.endsWith('-Inbox')) : [];
+}
+
 export const filePicker: FilePicker = {
   async pick() {
     // Android would copy a file of any size on its main thread, and can read it where it is.
@@ -15,7 +22,8 @@ export const filePicker: FilePicker = {
   },
 
   removeCopies() {
-    const folder = new Directory(Paths.cache, 'DocumentPicker');
-    if (folder.exists) folder.delete();
+    for (const folder of [new Directory(Paths.cache, 'DocumentPicker'), ...inboxes()]) {
+      if (folder.exists) folder.delete();
+    }
   },
 };

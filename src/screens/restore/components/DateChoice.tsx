@@ -1,20 +1,20 @@
-import { Surface } from 'heroui-native/surface';
 import type { ReactElement } from 'react';
 
 import { answerDateOrder } from '@/actions/restoreSteps.actions';
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { LiveText } from '@/components/LiveText';
 import { PillButton } from '@/components/PillButton';
 import { fullDateLabel } from '@/lib/time/labels';
 import { useCalendar } from '@/stores/clock.store';
-import type { DateQuestion } from '@/types/backup.types';
+import type { OpenQuestion } from '@/types/backup.types';
 
 const FIRST = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
 
-export function DateChoice({ question }: { question: DateQuestion }): ReactElement {
+export function DateChoice({ question }: { question: OpenQuestion }): ReactElement {
   const calendar = useCalendar();
   return (
-    <Surface className="gap-3 py-6">
+    <Card className="gap-3 py-6">
       <LiveText kind="heading" className="text-center">
         {`Which day is ${question.example}?`}
       </LiveText>
@@ -26,9 +26,9 @@ export function DateChoice({ question }: { question: DateQuestion }): ReactEleme
           key={order}
           variant="secondary"
           label={`${FIRST[order]}: ${fullDateLabel(day, calendar)}`}
-          onPress={() => answerDateOrder(order)}
+          onPress={() => answerDateOrder(question.bytes, order)}
         />
       ))}
-    </Surface>
+    </Card>
   );
 }

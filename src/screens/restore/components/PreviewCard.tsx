@@ -1,8 +1,8 @@
-import { Surface } from 'heroui-native/surface';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { LiveText } from '@/components/LiveText';
 import { PillButton } from '@/components/PillButton';
 import type { Preview } from '@/types/backup.types';
@@ -14,11 +14,24 @@ interface PreviewCardProps {
   onConfirm: () => void;
 }
 
+function Names({ names }: { names: string[] }): ReactElement | null {
+  if (names.length === 0) return null;
+  return (
+    <View className="gap-1">
+      {names.map((name, index) => (
+        <AppText key={index} kind="note">
+          {name}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 export function PreviewCard({ preview, onConfirm }: PreviewCardProps): ReactElement {
-  const { headline, span, details, canRestore, contents } = preview;
+  const { headline, span, names, details, canRestore, contents } = preview;
   return (
     <>
-      <Surface className="gap-3 py-6">
+      <Card className="gap-3 py-6">
         <View className="gap-1">
           <LiveText kind="figure" className="text-center text-xl">
             {headline}
@@ -29,16 +42,14 @@ export function PreviewCard({ preview, onConfirm }: PreviewCardProps): ReactElem
             </AppText>
           )}
         </View>
-        {details.length > 0 && (
-          <View className="gap-1 border-t border-separator pt-3">
-            {details.map((detail) => (
-              <AppText key={detail} kind="label" className="text-center">
-                {detail}
-              </AppText>
-            ))}
+        <Names names={names} />
+        {details.map((detail) => (
+          <View key={detail.title} className="gap-1 border-t border-separator pt-3">
+            <AppText kind="label">{detail.title}</AppText>
+            <Names names={detail.names} />
           </View>
-        )}
-      </Surface>
+        ))}
+      </Card>
       {contents.unreadable.length > 0 && <UnreadableRows rows={contents.unreadable} />}
       {canRestore && <PillButton label="Restore" onPress={onConfirm} />}
     </>

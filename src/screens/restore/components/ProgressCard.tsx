@@ -1,14 +1,14 @@
-import { Surface } from 'heroui-native/surface';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { LiveText } from '@/components/LiveText';
-import type { Progress } from '@/stores/restore.store';
+import type { Working } from '@/stores/restore.store';
 
-export function ProgressCard({ label, percent }: Progress): ReactElement {
+export function ProgressCard({ label, percent }: Working): ReactElement {
   return (
-    <Surface className="gap-3 py-6">
+    <Card className="gap-3 py-6">
       <LiveText kind="heading" className="text-center">
         {label}
       </LiveText>
@@ -26,6 +26,6 @@ export function ProgressCard({ label, percent }: Progress): ReactElement {
       <AppText kind="note" className="text-center">
         If you cancel, nothing changes.
       </AppText>
-    </Surface>
+    </Card>
   );
 }

@@ -1,8 +1,8 @@
-import { Surface } from 'heroui-native/surface';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { LiveText } from '@/components/LiveText';
 import { PillButton } from '@/components/PillButton';
 import { plural } from '@/lib/plural';
@@ -15,7 +15,7 @@ export function UnreadableRows({ rows }: { rows: Unreadable[] }): ReactElement {
   const [count, setCount] = useState(AT_FIRST);
   const more = Math.min(rows.length - count, AT_A_TAP);
   return (
-    <Surface className="gap-3">
+    <Card className="gap-3">
       <LiveText kind="strong" className="text-warning">
         {`${plural(rows.length, 'row')} can't be read, and will be left out`}
       </LiveText>
@@ -32,6 +32,6 @@ export function UnreadableRows({ rows }: { rows: Unreadable[] }): ReactElement {
           onPress={() => setCount(count + more)}
         />
       )}
-    </Surface>
+    </Card>
   );
 }

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { backUp } from '@/actions/backup.actions';
+import { BACKS_UP_TO_FOLDER, backUp, shareBackup } from '@/actions/backup.actions';
 import { Tap } from '@/components/Tap';
 import { useOpenRestore } from '@/hooks/useOpenRestore';
 import { dayNameInSentence } from '@/lib/time/labels';
@@ -44,6 +45,9 @@ export function DataGroup(): ReactElement {
       note="Your journal is only on this device, and is left out of cloud backups. A backup file takes it to a new phone."
     >
       <BackUpRow />
+      {BACKS_UP_TO_FOLDER && (
+        <LinkRow icon={Share2} title="Share a backup" onPress={() => void shareBackup()} />
+      )}
       <LinkRow icon={FileUp} title="Restore from a file" onPress={openRestore} />
       <LinkRow icon={Share} title="Export" onPress={() => navigation.navigate('Export')} />
       <LinkRow
