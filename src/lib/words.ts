@@ -13,9 +13,15 @@ pluralize.addSingularRule(/(a|i|ae|men|ice)s?$/, '$1');
 /** Letters, or a number with its decimals and its "%". */
 const WORD = /[\p{L}\p{M}]+|\p{N}+(?:[.,]\p{N}+)*%?|\p{So}/gu;
 
+/** The library tries some forty patterns on each word. */
+const singulars = new Map<string, string>();
+
 /** The singular of a folded word. */
 export function singular(word: string): string {
-  return word.length > 2 && word.endsWith('s') ? pluralize.singular(word) : word;
+  if (word.length < 3 || !word.endsWith('s')) return word;
+  const found = singulars.get(word) ?? pluralize.singular(word);
+  singulars.set(word, found);
+  return found;
 }
 
 /** The words of a text without case, accents or punctuation, as they were written. */
@@ -23,6 +29,7 @@ export function foldedWords(text: string): string[] {
   return (
     fold(text)
       .replaceAll("'", '')
+      .replace(/(\d) ?(?:%|pct|per ?cent)/g, '$1%')
       .replace(/&| n (?=\S)/g, ' and ')
       .match(WORD) ?? []
   );
