@@ -25,6 +25,9 @@ export function drive(page, url, setZone?) {
     /** A row or suggestion, whose name starts with the food's. */
     row: (name) =>
       page.getByRole('button', { name: new RegExp(`^${name.replace(/\W/g, '\\$&')},`) }),
+    suggestions: () => byRole('group')('Suggestions'),
+    /** The rows that Save would store. */
+    marked: () => page.getByRole('button', { name: /, will be saved/ }),
     undoOf: (message) => app.text(message).locator('../..').getByRole('button'),
     /** A day of the strip. */
     day: (date) => app.row(`Show ${date}`),
@@ -35,7 +38,7 @@ export function drive(page, url, setZone?) {
         await page
           .getByRole('button', { name: /, [\d.]+ (g|kg|ml|L)\b/ })
           .evaluateAll((rows) => rows.map((row) => row.ariaLabel))
-      ).map((label) => label.replace(/, [\d.]+ (g|kg|ml|L)\b.*/, '')),
+      ).map((label) => label.replace(/, [\d¼-¾].*/, '')),
 
     async start({ now = NOON, zone = 'Europe/Berlin', settings, file, ...journal } = {}) {
       await setZone(zone);

@@ -11,7 +11,8 @@ import { deleteEntry } from './delete.actions';
 import { followDevice } from './device.actions';
 import { eraseEverything } from './erase.actions';
 import { removeFavorite, saveFavorite } from './favorite.actions';
-import { logAgain, logFavorite, repeatMeal, saveFromForm } from './log.actions';
+import { saveFromForm } from './form.actions';
+import { logAgain, logFavorite, repeatMeal } from './log.actions';
 import { changeReminder } from './reminder.actions';
 import { startUp } from './startup.actions';
 import { changeTarget } from './target.actions';
@@ -23,7 +24,7 @@ const draft = { food: yogurt, mealType: 'lunch', instant: Date.parse('2026-06-10
 const undo = async () => toast().action.run();
 const repeat = () => repeatMeal([soup, tea], 'breakfast', '2026-06-09');
 const merge = () => saveFavorite({ ...kefir, name: 'yogurt' });
-const unstar = () => saveFromForm({ ...draft, star: { isOn: false, favoriteId: yogurt.id } });
+const unstar = () => saveFromForm([{ ...draft, star: { isOn: false, favoriteId: yogurt.id } }]);
 
 async function fly() {
   const stop = followDevice();
@@ -37,14 +38,14 @@ async function fly() {
 const WRITES = {
   'a save with a new favorite': [
     null,
-    () => saveFromForm({ ...draft, food: soup, star: { isOn: true, mealType: null } }),
+    () => saveFromForm([{ ...draft, food: soup, star: { isOn: true, mealType: null } }]),
   ],
   'a save that uses and updates a favorite': [
     null,
     () =>
-      saveFromForm({ ...draft, favoriteId: yogurt.id, star: { isOn: true, mealType: 'lunch' } }),
+      saveFromForm([{ ...draft, favoriteId: yogurt.id, star: { isOn: true, mealType: 'lunch' } }]),
   ],
-  'an edit': [null, () => saveFromForm({ ...draft, edited: soup })],
+  'an edit': [null, () => saveFromForm([{ ...draft, edited: soup }])],
   'a delete': [null, () => deleteEntry(soup.id)],
   'undoing two deletes': [() => deleteEntry(soup.id).then(() => deleteEntry(tea.id)), undo],
   'logging again': [null, () => logAgain(soup)],

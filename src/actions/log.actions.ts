@@ -4,7 +4,6 @@ import { mealInstant } from '@/lib/time/choice';
 import { floorToMinute, wallAt } from '@/lib/time/zone';
 import { currentReminders } from '@/queries/reminders.queries';
 import { refreshClock } from '@/stores/clock.store';
-import { showNotice } from '@/stores/notice.store';
 import type { Entry, EntryDraft, Favorite, Food, MealType } from '@/types/journal.types';
 import type { DayKey } from '@/types/time.types';
 
@@ -19,12 +18,6 @@ type Placing = Omit<EntryDraft, 'food'>;
 function nameOf(foods: Food[], placing: Placing): string | undefined {
   if (dayToName(placing)) return placing.mealType;
   return foods.length === 1 ? foods[0]?.name : plural(foods.length, 'food');
-}
-
-/** Rejects if nothing was stored, so that the form can stay open. */
-export async function saveFromForm(draft: EntryDraft): Promise<void> {
-  await storeEntries([draft]);
-  showNotice({ topic: 'saved', message: `Saved to ${placeOf(draft)}` });
 }
 
 function rightNow(): Placing {

@@ -20,7 +20,8 @@ import { findUndo, useUndos } from '@/stores/undo.store';
 
 import { deleteEntry } from './delete.actions';
 import { followDevice } from './device.actions';
-import { logAgain, logFavorite, repeatMeal, saveFromForm } from './log.actions';
+import { saveFromForm } from './form.actions';
+import { logAgain, logFavorite, repeatMeal } from './log.actions';
 import { startUp } from './startup.actions';
 import { changeTarget } from './target.actions';
 import { runUndo } from './undo.actions';
@@ -64,7 +65,7 @@ async function save(model, { name, calories, hoursAgo, isStarred }, edited) {
   const instant = minuteNow() - hoursAgo * HOUR;
   const food = { name, calories, portionAmount: 100, unit: 'g', basis: null, measure: null };
   const star = isStarred ? { isOn: true, mealType: null } : undefined;
-  await saveFromForm({ food, mealType: 'lunch', instant, edited, star });
+  await saveFromForm([{ food, mealType: 'lunch', instant, edited, star }]);
   model.meals.push({ name, calories, instant });
   const before = model.favorites[name];
   if (isStarred)

@@ -2,6 +2,7 @@ import { foodOf } from '@/lib/food';
 import { keepsItsTime } from '@/lib/time/choice';
 import { dayOf, toEatenAt } from '@/lib/time/zone';
 import { newId } from '@/services/id.service';
+import { setChosenTime } from '@/services/storage/chosenTime';
 import type { FavoriteRepository } from '@/services/storage/storage.types';
 import { markFresh } from '@/stores/arrivals.store';
 import type { UndoStep } from '@/stores/undo.store';
@@ -28,12 +29,12 @@ function stamp(now: Instant): Instant {
   return lastStamp;
 }
 
-function toRecord({ food, mealType, instant, edited }: EntryDraft, clock: Clock): EntryRecord {
+function toRecord({ id, food, mealType, instant, edited }: EntryDraft, clock: Clock): EntryRecord {
   // An edit is later than what it edits, whatever the clock says: a restore goes by that.
   const notBefore = edited ? Date.parse(edited.updatedAt) + 1 : 0;
   const updatedAt = new Date(Math.max(stamp(clock.now), notBefore)).toISOString();
   return {
-    id: edited?.id ?? newId(),
+    id: edited?.id ?? id ?? newId(),
     ...foodOf(food),
     mealType,
     eatenAt:
@@ -61,9 +62,12 @@ async function countUse(
 async function applyStar(favorites: FavoriteRepository, draft: EntryDraft): Promise<Telling> {
   const { food, star } = draft;
   if (!star) return undefined;
-  return star.isOn
-    ? keepFavorite(favorites, newFavorite(food, star.mealType))
-    : dropFavorite(favorites, star.favoriteId);
+  if (!star.isOn) return dropFavorite(favorites, star.favoriteId);
+  const outdated = star.favoriteId ? await favorites.get(star.favoriteId) : undefined;
+  return keepFavorite(
+    favorites,
+    outdated ? { ...outdated, ...foodOf(food) } : newFavorite(food, star.mealType),
+  );
 }
 
 function caloriesToday(entry: EntryRecord | undefined, { zone, today }: Clock): number {
@@ -72,7 +76,7 @@ function caloriesToday(entry: EntryRecord | undefined, { zone, today }: Clock): 
 
 /** Every way to log comes through here: one transaction, in order, with at most one nudge. */
 export async function storeEntries(drafts: EntryDraft[]): Promise<Stored> {
-  const { clock, saves } = await commit(async ({ entries, favorites }, clock) => {
+  const { clock, saves } = await commit(async ({ entries, favorites, meta }, clock) => {
     const saves = [];
     for (const draft of drafts) {
       const record = toRecord(draft, clock);
@@ -80,6 +84,13 @@ export async function storeEntries(drafts: EntryDraft[]): Promise<Stored> {
       saves.push({ record, edited: draft.edited, used, tell: await applyStar(favorites, draft) });
     }
     await entries.put(saves.map(({ record }) => record));
+    const timed = drafts.find(({ isTimeChosen }) => isTimeChosen);
+    if (timed)
+      await setChosenTime(meta, {
+        instant: timed.instant,
+        mealType: timed.mealType,
+        savedAt: clock.now,
+      });
     return { clock, saves };
   });
 

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 
 import { readsFinished } from '@/queries/client';
@@ -6,9 +7,13 @@ import { holdPage } from '@/services/page.service';
 
 import { useTask, type Task } from './useTask';
 
-export interface FormExit extends Task {
-  /** Does the work once and closes the form, or keeps it open with the message. */
-  finish: Task['run'];
+export interface FormExit extends Omit<Task, 'run'> {
+  /** Work runs in the order of the taps. A failure drops what was waiting, so its message stays. */
+  run: (what: string, work: () => Promise<unknown>) => void;
+  /** Closes without asking. Work that is still waiting is dropped. */
+  close: () => Promise<void>;
+  /** Does the work and closes, or stays open with the message. */
+  finish: FormExit['run'];
   isAsking: boolean;
   stay: () => void;
   discard: () => void;
@@ -19,30 +24,41 @@ export function useFormExit(isDirty: boolean): FormExit {
   const navigation = useNavigation();
   const { run, isBusy, failure } = useTask();
   const [blocked, setBlocked] = useState<NavigationAction | null>(null);
-  const isFinished = useRef(false);
+  const [queue] = useState(() => new Mutex());
+  const isClosed = useRef(false);
+  const failures = useRef(0);
 
   usePreventRemove(isDirty || isBusy, ({ data }) => {
-    if (isFinished.current) navigation.dispatch(data.action);
+    if (isClosed.current) navigation.dispatch(data.action);
     else if (!isBusy) setBlocked(data.action);
   });
   useEffect(() => (isDirty ? holdPage() : undefined), [isDirty]);
 
-  const runUnlessFinished: Task['run'] = async (what, work) => {
-    if (!isFinished.current) await run(what, work);
+  const enqueue: FormExit['run'] = (what, work) => {
+    const failuresBefore = failures.current;
+    const counted = (): Promise<unknown> =>
+      work().catch((error: unknown) => {
+        failures.current += 1;
+        return Promise.reject(error);
+      });
+    void queue.runExclusive(async () => {
+      if (!isClosed.current && failures.current === failuresBefore) await run(what, counted);
+    });
+  };
+
+  const close = async (): Promise<void> => {
+    // So that the screen beneath is never uncovered with its old figures.
+    await readsFinished();
+    isClosed.current = true;
+    navigation.goBack();
   };
 
   return {
     isBusy,
     failure,
-    run: runUnlessFinished,
-    finish: (what, work) =>
-      runUnlessFinished(what, async () => {
-        await work();
-        // So that the screen beneath is never uncovered with its old figures.
-        await readsFinished();
-        isFinished.current = true;
-        navigation.goBack();
-      }),
+    run: enqueue,
+    close,
+    finish: (what, work) => enqueue(what, () => work().then(close)),
     isAsking: blocked !== null,
     stay: () => setBlocked(null),
     discard: () => blocked && navigation.dispatch(blocked),

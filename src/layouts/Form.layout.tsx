@@ -6,19 +6,20 @@ import type { FormExit } from '@/hooks/useFormExit';
 
 import { ModalLayout, type ModalLayoutProps } from './Modal.layout';
 
-interface FormLayoutProps extends Pick<ModalLayoutProps, 'title' | 'scrollRef' | 'children'> {
+interface FormLayoutProps extends Pick<
+  ModalLayoutProps,
+  'title' | 'scrollRef' | 'onScrollLayout' | 'children'
+> {
   exit: FormExit;
   onSave: () => void;
   onSaveAndStay?: () => void;
 }
 
 export function FormLayout({
-  title,
   exit,
   onSave,
   onSaveAndStay,
-  scrollRef,
-  children,
+  ...modal
 }: FormLayoutProps): ReactElement {
   const save = (
     <>
@@ -36,9 +37,7 @@ export function FormLayout({
   );
   return (
     <>
-      <ModalLayout isTight title={title} action={save} failure={exit.failure} scrollRef={scrollRef}>
-        {children}
-      </ModalLayout>
+      <ModalLayout {...modal} isTight action={save} failure={exit.failure} />
       {exit.isAsking && (
         <ChoiceDialog
           title="Discard changes?"

@@ -23,12 +23,35 @@ test('a food without a stored basis is its own, if it has calories', () => {
 
 test('a basis is stored only if it says more than the food does', () => {
   const label = { ...OATS, amount: 100, isLabel: true };
-  expect(foodFrom('Oats', 250, 'g', OATS)).toMatchObject({ calories: 300, basis: null });
-  expect(foodFrom('Oats', 50, 'g', OATS)).toMatchObject({ calories: 60, basis: OATS });
-  expect(foodFrom('Oats', 100, 'g', label)).toMatchObject({ calories: 300, basis: label });
-  expect(foodFrom('Oats', 50, 'ml', OATS)).toMatchObject({ calories: null, basis: null });
+  expect(foodFrom('Oats', { portionAmount: 250, unit: 'g' }, OATS)).toMatchObject({
+    calories: 300,
+    basis: null,
+  });
+  expect(foodFrom('Oats', { portionAmount: 50, unit: 'g' }, OATS)).toMatchObject({
+    calories: 60,
+    basis: OATS,
+  });
+  expect(foodFrom('Oats', { portionAmount: 100, unit: 'g' }, label)).toMatchObject({
+    calories: 300,
+    basis: label,
+  });
+  expect(foodFrom('Oats', { portionAmount: 50, unit: 'ml' }, OATS)).toMatchObject({
+    calories: null,
+    basis: null,
+  });
 });
 
 test('litres are shown with a capital', () => {
   expect(portionLabel(favorite('Water', 1, null, { unit: 'l' }))).toBe('1 L');
+});
+
+test.each([
+  [2, 'large', '2 large · 100 g'],
+  [1 / 3, 'cup', '⅓ cup · 100 g'],
+  [1.5, 'small glass', '1½ small glasses · 100 g'],
+  [3, 'leaf', '3 leaves · 100 g'],
+  [2.2, 'oz', '2.2 oz · 100 g'],
+  [4, null, '4 × 25 g · 100 g'],
+])('%d of %s is shown as %s', (count, name, shown) => {
+  expect(portionLabel(favorite('Oats', 100, null, { measure: { count, name } }))).toBe(shown);
 });

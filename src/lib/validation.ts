@@ -13,7 +13,7 @@ export const PERCENT_LIMITS: Limits = { min: 1, max: 100 };
 export const CALORIE_LIMITS: Limits = { min: 0, max: 10_000 };
 const MAX_PORTION = 100_000;
 /** Pure fat has 900 kcal in 100 g, so more than this is a figure in kJ or for a whole pack. */
-const MAX_LABEL_CALORIES = 1000;
+export const MAX_LABEL_CALORIES = 1000;
 export const MAX_NAME_LENGTH = 80;
 const MAX_SEARCH_LENGTH = 200;
 /** In UTF-16 units. The longest emoji take about half of it. */
@@ -67,17 +67,23 @@ function parseWhole(text: string, label: string, { min, max }: Limits): Parsed<n
   return read;
 }
 
-export function parsePortion(text: string): Parsed<number> {
+const PORTION_FORM = 'Portion takes at most 2 decimals and no thousands separator';
+
+/** An amount in a line, which may have any number of decimals: "0.355 l", "0.125 cup". */
+export function parseNumber(text: string): Parsed<number> {
   const tidy = tidyNumber(text);
   if (tidy === '') return refuse('Portion required');
   const read = readDecimal(tidy, 'Portion');
   if (!read.ok) return read;
   // "1,000" is one to some people and a thousand to others.
-  if (MARKED_THOUSANDS.test(tidy) || /[.,]\d\d0*[1-9]/.test(tidy)) {
-    return refuse('Portion takes at most 2 decimals and no thousands separator');
-  }
+  if (MARKED_THOUSANDS.test(tidy)) return refuse(PORTION_FORM);
   if (read.value === 0) return refuse('Portion must be more than 0');
   return read.value > MAX_PORTION ? refuse(`Portion can be at most ${MAX_PORTION}`) : read;
+}
+
+export function parsePortion(text: string): Parsed<number> {
+  const read = parseNumber(text);
+  return read.ok && /[.,]\d\d0*[1-9]/.test(tidyNumber(text)) ? refuse(PORTION_FORM) : read;
 }
 
 export function parseCalories(text: string): Parsed<number | null> {

@@ -22,14 +22,17 @@ export interface Measure {
   name: string | null;
 }
 
-export interface Food {
-  name: string;
+export interface Portion {
   portionAmount: number;
   unit: Unit;
+  measure: Measure | null;
+}
+
+export interface Food extends Portion {
+  name: string;
   calories: number | null;
   /** What `calories` was scaled from. Null if the food's own figures are its basis. */
   basis: Basis | null;
-  measure: Measure | null;
 }
 
 /** An entry without what is derived from it. */
@@ -61,11 +64,17 @@ export interface EntryDraft {
   food: Food;
   mealType: MealType;
   instant: Instant;
+  /** Whether the user set the time, which "Same as last" then offers. */
+  isTimeChosen?: boolean;
   edited?: Entry;
+  /** Of a new entry. A retry has the same one, so it can't store the entry twice. */
+  id?: string;
   /** The favorite that this is a use of. */
   favoriteId?: string;
-  /** Set if the user turned the form's star on or off. */
-  star?: { isOn: true; mealType: MealType | null } | { isOn: false; favoriteId: string };
+  /** Set if the user turned the form's star on or off. One that is on may correct a favorite. */
+  star?:
+    | { isOn: true; mealType: MealType | null; favoriteId?: string }
+    | { isOn: false; favoriteId: string };
 }
 
 export interface Reminder {

@@ -1,60 +1,94 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import { View, type TextInput, type ViewProps } from 'react-native';
 
-import type { Food } from '@/types/journal.types';
+import type { Part } from '@/lib/form/marking';
+import type { Row } from '@/types/form.types';
+import type { Span } from '@/types/line.types';
 
-import { CaloriesField } from './CaloriesField';
+import { CalorieFields } from './CalorieFields';
+import { FoodList } from './FoodList';
 import { FormField } from './FormField';
+import { useFormPart } from './formStore';
+import { Measures } from './Measures';
 import { PortionField } from './PortionField';
-import { useFormPart, type FoodForm } from './useFoodForm';
+import { selectText } from './selectText';
+import type { FoodForm } from './useFoodForm';
 
 export interface FoodFieldsProps {
   form: FoodForm;
-  /** The food as it is stored, if the form edits one. */
-  saved?: Food;
-  nameRef?: RefObject<TextInput | null>;
+  nameRef: RefObject<TextInput | null>;
   onSubmit: () => void;
-  aboveName?: ReactNode;
+  /** Gives each row a "+". */
+  onAdd?: (row: Row) => void;
+  /** Of Name together with its list. */
+  onNameLayout?: ViewProps['onLayout'];
   besideName?: ReactNode;
-  belowName?: ReactNode;
+  belowList?: ReactNode;
+}
+
+/** Whether it says more than a name, so that there is something to save or to refuse. */
+function saysAmount({ reading, row }: Part): boolean {
+  return (
+    !reading || row !== undefined || (reading.amount !== null && reading.amount.kind !== 'bare')
+  );
 }
 
 export function FoodFields({
   form,
-  saved,
   nameRef,
   onSubmit,
-  aboveName,
+  onAdd,
+  onNameLayout,
   besideName,
-  belowName,
+  belowList,
 }: FoodFieldsProps): ReactElement {
-  const isLine = useFormPart(form, ({ reading }) => reading.line !== null);
+  const isListOpen = useFormPart(form, ({ state }) => state.food.list !== 'closed');
   // Focused directly: the form's setFocus waits a turn, and fast typing would go astray.
-  const ownNameRef = useRef<TextInput>(null);
   const portionRef = useRef<TextInput>(null);
   const caloriesRef = useRef<TextInput>(null);
 
+  const leaveName = (): void => {
+    if (form.store.getState().parts.some(saysAmount)) onSubmit();
+    else portionRef.current?.focus();
+  };
+  const selectInName = ({ start, end }: Span): void => {
+    nameRef.current?.focus();
+    if (nameRef.current) selectText(nameRef.current, start, end);
+  };
+
   return (
     <>
-      <FormField
-        form={form}
-        name="name"
-        inputRef={nameRef ?? ownNameRef}
-        label="Name"
-        aside={aboveName}
-        placeholder="Food or drink"
-        autoFocus={!saved}
-        returnKeyType={isLine ? 'done' : 'next'}
-        onSubmitEditing={isLine ? onSubmit : () => portionRef.current?.focus()}
-        beside={besideName}
-      />
-      {belowName}
+      <View className="gap-2" onLayout={onNameLayout}>
+        <View className="flex-row items-end gap-2">
+          <View className="flex-1">
+            <FormField
+              form={form}
+              name="name"
+              inputRef={nameRef}
+              label="Name"
+              placeholder="What did you eat?"
+              autoFocus={!form.store.getInitialState().state.saved}
+              // On iOS, a pending correction would overwrite a picked row.
+              autoCorrect={false}
+              returnKeyType="go"
+              onSubmitEditing={leaveName}
+            />
+          </View>
+          {besideName}
+        </View>
+        {isListOpen ? (
+          <FoodList form={form} onAdd={onAdd} onSelect={selectInName} />
+        ) : (
+          <Measures form={form} />
+        )}
+      </View>
+      {belowList}
       <PortionField
         form={form}
         inputRef={portionRef}
         onSubmitEditing={() => caloriesRef.current?.focus()}
       />
-      <CaloriesField form={form} saved={saved} inputRef={caloriesRef} onSubmitEditing={onSubmit} />
+      <CalorieFields form={form} inputRef={caloriesRef} onSubmitEditing={onSubmit} />
     </>
   );
 }

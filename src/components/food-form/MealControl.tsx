@@ -6,7 +6,8 @@ import { useClock } from '@/stores/clock.store';
 import { MEAL_TYPES } from '@/types/journal.types';
 
 import { Segmented } from '../Segmented';
-import { useFormPart, type FoodForm } from './useFoodForm';
+import { useFormPart } from './formStore';
+import type { FoodForm } from './useFoodForm';
 
 const OPTIONS = MEAL_TYPES.map((meal) => ({ value: meal, label: MEALS[meal].name }));
 const WITH_ANY = [{ value: null, label: 'Any' }, ...OPTIONS];

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { MEASURES } from '@/lib/food';
+import { UNIT_FACTS } from '@/lib/food';
 import { UNITS } from '@/types/journal.types';
 
 import { Segmented } from '../Segmented';
-import { FormField, type FormFieldProps } from './FormField';
-import { useFormPart } from './useFoodForm';
+import { NumberField, type FormFieldProps } from './FormField';
+import { useFormPart } from './formStore';
 
 const UNIT_OPTIONS = UNITS.map((unit) => ({
   value: unit,
-  label: MEASURES[unit].label,
+  label: UNIT_FACTS[unit].label,
   name: unit,
 }));
 
@@ -17,17 +17,15 @@ export function PortionField(
   props: Pick<FormFieldProps, 'form' | 'inputRef' | 'onSubmitEditing'>,
 ): ReactElement {
   const { form } = props;
-  const { inLine, lender, unit } = useFormPart(form, ({ reading: { line, lender, unit } }) => ({
-    inLine: line?.portion,
-    lender,
-    unit,
-  }));
+  const unit = useFormPart(
+    form,
+    ({ fields, parts: [only, next] }) => (!next && only?.row?.food.unit) || fields.unit,
+  );
   return (
-    <FormField
+    <NumberField
       {...props}
       name="portion"
       label="Portion"
-      placeholder={inLine}
       inputMode="decimal"
       returnKeyType="next"
       beside={
@@ -35,7 +33,7 @@ export function PortionField(
           label="Unit"
           options={UNIT_OPTIONS}
           value={unit}
-          onChange={(picked) => form.dispatch({ type: 'pickedUnit', unit: picked, lender })}
+          onChange={(picked) => form.dispatch({ type: 'pickedUnit', unit: picked })}
         />
       }
     />

@@ -1,243 +1,101 @@
-// The half of the form that says what was eaten: name, portion and calories.
-import { UNITS, type Basis, type Food, type Unit } from '@/types/journal.types';
+// The half of the form's reducer that says what was eaten.
+import type { FieldName, FoodState, Row } from '@/types/form.types';
+import type { Food, Unit } from '@/types/journal.types';
 
-import { basisOf, isSameMeasure, MEASURES, nameKey, scaleCalories, sizeOf } from '../food';
-import type { Suggestion } from '../suggestions';
-import { parsePortion } from '../validation';
-import { readLine, type Line } from './line';
+import { nameKey } from '../food';
+import type { FoodContext } from './fields';
+import { partsOfName, type Part } from './marking';
+import { withCountChanged, withMeasure, type MeasureOption } from './measures';
+import { filledBy, NOTHING_TYPED, saidIn, typedEnergy } from './rows';
 
-/** Numbers stay text until Save. */
-export interface FoodText {
-  name: string;
-  portion: string;
-  calories: string;
-}
-
-/** A suggestion fills only what is empty or came with another suggestion. */
-type Origin = 'none' | 'picked' | 'saved' | 'typed';
-
-export interface FoodState {
-  text: FoodText;
-  unit: Unit;
-  /** Whether the Calories field holds a label's figure, not the total. */
-  isPer100: boolean;
-  /** What the Calories field follows. Null while it is empty or holds typed digits. */
-  basis: Basis | null;
-  origin: Record<'portion' | 'unit' | 'calories', Origin>;
-  /** The suggestion last picked, which counts for as long as the name is its name. */
-  picked: Suggestion | null;
-  /** It held its calories back, since the unit was of the other measure. */
-  isHeldBack?: boolean;
-}
-
-/** `lender` is the known food whose calories a one-line entry was showing. */
 export type FoodAction =
-  | { type: 'typed'; field: keyof FoodText; text: string }
-  | { type: 'pickedUnit'; unit: Unit; lender?: Food }
-  | { type: 'pickedSuggestion'; suggestion: Suggestion }
-  | { type: 'flippedPer100'; lender?: Food }
-  | { type: 'keptCalories'; calories: number };
+  | { type: 'typed'; field: FieldName; text: string }
+  | { type: 'leftName' }
+  | { type: 'pickedUnit'; unit: Unit }
+  | { type: 'pickedRow'; row: Row }
+  | { type: 'pickedMeasure'; option: MeasureOption }
+  | { type: 'changedCount'; by: 1 | -1 }
+  | { type: 'joinedList' };
 
-export const NO_FOOD: FoodState = {
-  text: { name: '', portion: '', calories: '' },
-  unit: 'g',
-  isPer100: false,
-  basis: null,
-  origin: { portion: 'none', unit: 'none', calories: 'none' },
-  picked: null,
-};
-
-/** An amount within this many times a food's own portion is taken for a portion of it. */
-const LIKELY_RATIO = 4;
-
-const isOwn = (origin: Origin): boolean => origin === 'typed' || origin === 'saved';
-
-/** Whether the field holds a figure that the form put there, which typing should replace. */
-export function isOffered({ origin }: FoodState, field: keyof FoodText): boolean {
-  return field !== 'name' && (origin[field] === 'picked' || origin[field] === 'saved');
-}
-
-export function isBlank({ text }: FoodState): boolean {
-  return Object.values(text).every((value) => value.trim() === '');
-}
-
-/** While Portion is empty, Name may hold the whole entry. */
-export function lineOf({ text }: FoodState): Line | null {
-  return text.portion.trim() === '' ? readLine(text.name) : null;
-}
-
-export function pickedFood({ picked, text }: FoodState): Suggestion | null {
-  return picked && nameKey(picked) === nameKey({ name: text.name.trim() }) ? picked : null;
-}
-
-/** A switch between weight and volume relabels the same food, so it keeps its calories. */
-export function basisIn(basis: Basis, unit: Unit): Basis {
-  return isSameMeasure(basis.unit, unit) ? basis : { ...basis, unit: MEASURES[basis.unit].twin };
-}
-
-/** Rewrites the Calories field from its basis. */
-function follow(state: FoodState): FoodState {
-  const { basis, text } = state;
-  if (!basis) return state;
-  const line = lineOf(state);
-  // The line's own figure is the one that is saved, so the field must not show another.
-  if (line?.calories) return { ...state, text: { ...text, calories: '' } };
-  const unit = line?.unit ?? state.unit;
-  const portion = parsePortion(line?.portion ?? text.portion);
-  if (!state.isPer100 && !portion.ok) return state;
-
-  const figure =
-    portion.ok && !state.isPer100
-      ? scaleCalories(basisIn(basis, unit), portion.value, unit)
-      : Math.round((basis.calories * sizeOf(1000, 'g')) / sizeOf(basis.amount, basis.unit)) / 10;
-  return { ...state, text: { ...text, calories: String(figure) } };
-}
+export const NO_FOOD: FoodState = { ...NOTHING_TYPED, name: '', filled: null, list: 'open' };
 
 export function savedFood(food: Food): FoodState {
-  const basis = basisOf(food);
-  return follow({
-    text: { name: food.name, portion: String(food.portionAmount), calories: '' },
-    unit: food.unit,
-    isPer100: basis?.isLabel ?? false,
-    basis,
-    origin: { portion: 'saved', unit: 'saved', calories: basis ? 'saved' : 'none' },
-    picked: null,
-  });
+  const list = food.calories === null ? 'open' : 'closed';
+  return { ...NO_FOOD, name: food.name, filled: { food }, list };
 }
 
-/** The unit on show, in the food's measure, unless the amount is clearly in the other: 0.2 kg. */
-function likelyUnit({ text, unit: shown }: FoodState, food: Food): Unit {
-  const amount = parsePortion(text.portion);
-  const fits = (unit: Unit): boolean => {
-    if (!amount.ok || !isSameMeasure(unit, food.unit)) return false;
-    const ratio = sizeOf(amount.value, unit) / sizeOf(food.portionAmount, food.unit);
-    return ratio <= LIKELY_RATIO && ratio >= 1 / LIKELY_RATIO;
-  };
-  return UNITS.find(fits) ?? (isSameMeasure(shown, food.unit) ? shown : MEASURES[shown].twin);
+export function isBlank(state: FoodState): boolean {
+  return !state.name.trim() && !state.portion?.trim() && !typedEnergy(state);
 }
 
-function withoutPickedCalories(state: FoodState): FoodState {
-  if (state.origin.calories !== 'picked') return state;
+/** While Portion is empty and the list is open, Name is read as a line. Otherwise it has no parts. */
+export function lineOf(state: FoodState, context: FoodContext): Part[] {
+  const hasPortion = state.portion === null ? state.filled !== null : state.portion.trim() !== '';
+  const isLine = !hasPortion && state.list !== 'closed' && state.name.trim() !== '';
+  return isLine ? partsOfName(state, context) : [];
+}
+
+/** Moves a line of one food into the fields. If its portion is not known, just its calories move. */
+function spread(state: FoodState, context: FoodContext): FoodState {
+  const [part, ...others] = lineOf(state, context);
+  if (!part?.reading || others.length > 0) return state;
+  if (part.row) return { ...filledBy(part.row), list: state.list };
+  const { energy } = saidIn(part.reading, state).typed;
+  return part.reading.energy ? { ...state, name: part.reading.words, energy } : state;
+}
+
+function withName(state: FoodState, name: string, { saved }: FoodContext): FoodState {
+  // A stored food keeps its figures when it is renamed. A picked one is now another food.
+  const isSame = state.filled !== null && nameKey(state.filled.food) === nameKey({ name });
+  const isStillWhole = state.list === 'whole' && name.trim() !== '';
   return {
     ...state,
-    text: { ...state.text, calories: '' },
-    isPer100: false,
-    basis: null,
-    origin: { ...state.origin, calories: 'none' },
+    name,
+    // Digits that were typed beside a picked food's unit keep it.
+    unit:
+      state.unit ??
+      (state.portion?.trim() && !saved && !isSame ? (state.filled?.food.unit ?? null) : null),
+    filled: saved || isSame ? state.filled : null,
+    list: isStillWhole ? 'whole' : 'open',
   };
 }
 
-function withPickedCalories(state: FoodState, food: Food): FoodState {
-  const basis = basisOf(food);
-  if (state.origin.calories !== 'none' || !basis) return state;
-  if (!isSameMeasure(basis.unit, state.unit)) return { ...state, isHeldBack: true };
-  const isPer100 = state.isPer100 || basis.isLabel;
-  return { ...state, isPer100, basis, origin: { ...state.origin, calories: 'picked' } };
-}
-
-/** Takes away what a suggestion brought. A unit stays with an amount that was typed for it. */
-function withoutPicked(before: FoodState): FoodState {
-  const state = withoutPickedCalories(before);
-  if (isOwn(state.origin.portion)) return state;
-  return {
-    ...state,
-    text: { ...state.text, portion: '' },
-    unit: isOwn(state.origin.unit) ? state.unit : NO_FOOD.unit,
-    origin: { ...state.origin, portion: 'none' },
-  };
-}
-
-function withPicked(before: FoodState, food: Food): FoodState {
-  const state = withoutPickedCalories(before);
-  const { text, origin } = state;
-  const filled: FoodState = isOwn(origin.portion)
-    ? { ...state, unit: isOwn(origin.unit) ? state.unit : likelyUnit(state, food) }
-    : {
-        ...state,
-        text: { ...text, portion: String(food.portionAmount) },
-        unit: food.unit,
-        origin: { ...origin, portion: 'picked', unit: 'picked' },
-      };
-  return withPickedCalories(filled, food);
-}
-
-function withTypedCalories(state: FoodState, calories: string): FoodState {
-  return {
-    ...state,
-    text: { ...state.text, calories },
-    basis: null,
-    isHeldBack: false,
-    origin: { ...state.origin, calories: calories.trim() === '' ? 'none' : 'typed' },
-  };
-}
-
-/** Moves a one-line entry into the fields, as if it had been typed there. */
-function unfolded(state: FoodState): FoodState {
-  const line = lineOf(state);
-  if (!line) return state;
-  const spread: FoodState = {
-    ...state,
-    text: { ...state.text, name: line.name, portion: line.portion },
-    unit: line.unit,
-    origin: { ...state.origin, portion: 'typed', unit: 'typed' },
-  };
-  return line.calories === '' || state.origin.calories === 'typed'
-    ? spread
-    : withTypedCalories({ ...spread, isPer100: false }, line.calories);
-}
-
-function typed(state: FoodState, field: keyof FoodText, value: string): FoodState {
-  if (field === 'calories') return withTypedCalories(state, value);
-  const next = { ...state, text: { ...state.text, [field]: value } };
-  if (field === 'portion') {
-    return {
-      ...next,
-      // The amount is typed beside the unit on show, which may be that of a line in Name.
-      unit: state.origin.unit === 'none' ? (lineOf(state)?.unit ?? state.unit) : state.unit,
-      origin: { ...state.origin, portion: value.trim() === '' ? 'none' : 'typed' },
-    };
-  }
-  const picked = pickedFood(next);
-  if (!picked) return withoutPicked(next);
-  return pickedFood(state) ? next : withPicked(next, picked);
-}
-
-function apply(state: FoodState, action: FoodAction): FoodState {
+export function reduceFood(state: FoodState, action: FoodAction, context: FoodContext): FoodState {
   switch (action.type) {
-    case 'typed':
-      return typed(state, action.field, action.text);
-
-    case 'pickedUnit': {
-      const spread = unfolded(state);
-      const next: FoodState = {
-        ...spread,
-        unit: action.unit,
-        origin: { ...spread.origin, unit: 'typed' },
-      };
-      const picked = pickedFood(next);
-      return picked && next.isHeldBack ? withPickedCalories(next, picked) : next;
+    case 'typed': {
+      const { field, text } = action;
+      if (field === 'name') return withName(state, text, context);
+      return field === 'portion'
+        ? { ...state, portion: text }
+        : { ...state, energy: { field, text } };
     }
-
-    case 'pickedSuggestion': {
-      const { suggestion: picked } = action;
-      const spread = unfolded(state);
-      return withPicked({ ...spread, text: { ...spread.text, name: picked.name }, picked }, picked);
-    }
-
-    case 'flippedPer100': {
-      const spread = unfolded(state);
-      // Digits that follow a basis are rewritten for the new mode, once there is a portion.
-      const calories = spread.basis ? '' : spread.text.calories;
-      return { ...spread, text: { ...spread.text, calories }, isPer100: !state.isPer100 };
-    }
-
-    case 'keptCalories':
-      return withTypedCalories({ ...state, isPer100: false }, String(action.calories));
+    case 'leftName':
+      return spread(state, context);
+    case 'pickedUnit':
+      return { ...spread(state, context), unit: action.unit };
+    case 'pickedRow':
+      return filledBy(action.row);
+    case 'pickedMeasure':
+      return withMeasure(spread(state, context), action.option, context);
+    case 'changedCount':
+      return withCountChanged(state, action.by, context);
+    case 'joinedList':
+      return { ...state, list: 'whole' };
   }
 }
 
-export function reduceFood(state: FoodState, action: FoodAction): FoodState {
-  const lender = 'lender' in action && action.lender;
-  const start = lender ? apply(state, { type: 'pickedSuggestion', suggestion: lender }) : state;
-  return follow(apply(start, action));
+/** What is left once `sent` is stored: `rest` of its list, and whatever was typed meanwhile. */
+export function afterSaving(state: FoodState, sent: FoodState, rest: string): FoodState {
+  const fresh = <Key extends keyof FoodState>(key: Key): FoodState[Key] =>
+    state[key] === sent[key] ? NO_FOOD[key] : state[key];
+  const isRepicked = state.filled !== null && state.filled !== sent.filled;
+  const isGoingOn = state.name.startsWith(sent.name) && !isRepicked;
+  return {
+    name: isGoingOn ? rest + state.name.slice(sent.name.length) : state.name,
+    portion: fresh('portion'),
+    unit: fresh('unit'),
+    energy: fresh('energy'),
+    filled: fresh('filled'),
+    list: isRepicked ? state.list : 'open',
+  };
 }

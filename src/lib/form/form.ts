@@ -1,29 +1,33 @@
 // The entry form as one pure reducer. Its actions are named for what the user did.
-import type { FormStart } from '@/types/form.types';
-import type { Entry, EntryDraft, Favorite, Food, MealType } from '@/types/journal.types';
+import type { FoodState, FormStart, Row } from '@/types/form.types';
+import type { Entry, Favorite, Food, MealType } from '@/types/journal.types';
 import type { Clock } from '@/types/time.types';
 
-import {
-  isBlank,
-  NO_FOOD,
-  pickedFood,
-  reduceFood,
-  savedFood,
-  type FoodAction,
-  type FoodState,
-} from './food';
-import { reduceWhen, type WhenAction, type WhenState } from './when';
+import type { Pantry } from '../foods/pantry';
 import { impliedMeal } from '../time/choice';
-import { floorToMinute, instantOf } from '../time/zone';
+import { floorToMinute } from '../time/zone';
+import { afterSaving, isBlank, NO_FOOD, reduceFood, savedFood, type FoodAction } from './food';
+import {
+  followsClock,
+  keptFor,
+  openWhen,
+  reduceWhen,
+  type WhenAction,
+  type WhenState,
+} from './when';
 
 export interface FormState {
   food: FoodState;
   when: WhenState;
   /** What the user did to the star. Untouched, it shows whether the food is a favorite. */
   star: { isOn: true } | { isOn: false; favoriteId: string } | null;
+  /** After a row's "+", the rows keep their places until the user types. */
+  heldRows: Row[] | null;
+  /** It has stored a food, and stayed open for the next. */
+  hasStayed?: boolean;
   edited?: Entry;
-  /** What "Save and add another" has stored. */
-  added: Food[];
+  /** The edited entry's food, or a favorite's. */
+  saved?: Food;
 }
 
 export type FormAction =
@@ -32,27 +36,19 @@ export type FormAction =
   | { type: 'clockTicked' }
   /** `favorite` is the one that the food in the form is. */
   | { type: 'tappedStar'; favorite?: Favorite }
-  | { type: 'savedAndStayed'; draft: EntryDraft };
+  | { type: 'tappedPlus'; rows: Row[] }
+  /** `sent` is the form as it was stored, and `rest` what was left of its list. */
+  | { type: 'savedAndStayed'; sent: FormState; rest: string };
 
-export function openForm(start: FormStart, { now }: Clock): FormState {
-  const { edited, food = edited, meal = null } = start;
-  const instant = edited ? instantOf(edited.eatenAt) : start.instant;
-  return {
-    food: food ? savedFood(food) : NO_FOOD,
-    when: {
-      instant: instant ?? floorToMinute(now),
-      setBy: instant === undefined ? 'clock' : 'chosen',
-      meal,
-    },
-    star: null,
-    edited,
-    added: [],
-  };
+export function openForm(start: FormStart, clock: Clock): FormState {
+  const { edited, food: saved = edited } = start;
+  const food = saved ? savedFood(saved) : NO_FOOD;
+  return { food, when: openWhen(start, clock), star: null, heldRows: null, edited, saved };
 }
 
 /** The only place where the meal's sources meet. */
 export function mealOf({ when, food, edited }: FormState, zone: string): MealType {
-  const ofFavorite = when.setBy === 'clock' ? pickedFood(food)?.favorite?.mealType : null;
+  const ofFavorite = when.setBy === 'clock' ? food.filled?.favorite?.mealType : null;
   return when.meal?.type ?? ofFavorite ?? impliedMeal(when.instant, zone, edited);
 }
 
@@ -67,21 +63,21 @@ function followingClock(state: FormState, { now, zone }: Clock): FormState {
     return { ...state, when: { ...when, skipped: undefined, skippedIn: undefined } };
   }
   const instant = floorToMinute(now);
-  const isHeld = when.setBy === 'chosen' || edited || !isBlank(food);
+  const isHeld = !followsClock(when) || edited || !isBlank(food);
   return isHeld || when.instant === instant ? state : { ...state, when: { ...when, instant } };
 }
 
-function apply(state: FormState, action: FormAction, clock: Clock): FormState {
+function apply(state: FormState, action: FormAction, clock: Clock, pantry: Pantry): FormState {
   switch (action.type) {
     case 'clockTicked':
       return state;
 
-    case 'typed':
-    case 'pickedUnit':
-    case 'pickedSuggestion':
-    case 'flippedPer100':
-    case 'keptCalories':
-      return { ...state, food: reduceFood(state.food, action) };
+    case 'pickedDay':
+    case 'pickedTime':
+    case 'tappedChip':
+    case 'tappedNow':
+    case 'pickedMeal':
+      return { ...state, when: reduceWhen(state.when, action, clock, state.edited) };
 
     case 'tappedStar': {
       const { favorite } = action;
@@ -89,60 +85,38 @@ function apply(state: FormState, action: FormAction, clock: Clock): FormState {
       return { ...state, star: favorite ? { isOn: false, favoriteId: favorite.id } : null };
     }
 
+    case 'tappedPlus':
+      return { ...state, heldRows: action.rows };
+
     case 'savedAndStayed': {
-      const { food, instant, mealType } = action.draft;
-      // What the user picked while it was being stored is meant for the next food.
-      const meal = state.when.meal?.isOwn ? state.when.meal : { type: mealType, isOwn: false };
-      const when: WhenState =
-        state.when.instant === instant ? { instant, setBy: 'chosen', meal } : state.when;
-      return { food: NO_FOOD, when, star: null, added: [...state.added, food] };
+      // What the user did while it was being stored is meant for the next food.
+      const { sent, rest } = action;
+      return {
+        ...state,
+        hasStayed: true,
+        food: afterSaving(state.food, sent.food, rest),
+        heldRows: rest === '' ? state.heldRows : null,
+        when:
+          state.when === sent.when
+            ? keptFor(mealOf(sent, clock.zone), sent.when, clock)
+            : state.when,
+        star: state.star === sent.star ? null : state.star,
+      };
     }
 
-    default:
-      return { ...state, when: reduceWhen(state.when, action, clock, state.edited) };
+    default: {
+      const food = reduceFood(state.food, action, { pantry, saved: state.saved });
+      return food === state.food ? state : { ...state, food, heldRows: null };
+    }
   }
 }
 
 /** An empty form follows the clock: up to the action, and again if the action leaves it empty. */
-export function reduceForm(state: FormState, action: FormAction, clock: Clock): FormState {
-  return followingClock(apply(followingClock(state, clock), action, clock), clock);
-}
-
-/** Whether closing the form would lose anything that the user entered since `start`. */
-export function isDirty(state: FormState, start: FormState): boolean {
-  const { food, when, star, added } = state;
-  if (added.length > 0) return !isBlank(food);
-  const fingerprint = ({ text, unit, isPer100 }: FoodState): string =>
-    JSON.stringify([text, unit, isPer100]);
-  return (
-    fingerprint(food) !== fingerprint(start.food) ||
-    star !== null ||
-    (when.meal?.isOwn === true &&
-      when.meal.type !== (start.when.meal?.type ?? start.edited?.mealType)) ||
-    (start.when.meal?.isOwn === true && when.meal === null) ||
-    (when.instant !== start.when.instant && (when.setBy === 'chosen' || state.edited !== undefined))
-  );
-}
-
-/** `food` is the form's reading, and `favorite` the one that it is. */
-export function draftOf(
+export function reduceForm(
   state: FormState,
-  food: Food,
-  zone: string,
-  favorite?: Favorite,
-): EntryDraft {
-  const { when, star, edited } = state;
-  const ownMeal = when.meal?.isOwn ? when.meal.type : null;
-  return {
-    food,
-    mealType: mealOf(state, zone),
-    instant: when.instant,
-    edited,
-    favoriteId: pickedFood(state.food)?.favorite?.id,
-    star: star?.isOn
-      ? { isOn: true, mealType: ownMeal }
-      : favorite && !isStarOn(state, favorite)
-        ? { isOn: false, favoriteId: favorite.id }
-        : undefined,
-  };
+  action: FormAction,
+  clock: Clock,
+  pantry: Pantry,
+): FormState {
+  return followingClock(apply(followingClock(state, clock), action, clock, pantry), clock);
 }

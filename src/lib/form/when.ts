@@ -1,5 +1,5 @@
 // The half of the form that says when it was eaten, and as which meal.
-import type { MealChoice } from '@/types/form.types';
+import type { FormStart, MealChoice } from '@/types/form.types';
 import type { Entry, MealType } from '@/types/journal.types';
 import type { Clock, DayKey, Instant, TimeOfDay } from '@/types/time.types';
 
@@ -10,15 +10,16 @@ import { dayOf, floorToMinute, instantOf, offsetAt, wallAt } from '../time/zone'
 
 export interface WhenState {
   instant: Instant;
-  /** Only a time that was `chosen` holds still while the form is empty. */
-  setBy: 'clock' | 'now' | 'chosen';
+  /** "Stored" is an entry's own time, or that of the food before. "Time" was picked with no day. */
+  setBy: 'clock' | 'now' | 'stored' | 'time' | 'day';
   /** The time that was asked for, if the clocks skipped it. */
   skipped?: TimeOfDay;
   /** The zone whose clocks skipped it. */
   skippedIn?: string;
   /** A date that was typed and is out of range. It blocks Save until another is picked. */
   refusedDay?: DayKey;
-  meal: MealChoice | null;
+  /** `cameAt` is the time of day that it came with, if it is not the user's own. */
+  meal: (MealChoice & { cameAt?: TimeOfDay }) | null;
 }
 
 export type WhenAction =
@@ -33,18 +34,54 @@ export function wantedTime({ skipped, instant }: WhenState, zone: string): TimeO
   return skipped ?? wallAt(instant, zone).time;
 }
 
-function moved(state: WhenState, choice: TimeChoice, zone: string): WhenState {
-  const { instant, skipped, mealType } = choice;
-  const next: WhenState = {
-    instant,
-    skipped,
-    skippedIn: skipped && zone,
-    setBy: 'chosen',
-    meal: state.meal,
+/** Whether the time moves with the clock while the form is empty. */
+export function followsClock({ setBy }: WhenState): boolean {
+  return setBy === 'clock' || setBy === 'now';
+}
+
+export function isChosen({ setBy }: WhenState): boolean {
+  return setBy === 'time' || setBy === 'day';
+}
+
+/** A meal that came with a time lasts until the time of day is further than this from it. */
+const MEAL_REACH = 3 * 60;
+
+/** In minutes, the short way round the clock. */
+function distance(a: TimeOfDay, b: TimeOfDay): number {
+  const minutes = (time: TimeOfDay): number =>
+    60 * Number(time.slice(0, 2)) + Number(time.slice(3));
+  const apart = Math.abs(minutes(a) - minutes(b));
+  return Math.min(apart, 24 * 60 - apart);
+}
+
+function withMeal(state: WhenState, type: MealType, zone: string): WhenState {
+  return { ...state, meal: { type, isOwn: false, cameAt: wantedTime(state, zone) } };
+}
+
+export function openWhen(
+  { edited, instant, meal = null }: FormStart,
+  { now, zone }: Clock,
+): WhenState {
+  if (edited) return { instant: instantOf(edited.eatenAt), setBy: 'stored', meal };
+  const state: WhenState = {
+    instant: instant ?? floorToMinute(now),
+    setBy: instant ? 'day' : 'clock',
+    meal,
   };
-  if (state.meal?.isOwn) return next;
-  if (mealType) return { ...next, meal: { type: mealType, isOwn: false } };
-  return wantedTime(next, zone) === wantedTime(state, zone) ? next : { ...next, meal: null };
+  return meal && !meal.isOwn ? withMeal(state, meal.type, zone) : state;
+}
+
+/** The time and meal of a food that was stored, held for the next. */
+export function keptFor(mealType: MealType, state: WhenState, { zone }: Clock): WhenState {
+  return withMeal(followsClock(state) ? { ...state, setBy: 'stored' } : state, mealType, zone);
+}
+
+function moved({ meal }: WhenState, choice: TimeChoice, zone: string): WhenState {
+  const { instant, skipped, mealType } = choice;
+  const next: WhenState = { instant, skipped, skippedIn: skipped && zone, setBy: 'day', meal };
+  if (mealType) return withMeal(next, mealType, zone);
+  const isLeft = meal?.cameAt && distance(meal.cameAt, wantedTime(next, zone)) > MEAL_REACH;
+  return isLeft ? { ...next, meal: null } : next;
 }
 
 export function reduceWhen(
@@ -68,8 +105,13 @@ export function reduceWhen(
       return isWithin(action.day, pickableDays(clock.today, edited && dayOf(edited.eatenAt, zone)))
         ? pick(action.day, wantedTime(state, zone))
         : { ...state, refusedDay: action.day };
-    case 'pickedTime':
-      return { ...pick(shown.day, action.time), refusedDay: state.refusedDay };
+    case 'pickedTime': {
+      // Midnight may have passed under a form whose day nobody chose.
+      const isDayOpen = !edited && state.setBy !== 'day';
+      const today = pick(clock.today, action.time);
+      const next = isDayOpen && today.instant <= clock.now ? today : pick(shown.day, action.time);
+      return { ...next, setBy: isDayOpen ? 'time' : 'day', refusedDay: state.refusedDay };
+    }
     case 'tappedChip':
       return moved(state, action.choice, zone);
     case 'tappedNow':

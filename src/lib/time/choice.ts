@@ -4,7 +4,7 @@ import type { Clock, DayKey, Instant, TimeOfDay, WallTime } from '@/types/time.t
 
 import { mealAt, mealsDueBy } from '../meals';
 import { shiftDay } from './days';
-import { floorToMinute, instantOf, instantsAt, MINUTE, offsetAt, wallAt, wallOfIso } from './zone';
+import { floorToMinute, instantOf, instantsAt, MINUTE, offsetAt, wallAt } from './zone';
 
 const FUTURE_LIMIT = 5 * MINUTE;
 const SAME_AS_LAST_LIFE = 10 * MINUTE;
@@ -58,14 +58,16 @@ export function mealInstant({ mealType, time }: Reminder, day: DayKey, clock: Cl
   return notAfterNow(choice, clock).instant;
 }
 
-/** The time and meal of the latest entry that was lately saved for a time already past. */
-export function chooseSameAsLast(lastChanged: Entry[], { now }: Clock): TimeChoice | null {
-  const last = lastChanged.find(({ eatenAt, updatedAt }) => {
-    const savedAt = Date.parse(updatedAt);
-    const isPast = instantOf(eatenAt) < floorToMinute(Math.min(savedAt, now + MINUTE));
-    return isPast && Math.abs(now - savedAt) < SAME_AS_LAST_LIFE;
-  });
-  return last ? { instant: instantOf(last.eatenAt), mealType: last.mealType } : null;
+/** A time that the user chose for an entry, and when they saved it. */
+export interface ChosenTime {
+  instant: Instant;
+  mealType: MealType;
+  savedAt: Instant;
+}
+
+export function chooseSameAsLast(last: ChosenTime | null, { now }: Clock): TimeChoice | null {
+  const isFresh = last && Math.abs(now - last.savedAt) < SAME_AS_LAST_LIFE;
+  return isFresh ? { instant: last.instant, mealType: last.mealType } : null;
 }
 
 /** The time that an entry already has is never refused, whatever the clock says. */
@@ -77,11 +79,9 @@ export function keepsItsTime(instant: Instant, edited?: Entry): boolean {
   return edited !== undefined && instantOf(edited.eatenAt) === instant;
 }
 
-/** The meal type for a time, when the user has set none. */
+/** The meal for a time. An entry keeps a meal that was not the usual one for its time as shown. */
 export function impliedMeal(instant: Instant, zone: string, edited?: Entry): MealType {
-  if (edited) {
-    const wasDefault = edited.mealType === mealAt(wallOfIso(edited.eatenAt).time);
-    if (!wasDefault || keepsItsTime(instant, edited)) return edited.mealType;
-  }
-  return mealAt(wallAt(instant, zone).time);
+  const usualAt = (at: Instant): MealType => mealAt(wallAt(at, zone).time);
+  const isUnusual = edited && edited.mealType !== usualAt(instantOf(edited.eatenAt));
+  return isUnusual ? edited.mealType : usualAt(instant);
 }

@@ -3,11 +3,17 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { FoodFields } from '@/components/food-form/FoodFields';
+import { MealControl } from '@/components/food-form/MealControl';
 import { FormLayout } from '@/layouts/Form.layout';
 import type { RootRoutes } from '@/types/routes.types';
 
-import { EntryFields } from './components/EntryFields';
+import { AddedLine } from './components/AddedLine';
+import { DeleteButton } from './components/DeleteButton';
+import { FollowChip, StarToggle } from './components/StarToggle';
+import { TimeControl } from './components/TimeControl';
 import { useEntryForm } from './hooks/useEntryForm';
+import { useRowsInView } from './hooks/useRowsInView';
 
 export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry'>): ReactElement {
   // A quick tap on a second row changes the params, but the form stays with the first.
@@ -15,10 +21,11 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
   const { edited } = start;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const nameRef = useRef<TextInput>(null);
-  const { form, exit, save, saveAndStay } = useEntryForm(start, {
+  const { form, exit, added, save, saveAndStay, add, undoLast } = useEntryForm(start, {
     showTime: () => scrollRef.current?.scrollTo({ y: 0 }),
     focusName: () => nameRef.current?.focus(),
   });
+  const { onScrollLayout, onNameLayout } = useRowsInView(form, scrollRef, nameRef);
 
   return (
     <FormLayout
@@ -27,14 +34,21 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
       onSave={save}
       onSaveAndStay={edited ? undefined : saveAndStay}
       scrollRef={scrollRef}
+      onScrollLayout={onScrollLayout}
     >
-      <EntryFields
+      <TimeControl form={form} />
+      <MealControl form={form} />
+      <FoodFields
         form={form}
-        edited={edited}
         nameRef={nameRef}
         onSubmit={save}
-        finish={exit.finish}
+        onAdd={edited ? undefined : add}
+        onNameLayout={onNameLayout}
+        besideName={<StarToggle form={form} />}
+        belowList={<AddedLine foods={added} onUndo={undoLast} />}
       />
+      {edited && <FollowChip form={form} />}
+      {edited && <DeleteButton entry={edited} finish={exit.finish} />}
     </FormLayout>
   );
 }

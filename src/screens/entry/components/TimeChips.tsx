@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Chip, type ChipProps } from '@/components/Chip';
-import { useFormPart, type FoodForm } from '@/components/food-form/useFoodForm';
+import { useFormPart } from '@/components/food-form/formStore';
+import type { FoodForm } from '@/components/food-form/useFoodForm';
 import { MEAL_ICONS } from '@/components/mealIcons';
-import { wantedTime } from '@/lib/form/when';
+import { isChosen, wantedTime } from '@/lib/form/when';
 import { MEALS } from '@/lib/meals';
 import {
   chooseMeal,
@@ -15,11 +16,10 @@ import {
 import { momentLabel, shortDayLabel, timeLabel } from '@/lib/time/labels';
 import { wallAt } from '@/lib/time/zone';
 import { refreshClock, useClock } from '@/stores/clock.store';
+import { useFormFacts } from '@/queries/form.queries';
 import { useReminders } from '@/queries/reminders.queries';
+import type { MealType } from '@/types/journal.types';
 import type { Instant } from '@/types/time.types';
-
-/** Dinner first, since last night's is the meal most often logged late. */
-const CHIP_MEALS = ['dinner', 'lunch', 'breakfast'] as const;
 
 /** Lights up while the time that it `sets` is the chosen one. */
 function TimeChip({
@@ -27,11 +27,8 @@ function TimeChip({
   sets,
   ...chip
 }: ChipProps & { form: FoodForm; sets: Instant }): ReactElement {
-  const isChosen = useFormPart(
-    form,
-    ({ state: { when } }) => when.setBy === 'chosen' && when.instant === sets,
-  );
-  return <Chip {...chip} look={isChosen ? 'chosen' : 'outlined'} />;
+  const isSet = useFormPart(form, ({ state: { when } }) => isChosen(when) && when.instant === sets);
+  return <Chip {...chip} look={isSet ? 'chosen' : 'outlined'} />;
 }
 
 interface TimeChipsProps {
@@ -46,9 +43,7 @@ export function TimeChips({ form, onChoose }: TimeChipsProps): ReactElement {
     instant: when.instant,
     time: wantedTime(when, clock.zone),
   }));
-  const last = useFormPart(form, ({ state: { edited }, known }) =>
-    chooseSameAsLast(known?.lastChanged.filter(({ id }) => id !== edited?.id) ?? [], clock),
-  );
+  const last = chooseSameAsLast(useFormFacts(false)?.chosenTime ?? null, clock);
   const wordsOf = ({ instant }: TimeChoice): [day: string, time: string] => {
     const { day, time } = wallAt(instant, clock.zone);
     return [shortDayLabel(day, clock), timeLabel(time, clock)];
@@ -63,6 +58,21 @@ export function TimeChips({ form, onChoose }: TimeChipsProps): ReactElement {
       onPress={() => onChoose(chooseMinutesAgo(minutes, refreshClock()))}
     />
   );
+  const mealChip = (meal: MealType): ReactElement => {
+    const choice = chooseMeal(reminders[meal], shown.instant, clock);
+    const [day, time] = wordsOf(choice);
+    return (
+      <TimeChip
+        form={form}
+        icon={MEAL_ICONS[meal]}
+        title={day}
+        caption={time}
+        aria-label={`${MEALS[meal].name}, ${momentLabel(choice.instant, clock)}`}
+        sets={choice.instant}
+        onPress={() => onChoose(choice)}
+      />
+    );
+  };
 
   return (
     <>
@@ -77,25 +87,11 @@ export function TimeChips({ form, onChoose }: TimeChipsProps): ReactElement {
         />
       )}
       {ago(30, '30 min')}
-      {!last && ago(60, '1 h')}
-      {CHIP_MEALS.map((meal) => {
-        const choice = chooseMeal(reminders[meal], shown.instant, clock);
-        const [day, time] = wordsOf(choice);
-        return (
-          <TimeChip
-            key={meal}
-            form={form}
-            icon={MEAL_ICONS[meal]}
-            title={day}
-            caption={time}
-            aria-label={`${MEALS[meal].name}, ${momentLabel(choice.instant, clock)}`}
-            sets={choice.instant}
-            onPress={() => onChoose(choice)}
-          />
-        );
-      })}
-      {/* It gives way to "Same as last", so that last night's dinner stays in view. */}
-      {last && ago(60, '1 h')}
+      {/* Last night's dinner is the meal most often logged late. */}
+      {mealChip('dinner')}
+      {ago(60, '1 h')}
+      {mealChip('lunch')}
+      {mealChip('breakfast')}
       <Chip
         title="Yesterday"
         caption="same time"

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Chip, ChipRow } from '@/components/Chip';
-import { useFormPart, type FoodForm } from '@/components/food-form/useFoodForm';
+import { Chip } from '@/components/Chip';
+import { useFormPart } from '@/components/food-form/formStore';
+import type { FoodForm } from '@/components/food-form/useFoodForm';
 import { ErrorText, LiveText } from '@/components/LiveText';
 import { timeRefusal, wantedTime } from '@/lib/form/when';
 import { chooseYesterday, keepsItsTime, type TimeChoice } from '@/lib/time/choice';
@@ -20,6 +21,7 @@ export function TimeControl({ form }: { form: FoodForm }): ReactElement {
   const { when, edited } = useFormPart(form, ({ state: { when, edited } }) => ({ when, edited }));
   const { instant, skipped, refusedDay } = when;
   const wall = wallAt(instant, clock.zone);
+  const isNow = instant === clock.now && !refusedDay;
   const refusal = timeRefusal(when, clock, edited);
   const asLogged = edited && keepsItsTime(instant, edited) && asLoggedLabel(edited.eatenAt, clock);
   const [spoken, setSpoken] = useState<string | null>(null);
@@ -32,13 +34,25 @@ export function TimeControl({ form }: { form: FoodForm }): ReactElement {
     dispatch({ type: 'tappedNow' });
     setSpoken(`Set to ${momentLabel(refreshClock().now, clock)}`);
   };
+  const now = !isNow && <Chip title="Now" look="filled" className="px-2.5" onPress={chooseNow} />;
+  // On a narrow screen it would leave the other chips no room.
+  const isNowPinned = useWindowDimensions().width >= 375 && !isNow;
 
   return (
     <View className="gap-2">
-      <TimePickers form={form} onNow={chooseNow} />
-      <ChipRow>
-        <TimeChips form={form} onChoose={choose} />
-      </ChipRow>
+      <TimePickers form={form}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          className={isNowPinned ? 'flex-1' : '-mr-4 flex-1'}
+          contentContainerClassName="gap-1.5 pr-4"
+        >
+          {!isNowPinned && now}
+          <TimeChips form={form} onChoose={choose} />
+        </ScrollView>
+        {isNowPinned && now}
+      </TimePickers>
       {refusal && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-2">
           <ErrorText>{refusal}</ErrorText>

@@ -1,0 +1,153 @@
+// One ranking over the user's foods and the table's.
+import { nameKey } from '../food';
+import { wordKey } from '../words';
+import type { KnownFood } from './knownFood';
+import { FIT, tellingWords, type NameMatch } from './nameIndex';
+import { hasCalories } from './ownFoods';
+import { completed, type Pantry } from './pantry';
+import { isLikeness, scoreOf, TIER, type Query } from './ranking';
+import {
+  commonnessOf,
+  hasTwoForms,
+  isLocal,
+  isSweetDrink,
+  loadTable,
+  plainName,
+  tableFood,
+  tableName,
+  type TableName,
+} from './table';
+import type { TableRow } from './tableRow';
+
+interface Candidate {
+  score: number;
+  match?: NameMatch;
+  /** Worked out only for the best. */
+  foods: () => KnownFood[];
+}
+
+/** More than the commonest food of the table. */
+const OWN = 20;
+const MOST_LIKENESSES = 4;
+/** With these words, a likeness would be a wrong food. */
+const NO_FOOD = /\b(tablet|pill|capsule|supplement|vitamin)\b/;
+const NO_SUGAR =
+  /\b(diet|zero|light|lite|skinny|slimline|unsweetened|(sugar|alcohol) ?free|no (added )?sugar)\b/;
+
+function queryOf(typed: string, key: string): Query {
+  const [main = ''] = typed.replace(/\([^)]*\)?/g, ' ').split(/ (?:with|without|in|on|-) /i);
+  const mainWords = wordKey(main).split(' ');
+  const words = tellingWords(key);
+  const isMain = words.map((word) => mainWords.includes(word));
+  return { words, isMain, isReal: words.map(loadTable().index.hasWord) };
+}
+
+function ownCandidates(pantry: Pantry, key: string, query: Query): Candidate[] {
+  const { names, keys, index } = pantry.own();
+  const found = new Map<number, Omit<Candidate, 'foods'>>();
+  keys.forEach((other, id) => {
+    if (query.words.every((word) => other.includes(word))) found.set(id, { score: TIER.inside });
+  });
+  for (const match of index.search(query.words)) {
+    const score = scoreOf(match, query) ?? 0;
+    if (score > (found.get(match.id)?.score ?? 0)) found.set(match.id, { score, match });
+  }
+  // What the table calls these words is the user's too, once they have logged it.
+  const typical = tableName(key, pantry.region);
+  const exactKeys = typical ? [wordKey(tableFood(typical, pantry.region).name), key] : [key];
+  for (const id of exactKeys.flatMap(index.exact)) {
+    found.set(id, { score: names[id] && hasCalories(names[id]) ? TIER.exact : TIER.holds + 50 });
+  }
+
+  return [...found].flatMap(([id, { score, match }]) => {
+    const own = names[id];
+    if (!own) return [];
+    // Favorites come first, then the newest.
+    const bonus = OWN + (own.favorites.length > 0 ? 10 : 0) - id / names.length;
+    return {
+      score: score + (isLikeness(score) ? bonus / 2 : bonus),
+      match,
+      foods: () => completed(pantry, own),
+    };
+  });
+}
+
+function tableCandidates({ region }: Pantry, key: string, query: Query): Candidate[] {
+  const { names, index } = loadTable();
+  const best = new Map<TableRow, Candidate>();
+  const offer = (name: TableName | undefined, score: number, match?: NameMatch): void => {
+    if (!name || score <= (best.get(name.row)?.score ?? 0)) return;
+    const local = (): TableName => (isLocal(name, region) ? name : plainName(name, region));
+    best.set(name.row, { score, match, foods: () => [tableFood(local(), region)] });
+  };
+
+  const isUnsweetened = NO_SUGAR.test(key);
+  for (const match of index.search(query.words)) {
+    const [name, score] = [names[match.id], scoreOf(match, query)];
+    if (!name || score === null) continue;
+    if (
+      isLikeness(score) &&
+      isUnsweetened &&
+      isSweetDrink(name) &&
+      !NO_SUGAR.test(match.words.join(' '))
+    )
+      continue;
+    const isOther = name.place > 0 && !isLikeness(score);
+    offer(
+      name,
+      score + commonnessOf(name) - (isOther ? 2.5 : 0) - (isLocal(name, region) ? 0 : 5),
+      match,
+    );
+  }
+  // The very food comes first. Then what the words mean elsewhere, or its other form.
+  const exact = tableName(key, region);
+  for (const id of index.exact(key)) offer(names[id], TIER.exact);
+  offer(exact, TIER.exact + 1);
+  if (exact && hasTwoForms(exact)) {
+    const bare = exact.row[1].split(';')[0]?.replace(/ \w+$/, '');
+    for (const form of ['cooked', 'dry', 'raw'])
+      offer(tableName(`${bare} ${form}`, region), TIER.exact);
+  }
+  return [...best.values()];
+}
+
+/** The user's words, with the one that was begun completed and any slip mended. */
+function mended(typed: string, { matches }: NameMatch, { words }: Query): string {
+  return typed.replace(/\p{L}+/gu, (word) => {
+    const match = matches[words.indexOf(wordKey(word))];
+    const isAlone = matches.filter((other) => other?.word === match?.word).length === 1;
+    return match && match.fit !== FIT.whole && isAlone ? match.word : word;
+  });
+}
+
+/** Best first. A likeness keeps the typed name, and says what it is taken `as`. */
+export function findFoods(pantry: Pantry, typed: string, limit: number): KnownFood[] {
+  const key = wordKey(typed);
+  if (key === '') return [];
+  const query = queryOf(typed, key);
+  const ranked = [
+    ...ownCandidates(pantry, key, query),
+    ...tableCandidates(pantry, key, query),
+  ].sort((a, b) => b.score - a.score);
+  const named = ranked
+    .filter(({ score }) => !isLikeness(score))
+    .slice(0, limit)
+    .flatMap(({ foods }) => foods());
+  const isAnswered = NO_FOOD.test(key) || (ranked[0]?.score ?? 0) >= TIER.exact;
+  const likenesses = (isAnswered ? [] : ranked.filter(({ score }) => isLikeness(score)))
+    .slice(0, MOST_LIKENESSES)
+    .flatMap(({ match, foods }) => {
+      const [food] = foods();
+      if (!food?.basis || !match) return [];
+      return {
+        ...food,
+        name: mended(typed, match, query),
+        as: food.as ?? food.name,
+        favorite: undefined,
+      };
+    });
+
+  // The table has nothing to add to a food that was logged from it.
+  const logged = named.filter((food) => food.isOwn && food.isTypical).map(nameKey);
+  return [...named.filter((food) => food.isOwn || !logged.includes(nameKey(food))), ...likenesses];
+}

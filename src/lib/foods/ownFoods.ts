@@ -1,0 +1,121 @@
+// The user's own foods: each name with its newest figures, completed from the table.
+import type { Basis, Favorite, Food } from '@/types/journal.types';
+
+import { sortFavorites } from '../favorites';
+import { basisOf, nameKey, per100Of, UNIT_FACTS, type BaseUnit } from '../food';
+import { PIECES, splitMeasure } from '../measureWords';
+import { convertBasis, countsPieces, lend, type KnownFood, type Sizes } from './knownFood';
+import { oneOf } from './portions';
+
+type DatedFood = Food & { updatedAt: string | null };
+
+export interface OwnName {
+  /** Logged, edited or starred under this name, newest first. */
+  foods: [Food, ...Food[]];
+  /** Most used first. */
+  favorites: Favorite[];
+}
+
+export function hasCalories({ foods }: OwnName): boolean {
+  return foods.some(({ calories }) => calories !== null);
+}
+
+/** By `nameKey`, newest first. */
+export function gatherNames(logged: DatedFood[], favorites: Favorite[]): Map<string, OwnName> {
+  const timeOf = ({ updatedAt }: DatedFood): string => updatedAt ?? '';
+  const newestFirst = [...logged, ...favorites].sort(
+    (a, b) => Number(timeOf(a) < timeOf(b)) - Number(timeOf(a) > timeOf(b)),
+  );
+  const names = new Map<string, OwnName>();
+  for (const food of newestFirst) {
+    const own = names.get(nameKey(food));
+    if (own) own.foods.push(food);
+    else names.set(nameKey(food), { foods: [food], favorites: [] });
+  }
+  for (const favorite of sortFavorites(favorites))
+    names.get(nameKey(favorite))?.favorites.push(favorite);
+  return names;
+}
+
+/** The piece last logged, else the table's. A slice of apple doesn't make "2 apples" two slices. */
+function pieceOf(logged: string[], twin?: Sizes): string | null {
+  const nounOf = (name: string): string | undefined => splitMeasure(name).noun;
+  const isPiece = (name: string): boolean =>
+    twin?.piece ? nounOf(name) === nounOf(twin.piece) : PIECES.includes(nounOf(name) ?? 'piece');
+  // Someone who has only ever weighed their pizza means that pizza by "1", and not a slice of it.
+  const isCut = logged.length === 0 && twin?.piece !== 'whole' && twin?.measures.has('whole');
+  return logged.find(isPiece) ?? (isCut ? null : (twin?.piece ?? null));
+}
+
+function sizesOf(foods: Food[], unit: BaseUnit, twin?: Sizes): Sizes {
+  const density = twin?.density ?? null;
+  const factor = twin?.unit === unit ? 1 : density && (unit === 'g' ? density : 1 / density);
+  const measures = new Map<string, number>();
+  if (factor) twin?.measures.forEach((size, name) => measures.set(name, size * factor));
+  const logged: string[] = [];
+  for (const food of foods) {
+    const [name, one] = [food.measure?.name, oneOf(food)];
+    if (!name || one.unit !== unit) continue;
+    logged.push(name);
+    // The table's size has not been rounded, so it stands for one that is about the same.
+    const size = measures.get(name) ?? Infinity;
+    const isNewest = logged.indexOf(name) === logged.length - 1;
+    if (isNewest && Math.abs(size / one.size - 1) > 0.03) measures.set(name, one.size);
+  }
+  return { unit, density, measures, piece: pieceOf(logged, factor ? twin : undefined) };
+}
+
+function isTableFigure(basis: Basis | null, twin?: KnownFood): boolean {
+  const typical = basis && twin?.basis && convertBasis(twin.basis, basis.unit, twin.density);
+  return Boolean(
+    typical && basis.amount === typical.amount && per100Of(typical) === per100Of(basis),
+  );
+}
+
+/** `twin` is the table's food of that name. */
+function knownFrom(food: Food, { foods }: OwnName, twin?: KnownFood): KnownFood {
+  const figured = [food, ...foods].find(({ calories }) => calories !== null) ?? food;
+  const basis = basisOf(figured);
+  const source = countsPieces(basis) ? undefined : twin;
+  const { portionAmount, unit, measure } = lend(basis, source?.density ?? null, food)
+    ? food
+    : figured;
+  return {
+    ...sizesOf([food, ...foods], UNIT_FACTS[unit].base, source),
+    name: food.name,
+    basis,
+    usual: { portionAmount, unit, measure },
+    isHotDrink: twin?.isHotDrink ?? false,
+    hasTwoForms: false,
+    isOwn: true,
+    isTypical: isTableFigure(basis, twin),
+  };
+}
+
+/** Yesterday's splash of milk in tea is not today's milk on cereal, nor the other way round. */
+function withHotDrink(food: KnownFood, { foods }: OwnName, twin?: KnownFood): KnownFood {
+  if (!twin?.inHotDrink) return food;
+  const isSmall = ({ measure }: Food): boolean =>
+    measure?.name === (twin.inHotDrink?.measure?.name ?? '');
+  return {
+    ...food,
+    usual: isSmall(foods[0]) ? (foods.find((other) => !isSmall(other)) ?? twin.usual) : food.usual,
+    inHotDrink: foods.find(isSmall) ?? twin.inHotDrink,
+  };
+}
+
+/** One for the name's newest figures, then one for each favorite that differs. */
+export function ownFoods(own: OwnName, twin?: KnownFood): KnownFood[] {
+  const [newest] = own.foods;
+  const same = own.favorites.find(
+    ({ portionAmount, unit, calories }) =>
+      portionAmount === newest.portionAmount &&
+      unit === newest.unit &&
+      (calories === null || newest.calories === null || calories === newest.calories),
+  );
+  const others = own.favorites.filter((favorite) => favorite !== same);
+  return [
+    { ...withHotDrink(knownFrom(newest, own, twin), own, twin), favorite: same },
+    ...others.map((favorite) => ({ ...knownFrom(favorite, own, twin), favorite })),
+  ];
+}

@@ -1,0 +1,69 @@
+// How well a name fits what was typed.
+import { FIT, type NameMatch } from './nameIndex';
+
+/** Each is worth more than anything within it. */
+export const TIER = {
+  /** The very name. */
+  exact: 500,
+  /** It holds every typed word, whole or begun. */
+  holds: 400,
+  /** The same, but for a slip of spelling. */
+  slip: 300,
+  /** The typed letters stand inside its words. */
+  inside: 200,
+  /** The typed words hold it, and say more: "gluten free pizza". */
+  likeness: 100,
+};
+
+export interface Query {
+  words: string[];
+  /** For each word, whether it is outside brackets and before any "with". */
+  isMain: boolean[];
+  /** For each word, whether some food of the table has it, so that it needs no mending. */
+  isReal: boolean[];
+}
+
+const SHORTEST_START = 3;
+const SHORTEST_SLIP = 6;
+
+/** Among other words, a short one begins or resembles too many foods to mean any. */
+function firmMatches({ matches }: NameMatch, { words, isReal }: Query): NameMatch['matches'] {
+  return matches.map((match, place) => {
+    const { length } = words[place] ?? '';
+    if (!match || match.fit === FIT.whole) return match;
+    if (isReal[place]) return undefined;
+    if (match.fit === FIT.slip) return length >= SHORTEST_SLIP ? match : undefined;
+    return place === words.length - 1 && length >= SHORTEST_START ? match : undefined;
+  });
+}
+
+function likenessScore(name: NameMatch, query: Query): number | null {
+  const matches = firmMatches(name, query);
+  if (!name.words.every((word) => matches.some((match) => match?.word === word))) return null;
+  let score = TIER.likeness;
+  matches.forEach((match, place) => {
+    if (match) score += (query.isMain[place] ? 12 : 2) - 5 * Math.sign(match.fit);
+  });
+  // The last word is the food, and those before it describe it: chicken soup is soup.
+  const head = matches.findLastIndex((match, place) => match && query.isMain[place]);
+  const after = query.isMain.slice(head + 1).filter(Boolean).length;
+  return Math.min(score, TIER.likeness + 60) + 20 / (1 + 3 * after);
+}
+
+/** Null if the name is no answer. How common the food is, from 1 to 9, is added to this. */
+export function scoreOf(name: NameMatch, query: Query): number | null {
+  const matches = name.matches.filter((match) => match !== undefined);
+  const matched = new Set(matches.map(({ word }) => word));
+  if (matched.size < new Set(query.words).size) return likenessScore(name, query);
+
+  const tier = matches.some(({ fit }) => fit === FIT.slip) ? TIER.slip : TIER.holds;
+  const isBegun = matches.some(({ fit }) => fit === FIT.begun);
+  const others = Math.min(name.words.length - matched.size, 5);
+  // A slip and further words together are too far a guess.
+  if (tier === TIER.slip && others > 0 && matched.size > 1) return null;
+  return tier + 20 - 1.5 * others - (isBegun ? 3 : 0) + (matched.has(name.words[0] ?? '') ? 1 : 0);
+}
+
+export function isLikeness(score: number): boolean {
+  return score < TIER.inside;
+}

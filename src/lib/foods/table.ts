@@ -1,0 +1,118 @@
+// The built-in foods. Nothing here runs, and the table is not loaded, until a food is looked for.
+import type { Portion } from '@/types/journal.types';
+
+import { convertBasis, type KnownFood, type Sizes } from './knownFood';
+import { indexNames, type NameIndex } from './nameIndex';
+import { portionBy, statedSize } from './portions';
+import type { Region } from './region';
+import ROWS from './table.json';
+import type { TableRow } from './tableRow';
+
+/** One name of a food. */
+export interface TableName {
+  row: TableRow;
+  /** Among the food's names, of which the first is its own. */
+  place: number;
+}
+
+let table: { names: TableName[]; index: NameIndex } | undefined;
+
+export function loadTable(): NonNullable<typeof table> {
+  if (table) return table;
+  const names: TableName[] = [];
+  const keys: string[] = [];
+  for (const row of ROWS as TableRow[]) {
+    row[1].split(';').forEach((key, place) => {
+      keys.push(key);
+      names.push({ row, place });
+    });
+  }
+  return (table = { names, index: indexNames(keys) });
+}
+
+function spellingOf({ row, place }: TableName): [name: string, dialect?: string] {
+  const [name = '', dialect] = row[0].split(';')[place]?.split('@') ?? [];
+  return [name.charAt(0).toUpperCase() + name.slice(1), dialect];
+}
+
+/** Whether the name means this food in the region. */
+export function isLocal(name: TableName, { dialect }: Region): boolean {
+  return !name.row[0].includes('@') || (spellingOf(name)[1] ?? dialect) === dialect;
+}
+
+/** The food's first name that the region knows it by. */
+export function plainName({ row }: TableName, region: Region): TableName {
+  let place = 0;
+  while (!isLocal({ row, place }, region)) place++;
+  return { row, place };
+}
+
+export const commonnessOf = ({ row }: TableName): number => row[6];
+export const hasTwoForms = ({ row }: TableName): boolean => row[7].includes('two forms');
+export const isSweetDrink = ({ row }: TableName): boolean =>
+  /(^|;)drink/.test(row[7]) && row[2] > 20;
+
+export function saysForm(name: string): boolean {
+  return /cooked|boiled|dry|dried|raw|grilled|baked|roast|steamed|poached|fried|canned/i.test(name);
+}
+
+/** A food with two forms is logged under a name that says which. */
+function loggedName(found: TableName): string {
+  const [name] = spellingOf(found);
+  return hasTwoForms(found) && !saysForm(name) ? `${name}, cooked` : name;
+}
+
+function sizesOf([, , , density, measures, , , tags]: TableRow, region: Region): Sizes {
+  const unit = tags.split(';').includes('drink') ? 'ml' : 'g';
+  const sizes: Sizes = { unit, density: density || null, measures: new Map(), piece: null };
+  for (const [, star, name = '', size] of measures.matchAll(/(\*?)([a-z ]*[a-z]) ?([\d.]*)/g)) {
+    sizes.measures.set(name, Number(size || statedSize(sizes, name, region)?.size));
+    if (star) sizes.piece = name;
+  }
+  return sizes;
+}
+
+export function tableFood(found: TableName, region: Region): KnownFood {
+  const [, , calories, , , usual, , tags] = found.row;
+  const sizes = sizesOf(found.row, region);
+  const portionOf = (text: string): Portion => {
+    const [count, name] = [parseFloat(text), text.replace(/^[\d.]+ ?/, '')];
+    const size = sizes.measures.get(name);
+    return size
+      ? portionBy(count, name, { ...sizes, size })
+      : portionBy(1, null, { ...sizes, size: count });
+  };
+  // In a kilogram, a whole number holds a tenth of a calorie per 100 g.
+  const weighed = {
+    calories: Math.round(10 * calories),
+    amount: 1000,
+    unit: 'g',
+    isLabel: false,
+  } as const;
+  const inHotDrink = /in a hot drink ([^;]+)/.exec(tags)?.[1];
+  const [name, plain] = [loggedName(found), loggedName(plainName(found, region))];
+  return {
+    ...sizes,
+    name,
+    as: name === plain ? undefined : plain,
+    basis: convertBasis(weighed, sizes.unit, sizes.density),
+    usual: portionOf(usual),
+    inHotDrink: inHotDrink ? portionOf(inHotDrink) : undefined,
+    isHotDrink: tags.split(';').includes('hot'),
+    hasTwoForms: hasTwoForms(found),
+    isOwn: false,
+    isTypical: true,
+  };
+}
+
+/** The food whose name has exactly these words. Their order decides between two. */
+export function tableName(key: string, region: Region): TableName | undefined {
+  const { names, index } = loadTable();
+  const local = (ids: number[]): TableName | undefined =>
+    ids.flatMap((id) => names[id] ?? []).find((name) => isLocal(name, region));
+  const found = local(index.exact(key)) ?? local(index.reordered(key));
+  const bare = key.replace(/^cooked | cooked$/, '');
+  if (found || bare === key) return found;
+  const cooked = tableName(bare, region);
+  return cooked && loggedName(cooked).endsWith(', cooked') ? cooked : undefined;
+}
