@@ -44,7 +44,7 @@ export function HistoryScreen(): ReactElement {
         stickyHeaderIndices={headings}
         ListEmptyComponent={search === undefined || isError ? null : <NoHistory search={search} />}
         onEndReached={loadMore}
-        windowSize={7}
+        windowSize={5}
         // With it, Android's pinned headings and animated rows blink.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

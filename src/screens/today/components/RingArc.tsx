@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
+import { useEffect, type ReactElement } from 'react';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { COUNT_DURATION } from '@/components/CountingText';
@@ -42,11 +42,14 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 function Gauge({ fill, isOver }: Progress): ReactElement {
   const gauge = useGauge(LARGE, isOver);
   const { length } = LARGE;
+  const shown = useSharedValue(fill);
+  useEffect(() => shown.set(withTiming(fill, { duration: COUNT_DURATION })), [fill, shown]);
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(length * (1 - fill), { duration: COUNT_DURATION }),
+    strokeDashoffset: length * (1 - shown.get()),
+    // An empty dash would still draw its round cap.
+    strokeOpacity: shown.get() > 0 ? 1 : 0,
   }));
-  // An empty dash would still draw its round cap.
-  return <AnimatedPath {...gauge} strokeOpacity={fill > 0 ? 1 : 0} animatedProps={animatedProps} />;
+  return <AnimatedPath {...gauge} animatedProps={animatedProps} />;
 }
 
 export function RingArc({
