@@ -182,7 +182,7 @@ test('meal times can be changed in a browser, which has no reminders', async ({ 
 test("a switch's thumb shows its state", async ({ app }) => {
   await app.start();
   await app.tab('Settings');
-  const left = async () => (await app.toggle('Lunch').locator('.switch__thumb').boundingBox()).x;
+  const left = async () => (await app.toggle('Lunch').locator('.switch__root > *').boundingBox()).x;
   const whenOn = await left();
   await app.tap(app.toggle('Lunch'));
   await expect.poll(left).toBe(whenOn - 16);

@@ -35,15 +35,6 @@ input[aria-invalid='true'] {
   outline-color: var(--danger);
 }
 
-/* heroui moves the thumb with `start`, which is no CSS property. */
-.switch__thumb {
-  left: 2px !important;
-  transition: left 150ms;
-}
-[aria-checked='true'] > .switch__thumb {
-  left: 18px !important;
-}
-
 /* The real input lies unseen over the app's own button, until someone types into it. */
 .picker-input {
   position: absolute;

@@ -11,7 +11,6 @@ export type Tone =
   | 'danger'
   | 'warning'
   | 'gauge'
-  | 'switch-off'
   | 'track';
 
 const colors = new Map<string, string>();

@@ -1,7 +1,7 @@
 import { Switch } from 'heroui-native/switch';
 import type { ReactElement, ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
 
-import { useTone } from './Icon';
 import { Tap } from './Tap';
 
 export interface ToggleProps {
@@ -24,7 +24,6 @@ export function Toggle({
   isDisabled,
   children,
 }: ToggleProps): ReactElement {
-  const tracks: [off: string, on: string] = [useTone('switch-off'), useTone('accent')];
   return (
     <Tap
       role="switch"
@@ -38,12 +37,23 @@ export function Toggle({
       {children}
       <Switch
         isSelected={isOn}
-        animation={{ backgroundColor: { value: tracks } }}
+        isAnimatedStyleActive={false}
+        className={isOn ? 'bg-accent' : 'bg-switch-off'}
         aria-hidden
         role="none"
         tabIndex={-1}
         pointerEvents="none"
-      />
+      >
+        {/* Switch.Thumb is slow to mount, and never moves in a browser. */}
+        <Animated.View
+          className="h-5 w-7 rounded-full bg-white"
+          style={{
+            transform: [{ translateX: isOn ? 18 : 2 }],
+            transitionProperty: 'transform',
+            transitionDuration: 150,
+          }}
+        />
+      </Switch>
     </Tap>
   );
 }
