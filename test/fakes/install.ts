@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { version } from 'react-native/package.json';
 
 import { resetDialogs } from './androidDialogs';
@@ -67,6 +67,8 @@ Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 afterEach(() => expect(output.noise).toEqual([]));
 
 beforeEach(async () => {
+  // The real TextInput has it, and the preset's does not.
+  TextInput.prototype.setSelection = jest.fn();
   captureConsole();
   setKeyboard();
   resetDevice();
