@@ -35,7 +35,7 @@ const NO_SUGAR =
   /\b(diet|zero|light|lite|skinny|slimline|unsweetened|(sugar|alcohol) ?free|no (added )?sugar)\b/;
 
 function queryOf(typed: string, key: string): Query {
-  const [main = ''] = typed.replace(/\([^)]*\)?/g, ' ').split(/ (?:with|without|in|on|-) /i);
+  const [main = ''] = typed.replace(/\([^)]*\)?/g, ' ').split(/ (?:with|without|no|in|on|for|-) /i);
   const mainWords = wordKey(main).split(' ');
   const words = tellingWords(key);
   const isMain = words.map((word) => mainWords.includes(word));

@@ -24,6 +24,10 @@ export const ROUGH_MEASURES = new Map<string, Size>([
   ['glass', { size: 250, unit: 'ml' }],
   ['mug', { size: 300, unit: 'ml' }],
 ]);
+const SAME_VESSELS = [
+  ['bag', 'packet', 'sachet'],
+  ['pot', 'tub', 'carton'],
+];
 const DRINK_SIZES: Record<string, number> = { can: 330, bottle: 500, shot: 30, splash: 30 };
 /** In g. They are only for suggestions. */
 const SMALL_SIZES: Record<string, number> = {
@@ -79,6 +83,11 @@ function likelySize(food: KnownFood, noun: string | undefined, region: Region): 
   const helping = helpingOf(food);
   if (!noun) return piece ?? helping;
   if (noun === 'portion') return helping;
+
+  const other = SAME_VESSELS.find((nouns) => nouns.includes(noun))?.find((one) =>
+    food.measures.has(one),
+  );
+  if (other) return statedSize(food, other, region) ?? helping;
 
   const rough = ROUGH_MEASURES.get(noun);
   const [drink, small] = [food.unit === 'ml' && DRINK_SIZES[noun], SMALL_SIZES[noun]];

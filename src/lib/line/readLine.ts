@@ -7,7 +7,7 @@ import { partsOf } from './parts';
 import { phrasesOf } from './phrases';
 import { readPart } from './readPart';
 import { joinSpelledNumbers } from './spelledNumbers';
-import { tokensOf } from './tokens';
+import { spanOf, tokensOf } from './tokens';
 
 export const MAX_PARTS = 12;
 
@@ -38,8 +38,11 @@ export function readLine(text: string, isKnown: IsKnown, isOneFood = false): Lin
   const phrases = phrasesOf(joinSpelledNumbers(joinKnownNames(tokensOf(text), text, isKnown)));
   const read = (own = phrases): Reading | Unread =>
     withOwnCount(readPart(own, text, isKnown), isKnown);
-  const parts = partsOf(phrases, text);
-  if (parts.length === 1) return read();
+  const parts = partsOf(phrases, text).filter((own) => {
+    const { start, end } = spanOf(own);
+    return !/^no \p{L}+$/iu.test(text.slice(start, end));
+  });
+  if (parts.length <= 1) return read();
   if (isOneFood) return withoutCount(read());
   if (parts.length > MAX_PARTS) {
     return refuse(`A list can have at most ${MAX_PARTS} foods, and this has ${parts.length}`);

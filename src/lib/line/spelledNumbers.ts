@@ -1,4 +1,4 @@
-// Joins the words of one number: "two hundred and fifty", "half a", "2 and a half".
+// Joins the words of one number: "two hundred and fifty", "half a", "a cup and a half".
 import type { Token } from './tokens';
 
 const ONES =
@@ -14,6 +14,7 @@ const NUMERALS = new Map<string, Numeral>([
   ['hundred', ['H', 100]],
   ['thousand', ['K', 1000]],
   ['couple', ['D', 2]],
+  ['few', ['D', 3]],
   ['dozen', ['D', 12]],
   ['half', ['F', 1 / 2]],
   ['third', ['F', 1 / 3]],
@@ -28,11 +29,15 @@ const NUMERALS = new Map<string, Numeral>([
 const UNDER_100 = '(?:T1?|1)';
 const UNDER_1000 = `(?:[a1]?H(?:&?${UNDER_100})?|${UNDER_100})`;
 const WHOLE = `(?:[a1]K(?:&?${UNDER_1000})?|${UNDER_1000})`;
-const NUMBER = new RegExp(`(?:d|${WHOLE})&aFo?|(?:Fa|[a1d])?Do?|(?:[a1d]?F|f)o?a?|${WHOLE}`, 'g');
+const NUMBER = new RegExp(
+  `(?:[da]|${WHOLE})U&aF(?:o|$)|(?:d|${WHOLE})&aFo?|(?:Fa|[a1d])?Do?|(?:[a1d]?F|f)o?a?|${WHOLE}`,
+  'g',
+);
 
 function numeralOf({ kind, word, value }: Pick<Token, 'kind' | 'word' | 'value'>): Numeral {
   if (kind === 'n' && value !== undefined) return ['f', value];
   if (kind === 'n' && /^\d$/.test(word)) return ['d', Number(word)];
+  if ('umv'.includes(kind)) return ['U', 0];
   const [first, second, ...more] = word.split('-').map((part) => NUMERALS.get(part));
   if (!word.includes('-')) return first ?? ['.', 0];
   // "twenty-five", "two-thirds"
@@ -44,7 +49,7 @@ function valueOf(numerals: Numeral[]): number {
   for (const [letter, value] of numerals) {
     if ('HKDF'.includes(letter)) group = (group || 1) * value;
     else if (letter !== 'a') group += value;
-    if (letter === 'K' || letter === '&') [done, group] = [done + group, 0];
+    if (letter === 'K' || letter === '&') [done, group] = [done + (group || (done ? 0 : 1)), 0];
   }
   return done + group;
 }
@@ -59,13 +64,13 @@ export function joinSpelledNumbers(tokens: Token[]): Token[] {
   const joined: Token[] = [];
   let next = 0;
   for (const { index, 0: found } of letters.matchAll(NUMBER)) {
+    const own = tokens.slice(index, index + found.length);
     const value = valueOf(numerals.slice(index, index + found.length));
-    const span = {
-      start: tokens[index]?.start ?? 0,
-      end: tokens[index + found.length - 1]?.end ?? 0,
-    };
+    const span = { start: own[0]?.start ?? 0, end: own.at(-1)?.end ?? 0 };
     const kind = /^[df]/.test(found) ? 'n' : 'c';
+    const unit = own[found.indexOf('U')];
     joined.push(...tokens.slice(next, index), { kind, word: String(value), value, ...span });
+    if (unit) joined.push({ ...unit, ...span });
     next = index + found.length;
   }
   return [...joined, ...tokens.slice(next)];

@@ -15,9 +15,9 @@ const LETTERS = String.raw`[\p{L}\p{M}]+`;
 const DIGITS = String.raw`(?:(?<!\S)[-−.,])?\p{Nd}+(?:[.,٫٬．。'’]\p{Nd}+)*`;
 const TOKEN = new RegExp(
   [
-    // Numbers that describe a food: "2%", "6-inch", "half fat", "50/50".
+    // What only describes a food: "2%", "6-inch", "half fat", "on the bone", "50/50".
     String.raw`(${DIGITS}(?:[ -]?%|(?:[ -]?(?:per ?cent|pct|inch(?:es)?|mg)|st|nd|rd|th)(?!\p{L}))` +
-      String.raw`|half (?:fat|caf+)\b|\d\d/\d\d(?!\d)|\d{1,3}-\d{1,3}(?![\d/]))`,
+      String.raw`|(?:half fat|half caf+|on the)\b|\d\d/\d\d(?!\d)|\d{1,3}-\d{1,3}(?![\d/]))`,
     String.raw`((?:\d{1,2}[ -])?\d ?[/⁄] ?[1-9](?!\d)|(?:\d{1,2} ?)?[¼-¾⅐-⅞])`,
     `(${DIGITS})`,
     String.raw`(?:fl(?:uid)?\.? ?(?:oz|ounces?)|extra large|(?:tea|table) spoons?)(?!\p{L})`,
@@ -28,6 +28,8 @@ const TOKEN = new RegExp(
 );
 
 const HEDGE = /^(about|around|approx|approximately|roughly|~|≈)$/;
+/** How a spoken sentence leads up to a food. */
+const LEAD_IN = /^(?:i|we) (?:just )?(?:had|ate|drank) |\bsome (?=\p{L})/giu;
 const AFTER_A_FIGURE = /^[=@!?]$/;
 
 export function kindsOf(tokens: Token[]): string {
@@ -74,7 +76,8 @@ function closeBrackets(tokens: Token[]): Token[] {
 
 export function tokensOf(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const match of text.matchAll(TOKEN)) {
+  const said = text.replace(LEAD_IN, (words) => ' '.repeat(words.length));
+  for (const match of said.matchAll(TOKEN)) {
     const [last, token] = [tokens.at(-1), tokenOf(match)];
     if (last && last.kind !== 'w' && AFTER_A_FIGURE.test(token.word)) continue;
     if (last?.kind !== 'w' || token.kind !== 'n') tokens.push(token);

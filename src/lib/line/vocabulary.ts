@@ -30,7 +30,7 @@ const STANDARD: [TokenKind, readonly string[]][] = [
   ['x', ['x']],
   ['o', ['of']],
   ['a', ['a']],
-  [',', [',', 'and', 'with', '+']],
+  [',', [',', 'and', 'with', 'on', '+']],
 ];
 
 const OTHER_SPELLINGS: Record<string, string> = {
@@ -48,7 +48,9 @@ const OTHER_SPELLINGS: Record<string, string> = {
   can: 'tin',
   packet: 'pack',
   bowl: 'katori',
-  large: 'big',
+  small: 'tall',
+  medium: 'grande',
+  large: 'big venti',
   'extra large': 'extralarge xl',
   kcal: 'cal calorie kilocalorie',
   kj: 'kilojoule',
