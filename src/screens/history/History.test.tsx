@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { repeatMeal } from '@/actions/log.actions';
@@ -68,12 +68,19 @@ test.each([
   async (_, statement) => {
     await launch();
     slowDown(statement, 1000);
-    fireEvent.press(control('History'), { nativeEvent: {} });
+    await tap('History');
     act(() => void repeatMeal([entry('Pear', '2026-06-01T12:00')], 'lunch', '2026-06-10'));
     await wait(3000);
     expect(rows()).toEqual(['Pear', 'Oatmeal', 'Soup']);
   },
 );
+
+test('an entry is there if History, seen before, returns in the instant of its save', async () => {
+  await tap('Today');
+  await act(() => repeatMeal([entry('Pear', '2026-06-01T12:00')], 'lunch', '2026-06-10'));
+  await tap('History');
+  expect(rows()).toEqual(['Pear', 'Oatmeal', 'Soup']);
+});
 
 describe('a row that is logged again', () => {
   beforeEach(() => tap('Log again: Soup'));

@@ -146,3 +146,9 @@ describe('no other day shows first, on a slow disk', () => {
     expect(ring()).toBe('300 kcal eaten today');
   });
 });
+
+test("Undo keeps a drifting tap when the toast's own swipe asks for it", async () => {
+  await launch({ entries: [entry('Oats', '2026-06-09T08:00')] });
+  await tap(/^Repeat breakfast/);
+  expect(control('Undo').props.onResponderTerminationRequest()).toBe(false);
+});
