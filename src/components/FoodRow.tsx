@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { caloriesLabel, portionLabel } from '@/lib/food';
+import { caloriesLabel, portionFacts } from '@/lib/food';
 import { totalLabel } from '@/lib/stats';
 import type { Food } from '@/types/journal.types';
 
@@ -33,13 +33,13 @@ export function FoodRow({
   ...props
 }: FoodRowProps): ReactElement {
   const isStacked = useIsLargeText();
-  const facts = [showsPortion && portionLabel(food), detail].filter(Boolean).join(' · ');
+  const facts = [...(showsPortion ? portionFacts(food) : []), detail].filter(Boolean);
   const energy = showsCalories && caloriesLabel(food.calories);
   // What is written comes first and in its order, so that voice control can match it.
   const ending = food.calories === null ? [footnote, energy] : [energy, footnote];
   return (
     <Tap
-      aria-label={[food.name, facts.replaceAll(' · ', ', '), ...ending].filter(Boolean).join(', ')}
+      aria-label={[food.name, ...facts, ...ending].filter(Boolean).join(', ')}
       className={twMerge(
         'min-h-14 px-4 py-2',
         !isStacked && 'flex-row items-center gap-3',
@@ -49,7 +49,7 @@ export function FoodRow({
     >
       <View className={isStacked ? undefined : 'flex-1'}>
         <AppText kind="strong">{food.name}</AppText>
-        {facts !== '' && <AppText kind="note">{facts}</AppText>}
+        {facts.length > 0 && <AppText kind="note">{facts.join(' · ')}</AppText>}
       </View>
       <View className={isStacked ? undefined : 'items-end'}>
         {showsCalories && (

@@ -48,12 +48,3 @@ export function searchKey(name: string): string {
   const bare = withoutPunctuation(folded);
   return bare === folded ? folded : `${folded} ${bare}`;
 }
-
-const wordsOf = (text: string): string[] => text.split(/\s+/).filter(Boolean);
-
-/** Punctuation is ignored, unless the query holds nothing else. */
-export function searchWords(query: string): string[] {
-  const folded = fold(query);
-  const words = wordsOf(folded.replaceAll("'", '').replace(PUNCTUATION, ' '));
-  return words.length > 0 ? words : wordsOf(folded);
-}

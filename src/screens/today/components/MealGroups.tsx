@@ -43,9 +43,9 @@ export function MealGroups({ view }: { view: DayView }): ReactElement {
   const hasOffers = meals.some(({ offers }) => offers.length > 0);
   const noMeals = !days[day] && !isPast && <NoMeals />;
 
-  // An Undo left from the day before would lie on these offers, and take their tap.
-  const uncoverOffers = useEffectEvent(() => hasOffers && closeLogToasts());
-  useEffect(() => void uncoverOffers(), [day]);
+  // A toast left from another day would seem to be about this one, or lie on its offers.
+  const clearToasts = useEffectEvent(() => (isPast || hasOffers) && closeLogToasts());
+  useEffect(() => void clearToasts(), [day]);
 
   return (
     <View className="gap-1">
