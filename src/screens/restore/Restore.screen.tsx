@@ -21,18 +21,20 @@ export function RestoreScreen(): ReactElement {
   const confirm = async (contents: FileContents): Promise<void> => {
     if (await confirmRestore(contents)) navigation.goBack();
   };
+  // In the header, since a preview can be longer than the screen.
+  const action = stage?.kind === 'preview' && stage.canRestore && (
+    <PillButton label="Restore" className="min-h-11" onPress={() => void confirm(stage.contents)} />
+  );
 
   return (
-    <ModalLayout title="Restore" failure={failure}>
+    <ModalLayout title="Restore" action={action} failure={failure}>
       <AppText kind="note" className="px-1">
         {file?.name}
       </AppText>
       {stage?.kind === 'working' && <ProgressCard {...stage} />}
       {stage?.kind === 'refused' && <RefusalCard message={stage.message} />}
       {stage?.kind === 'question' && <DateChoice question={stage} />}
-      {stage?.kind === 'preview' && (
-        <PreviewCard preview={stage} onConfirm={() => void confirm(stage.contents)} />
-      )}
+      {stage?.kind === 'preview' && <PreviewCard preview={stage} />}
       <PillButton
         label="Choose another file"
         variant="tertiary"

@@ -4,15 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { LiveText } from '@/components/LiveText';
-import { PillButton } from '@/components/PillButton';
 import type { Preview } from '@/types/backup.types';
 
 import { UnreadableRows } from './UnreadableRows';
-
-interface PreviewCardProps {
-  preview: Preview;
-  onConfirm: () => void;
-}
 
 function Names({ names }: { names: string[] }): ReactElement | null {
   if (names.length === 0) return null;
@@ -27,31 +21,30 @@ function Names({ names }: { names: string[] }): ReactElement | null {
   );
 }
 
-export function PreviewCard({ preview, onConfirm }: PreviewCardProps): ReactElement {
-  const { headline, span, names, details, canRestore, contents } = preview;
+export function PreviewCard({ preview }: { preview: Preview }): ReactElement {
+  const { headline, span, names, details, contents } = preview;
   return (
     <>
-      <Card className="gap-3 py-6">
+      <Card className="gap-3">
         <View className="gap-1">
-          <LiveText kind="figure" className="text-center text-xl">
+          <LiveText kind="figure" className="text-xl">
             {headline}
           </LiveText>
-          {span && (
-            <AppText kind="note" className="text-center">
-              {span}
-            </AppText>
-          )}
+          {span && <AppText kind="note">{span}</AppText>}
         </View>
         <Names names={names} />
-        {details.map((detail) => (
-          <View key={detail.title} className="gap-1 border-t border-separator pt-3">
-            <AppText kind="label">{detail.title}</AppText>
-            <Names names={detail.names} />
-          </View>
-        ))}
       </Card>
       {contents.unreadable.length > 0 && <UnreadableRows rows={contents.unreadable} />}
-      {canRestore && <PillButton label="Restore" onPress={onConfirm} />}
+      {details.length > 0 && (
+        <Card className="gap-4">
+          {details.map((detail) => (
+            <View key={detail.title} className="gap-1">
+              <AppText kind="label">{detail.title}</AppText>
+              <Names names={detail.names} />
+            </View>
+          ))}
+        </Card>
+      )}
     </>
   );
 }
