@@ -70,14 +70,18 @@ function killIfRunning(id) {
 const newProfile = () => mkdtemp(path.join(tmpdir(), 'food-journal-profile-'));
 const removeProfile = (profile) => rm(profile, { recursive: true, force: true, maxRetries: 5 });
 
-/** A browser of its own. `kill` ends its processes as a crash does. */
 async function startBrowser(profile, url) {
   const context = await chromium.launchPersistentContext(profile, LAUNCH);
   const app = drive(await context.newPage(), url);
   await app.open();
+  return { context, app, closed: new Promise((resolve) => context.on('close', resolve)) };
+}
+
+/** Gives a function that ends this browser's processes at once, as a crash does. */
+async function killerOf(context) {
   const session = await context.browser().newBrowserCDPSession();
   const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-  return { context, app, kill: () => processInfo.forEach(({ id }) => killIfRunning(id)) };
+  return () => processInfo.forEach(({ id }) => killIfRunning(id));
 }
 
 test('a target that is restored, set or erased stays so if the browser is killed 1 s later', async ({
@@ -88,9 +92,10 @@ test('a target that is restored, set or erased stays so if the browser is killed
   let browser = await startBrowser(profile, server.url);
   async function afterKill(change) {
     await change(browser.app);
+    const kill = await killerOf(browser.context);
     await browser.app.page.waitForTimeout(1000);
-    browser.kill();
-    await browser.context.close();
+    kill();
+    await browser.closed;
     browser = await startBrowser(profile, server.url);
     await browser.app.tab('Settings');
     return browser.app.field('Daily target');
@@ -144,8 +149,9 @@ test('20 kills of the browser lose nothing that was confirmed', async ({ server 
     unbiased: true,
   });
   for (const delay of delays) {
-    const { context, app, kill } = await startBrowser(profile, server.url);
+    const { context, app, closed } = await startBrowser(profile, server.url);
     await logOne(app);
+    const kill = await killerOf(context);
     let isKilled = false;
     const crash = () => {
       isKilled = true;
@@ -157,7 +163,7 @@ test('20 kills of the browser lose nothing that was confirmed', async ({ server 
     } catch (error) {
       if (!isKilled) throw error;
     }
-    await context.close();
+    await closed;
   }
 
   const { context, app } = await startBrowser(profile, server.url);

@@ -55,7 +55,7 @@ test('an empty range has nothing to export', async ({ app }) => {
 
 test('the report keeps names as text, and averages as the stats card does', async ({ app }) => {
   await app.start({
-    entries: [ago(2, '<img src=x>', 2000), ago(1, 'Soup', 1000), ago(0, 'Water', null)],
+    entries: [ago(2, '<img src=x>', 2000), ago(1, 'Soup', 1000), ago(0, 'Salad', null)],
   });
   await expect(app.stat('Average: 1500 kcal, over 2 of the last 7 days')).toBeVisible();
   const report = await app.exportReport('Last week');

@@ -166,6 +166,13 @@ describe('a CSV that was exported in another zone', () => {
     expect(plan(withEntries(...teas), file).newEntries).toEqual([]);
   });
 
+  test('is known by five entries, though the journal lacks most of it', async () => {
+    const teas = Array.from({ length: 20 }, (_, n) => entry('Tea', `2026-06-${10 + n}T16:00`));
+    const file = await read(csvOf(teas, 'Europe/London'));
+    const { newEntries } = plan(withEntries(...teas.slice(0, 5)), file);
+    expect(newEntries).toMatchObject(teas.slice(5).map(({ eatenAt }) => ({ eatenAt })));
+  });
+
   test('is not inferred from one row that fits by chance', async () => {
     const own = withEntries(entry('Rice', '2026-06-10T13:00', 130));
     const { newEntries } = plan(own, await read(csvOf([rice, soup])));
