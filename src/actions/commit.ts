@@ -9,10 +9,14 @@ export async function commit<T>(
   work: (repositories: Repositories, clock: Clock) => Promise<T>,
 ): Promise<T> {
   const clock = refreshClock();
-  const result = await openedStorage().write(clock.zone, (repositories) =>
-    work(repositories, clock),
-  );
-  useJournal.setState({ keyedZone: clock.zone });
-  void readAgain();
-  return result;
+  try {
+    const result = await openedStorage().write(clock.zone, (repositories) =>
+      work(repositories, clock),
+    );
+    useJournal.setState({ keyedZone: clock.zone });
+    return result;
+  } finally {
+    // After a failure too: one that is reported at the very end may have been stored all the same.
+    readAgain();
+  }
 }

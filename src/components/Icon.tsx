@@ -15,7 +15,7 @@ export type Tone =
 
 const colors = new Map<string, string>();
 
-/** Once for each theme: in a browser, each look-up restyles the page, and every row has an icon. */
+/** Remembered for each theme: a look-up is slow in a browser, and every row has an icon. */
 function colorOf(tone: Tone, theme: string): string {
   const key = `${theme} ${tone}`;
   const color = colors.get(key) ?? String(Uniwind.getCSSVariable(`--color-${tone}`));

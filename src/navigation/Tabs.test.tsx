@@ -44,3 +44,15 @@ test('the form closes only once the screen beneath has the entry', async () => {
   expect(control(/^Cake,/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Current streak: 2 days')).toBeOnTheScreen();
 });
+
+test('a save that was stored, though it reported a failure, is shown', async () => {
+  await tap('Favorites');
+  disk.connection.beforeStatement = (sql) => {
+    if (sql !== 'COMMIT') return;
+    disk.connection.db.exec(sql);
+    throw new Error('disk I/O error');
+  };
+  await tap(/^Kefir,/);
+  await tap('Today');
+  expect(screen.getByLabelText(/^90 kcal eaten/)).toBeOnTheScreen();
+});

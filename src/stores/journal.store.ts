@@ -6,7 +6,7 @@ interface JournalState {
   storage: JournalStorage | null;
   /** The zone that the stored day keys are known to be in. */
   keyedZone: string | null;
-  /** Raised by "Delete all data", which starts every screen afresh. */
+  /** Counts each "Delete all data". The tabs have it as their key, so they start afresh. */
   erasures: number;
 }
 
