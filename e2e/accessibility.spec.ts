@@ -38,7 +38,12 @@ function clippedText() {
     (node) =>
       node.tagName !== 'INPUT' &&
       node.checkVisibility({ opacityProperty: true }) &&
-      !node.closest('[aria-hidden=true]'),
+      !node.closest('[aria-hidden=true]') &&
+      // A suggestion's words may end in an ellipsis, to keep its figures in view.
+      !(
+        node.closest('[aria-label=Suggestions]') &&
+        getComputedStyle(node).textOverflow === 'ellipsis'
+      ),
   );
   return texts
     .filter((node) => {
@@ -46,7 +51,7 @@ function clippedText() {
       for (let parent = node; parent; parent = parent.parentElement) {
         const { display, overflowX, overflowY } = getComputedStyle(parent);
         if (display === 'contents') continue;
-        // Suggestions scroll sideways, and may end in an ellipsis.
+        // Chips scroll sideways.
         if (overflowX === 'auto') return false;
         const outer = parent.getBoundingClientRect();
         if (box.left < outer.left - 1 || box.right > outer.right + 1) return true;
