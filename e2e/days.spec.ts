@@ -1,3 +1,5 @@
+import axe from 'axe-core';
+
 import { entry, favorite } from '@test/support/journal';
 import { plusDays } from '@test/support/time';
 
@@ -251,6 +253,11 @@ test('each of three breakfasts eaten in turn is in view, and takes 1 action', as
   });
   for (const menu of menus)
     await expect(app.row(`Repeat breakfast, ${menu}`)).toBeInViewport({ ratio: 1 });
+  await app.page.evaluate(axe.source);
+  const { violations } = await app.page.evaluate(() =>
+    window.axe.run({ runOnly: ['wcag21a', 'wcag2aa'] }),
+  );
+  expect(violations).toEqual([]);
   await app.tap(app.row('Repeat breakfast, Skyr'));
   await expect.poll(app.rowNames).toEqual(['Skyr']);
   expect(app.actions).toBe(1);

@@ -31,35 +31,34 @@ function OfferTile({
 }: OffersProps & { offer: Offer; isWide: boolean }): ReactElement {
   const { offers, mealType, day, calendar } = props;
   const { kcal } = totalOf(offer.foods);
+  const isLeftovers = offer.mealType !== mealType;
+  const title = `Repeat ${mealType}`;
+  const names = tellingNames(offer, offers).join(', ');
   const energy = kcal === null ? [] : [`${kcal} kcal`];
-  const when = dayNameInSentence(offer.day, calendar);
-  const [brief, title, origin] =
-    offer.mealType === mealType
-      ? ['Repeat', `Repeat ${when}`, when]
-      : ['Leftovers', `Leftovers from ${offer.mealType}`, `${offer.mealType} ${when}`];
-  const names = offer.foods.map(({ name }) => name);
+  const origin = `from ${isLeftovers ? offer.mealType : dayNameInSentence(offer.day, calendar)}`;
 
   return (
     <Tap
-      aria-label={[`Repeat ${mealType}`, ...names, ...energy, `from ${origin}`].join(', ')}
+      // In the order in which it is written, so that voice control can match it.
+      aria-label={[title, names, ...energy, origin].join(', ')}
       isOnce
       onPress={() => void repeatMeal(offer.foods, mealType, day)}
       className={`gap-0.5 rounded-3xl border border-dashed border-outline py-2.5 ${isWide ? 'w-full px-4' : 'grow basis-1/4 pr-1.5 pl-3'}`}
     >
-      <View className="flex-row items-center gap-1.5">
-        {isWide && <Icon of={Repeat} tone="accent" size={14} />}
-        <AppText kind="label" className="shrink text-accent">
-          {isWide ? [title, ...energy].join(' · ') : brief}
-        </AppText>
-      </View>
-      <AppText kind="note" numberOfLines={2} className="grow text-foreground">
-        {tellingNames(offer, offers).join(', ')}
-      </AppText>
-      {!isWide && kcal !== null && (
-        <AppText kind="caption" className="tabular-nums">
-          {energy}
+      {offers.length === 1 && (
+        <AppText kind="label" className="text-accent">
+          {title}
         </AppText>
       )}
+      <AppText kind="note" numberOfLines={isWide ? 2 : 3} className="grow text-foreground">
+        {names}
+      </AppText>
+      <View className="min-h-4 flex-row items-center gap-1">
+        <Icon of={Repeat} tone="accent" size={12} />
+        <AppText kind="caption" className="shrink font-medium text-accent">
+          {(isWide || isLeftovers ? [...energy, origin] : energy).join(' · ')}
+        </AppText>
+      </View>
     </Tap>
   );
 }
