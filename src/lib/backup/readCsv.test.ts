@@ -56,6 +56,14 @@ test.each([
   expect(said(reading)).toEqual(SAID);
 });
 
+test('12:10 AM is just after midnight, and 12:05 PM just after noon', async () => {
+  const { entries } = await read(timed('12:10 AM', '12:05 PM'));
+  expect(entries.map(({ eatenAt }) => eatenAt)).toEqual([
+    '2027-01-06T00:10:00+01:00',
+    '2027-01-26T12:05:00+01:00',
+  ]);
+});
+
 test('dates that could be read two ways are asked about, with one that shows the difference', async () => {
   const content = onDays('1/1/2027', '1/2/2027');
   expect(await read(content)).toEqual({

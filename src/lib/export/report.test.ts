@@ -54,6 +54,11 @@ test('with no finished day, the average is that of today so far', () => {
   );
 });
 
+test('a portion shows its measure beside its weight', () => {
+  const eggs = entry('Egg', '2026-06-09T08:00', 143, { measure: { count: 2, name: 'large' } });
+  expect(textOf([eggs])).toContain('08:00 Breakfast Egg 2 large · 100 g 143');
+});
+
 test('a name stays text', () => {
   expect(htmlOf([entry('<b>&', '2026-06-09T12:00')])).toContain('<bdi>&lt;b&gt;&amp;</bdi>');
 });

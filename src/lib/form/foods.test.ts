@@ -118,6 +118,15 @@ describe('search', () => {
     expect(per100(light)).toBeLessThan(0.9 * per100(full));
   });
 
+  test('a diet drink that the table lacks is not offered as the sweet one', () => {
+    const offered = (line) =>
+      type(line)
+        .view()
+        .rows.map(({ as }) => as);
+    expect(offered('acme orange juice')).toContain('Orange juice');
+    expect(offered('diet acme orange juice')).not.toContain('Orange juice');
+  });
+
   test("words that it doesn't know hide no food, and are never dropped or changed", () => {
     expect(type('2 slices gluten free pizza').pick('Pizza').saved()).toBe(
       'gluten free pizza, 2 slices, 214 g, 569',
@@ -218,6 +227,13 @@ describe('the next day', () => {
     );
   });
 
+  test('a measure has the size that it was last logged with', () => {
+    const slice = (size) =>
+      logged('Toast', size, 3 * size, { measure: { count: 1, name: 'slice' } });
+    const known = [slice(45), slice(20)];
+    expect(type('2 toast', { known }).saved()).toBe('Toast, 2 slices, 90 g, 270');
+  });
+
   test('a food that was logged from the table has one row', () => {
     expect(
       names(type('3 eggs').nextDay().name('egg')).filter((name) => name === 'Egg'),
@@ -281,6 +297,19 @@ describe('measures', () => {
 
   test('go when a portion is typed', () => {
     expect(type('2 eggs').portion('150').saved()).toBe('Egg, 150 g, 215');
+  });
+
+  test('go when the unit changes, since the same digits are then another amount', () => {
+    const { food } = type('1 tbsp olive oil').unit('ml').draft();
+    expect(food).toMatchObject({ unit: 'ml', measure: null });
+  });
+
+  test('are put in a unit that was chosen first, through the density', () => {
+    const picked = (unit, name) => openWith().unit(unit).find(name).saved();
+    expect([picked('ml', 'Olive oil'), picked('g', 'Milk')]).toEqual([
+      'Olive oil, 1 tbsp, 15.1 ml, 121',
+      'Milk, 1 glass, 247 g, 124',
+    ]);
   });
 
   test("a volume of the table's food goes through its density", () => {

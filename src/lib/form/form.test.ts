@@ -34,6 +34,12 @@ describe('"Save and add another"', () => {
     expect(form.text()).toEqual({ ...text, calories: '', per100: '' });
   });
 
+  test('keeps calories that were typed while it was under way', () => {
+    const form = open().name('Soup').portion('300').calories('200');
+    form.saveAndStay(() => form.calories('90'));
+    expect(form.name('Bun').portion('40').saved()).toBe('Bun, 40 g, 90');
+  });
+
   test('keeps a meal that was picked while it was under way', () => {
     expect(
       open()

@@ -1,5 +1,7 @@
 import { logged, openWith } from '@test/support/form';
 
+import { restOf } from './drafts';
+
 const saved = (line, start?) => openWith(start).name(line).saved();
 const OATS = { known: [logged('Oats', 60, 230)] };
 
@@ -207,6 +209,16 @@ describe('a list', () => {
     const { parts, foods } = openWith().name('toast, chesse, h').view();
     expect(parts.map(({ guess }) => guess?.food.name)).toEqual([undefined, 'Cheese', undefined]);
     expect(foods).toHaveLength(1);
+  });
+
+  test('keeps its other parts, marked or not, when a guess is added', () => {
+    const view = openWith().name('toast, chesse, xyzzy').view();
+    expect(restOf(view, view.parts[1].guess)).toBe('toast, xyzzy');
+  });
+
+  test('taken as one food keeps its number in the name, and is not two of that food', () => {
+    const [{ food }] = openWith().name('2 eggs and toast').do({ type: 'joinedList' }).view().rows;
+    expect(food).toMatchObject({ name: '2 eggs and toast', measure: { count: 1 } });
   });
 
   test('can be taken as one food, until Name is emptied', () => {
