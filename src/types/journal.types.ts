@@ -97,6 +97,7 @@ export interface Total {
   /** Null when no food has a figure. */
   kcal: number | null;
   entryCount: number;
+  /** Plain water, tea and coffee are not among them. */
   withoutCalories: number;
 }
 

@@ -21,33 +21,48 @@ export function ListRow({ row, isMarked, onPress, onAdd }: ListRowProps): ReactE
   const isStacked = useIsLargeText();
   const { food, as, isTypical, favorite } = row;
   const portion = portionFacts(food);
-  const notes = [as && `as ${as}`, favorite ? 'favorite' : isTypical && 'typical'];
-  const spoken = [
-    food.name,
-    ...portion,
-    caloriesLabel(food.calories),
+  const notes = [
+    food.calories === null && caloriesLabel(null),
     isMarked && 'will be saved',
-    ...notes,
-  ];
-  const tone = isMarked ? 'text-accent-soft-foreground' : undefined;
+    as && `as ${as}`,
+    favorite ? 'favorite' : isTypical && 'typical',
+  ].filter(Boolean);
+  const energy = totalLabel(food.calories);
+  const tone = isMarked ? 'text-accent-soft-foreground' : '';
   return (
     <View className={isMarked ? 'flex-row items-center bg-accent-soft' : 'flex-row items-center'}>
+      {/* Its texts are in the order of its name, so that voice control can match them. */}
       <Tap
-        aria-label={spoken.filter(Boolean).join(', ')}
-        className={`min-h-12 flex-1 pl-4 ${isStacked ? 'py-1' : 'flex-row items-center gap-2'} ${onAdd ? '' : 'pr-4'}`}
+        aria-label={[
+          food.name,
+          ...portion,
+          ...(food.calories === null ? [] : [energy]),
+          ...notes,
+        ].join(', ')}
+        className={`min-h-12 flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1 pl-4 ${onAdd ? '' : 'mr-4'}`}
         onPress={onPress}
       >
-        <View className={isStacked ? undefined : 'flex-1'}>
-          <AppText kind="strong" numberOfLines={1} className={tone}>
-            {food.name}
-          </AppText>
-          <AppText kind="caption" numberOfLines={isStacked ? undefined : 1} className={tone}>
-            {[...portion, ...notes].filter(Boolean).join(' · ')}
-          </AppText>
-        </View>
-        <AppText kind="label" className={tone}>
-          {totalLabel(food.calories)}
+        <AppText
+          kind="strong"
+          numberOfLines={1}
+          className={`w-full ${isStacked ? '' : 'pr-22'} ${tone}`}
+        >
+          {food.name}
         </AppText>
+        <AppText kind="caption" className={`shrink ${tone}`}>
+          {portion.join(' · ')}
+        </AppText>
+        <AppText kind="label" className={`${isStacked ? '' : 'absolute top-1.5 right-0'} ${tone}`}>
+          {energy}
+        </AppText>
+        {notes.length > 0 && (
+          <AppText
+            kind="caption"
+            className={`shrink ${isStacked ? '' : 'grow text-right'} ${tone}`}
+          >
+            {notes.join(' · ')}
+          </AppText>
+        )}
       </Tap>
       {onAdd && (
         <Tap
