@@ -4,12 +4,13 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const LIMIT = 6_000_000;
+const LIMIT = 5_500_000;
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'food-journal-bundles-'));
 try {
-  execSync(`npx expo export -p ios -p android --output-dir "${folder}"`, {
+  // As in a release, where the debug data goes into the source map.
+  execSync(`npx expo export -p ios -p android --source-maps --output-dir "${folder}"`, {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
