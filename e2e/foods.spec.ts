@@ -106,6 +106,7 @@ test('on the smallest screen, typing brings the rows above the keyboard, figures
   for (const part of [app.field('Name'), app.marked(), app.marked().getByText('105 kcal')]) {
     await expect(part).toBeInViewport({ ratio: 1 });
   }
+  await expect(app.suggestions()).toBeInViewport({ ratio: 0.7 });
 });
 
 test.describe('in the United States', () => {

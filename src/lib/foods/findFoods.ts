@@ -1,5 +1,6 @@
 // One ranking over the user's foods and the table's.
 import { nameKey } from '../food';
+import { isOneDish } from '../line/dishes';
 import { wordKey } from '../words';
 import type { KnownFood } from './knownFood';
 import { FIT, tellingWords, type NameMatch } from './nameIndex';
@@ -34,12 +35,22 @@ const NO_FOOD = /\b(tablet|pill|capsule|supplement|vitamin)\b/;
 const NO_SUGAR =
   /\b(diet|zero|light|lite|skinny|slimline|unsweetened|(sugar|alcohol) ?free|no (added )?sugar)\b/;
 
-function queryOf(typed: string, key: string): Query {
-  const [main = ''] = typed.replace(/\([^)]*\)?/g, ' ').split(/ (?:with|without|no|in|on|for|-) /i);
+function queryOf(typed: string): Query {
+  const [main = ''] = typed.replace(/\([^)]*\)?/g, ' ').split(/ (?:with|in|on|for|-) /i);
   const mainWords = wordKey(main).split(' ');
-  const words = tellingWords(key);
+  const words = tellingWords(wordKey(typed.replace(/ (without|no) \p{L}{3,}$/iu, '')));
   const isMain = words.map((word) => mainWords.includes(word));
   return { words, isMain, isReal: words.map(loadTable().index.hasWord) };
+}
+
+/** One of several foods is no likeness of them all. */
+function isSeveral(typed: string): boolean {
+  const [first = '', second, third] =
+    typed
+      .replace(/\([^)]*\)?/g, '')
+      .split(/ with /i)[0]
+      ?.split(/ and /i) ?? [];
+  return second !== undefined && (third !== undefined || !isOneDish(first, second));
 }
 
 function ownCandidates(pantry: Pantry, key: string, query: Query): Candidate[] {
@@ -124,7 +135,7 @@ function mended(typed: string, { matches }: NameMatch, { words }: Query): string
 export function findFoods(pantry: Pantry, typed: string, limit: number): KnownFood[] {
   const key = wordKey(typed);
   if (key === '') return [];
-  const query = queryOf(typed, key);
+  const query = queryOf(typed);
   const ranked = [
     ...ownCandidates(pantry, key, query),
     ...tableCandidates(pantry, key, query),
@@ -133,7 +144,7 @@ export function findFoods(pantry: Pantry, typed: string, limit: number): KnownFo
     .filter(({ score }) => !isLikeness(score))
     .slice(0, limit)
     .flatMap(({ foods }) => foods());
-  const isAnswered = NO_FOOD.test(key) || (ranked[0]?.score ?? 0) >= TIER.exact;
+  const isAnswered = NO_FOOD.test(key) || isSeveral(typed) || (ranked[0]?.score ?? 0) >= TIER.exact;
   const likenesses = (isAnswered ? [] : ranked.filter(({ score }) => isLikeness(score)))
     .slice(0, MOST_LIKENESSES)
     .flatMap(({ match, foods }) => {

@@ -42,8 +42,8 @@ export function tellingWords(key: string): string[] {
   return telling.length > 0 ? telling : words;
 }
 
-/** "oat milk" is "oatmilk", but "1 2" is not "12". */
-const unspaced = (key: string): string => key.replace(/ (?!\d)/g, '');
+/** "oat milk" is "oatmilk", but "1 2" is not "12", nor "g oat" "goat". */
+const unspaced = (key: string): string => key.replace(/(\S\S) (?!\d)/g, '$1');
 const sorted = (parts: Iterable<string>): string => [...parts].sort().join(' ');
 
 function append(map: Map<string, number[]>, key: string, id: number): void {

@@ -7,6 +7,8 @@ import { PIECES, splitMeasure } from '../measureWords';
 import { convertBasis, countsPieces, lend, type KnownFood, type Sizes } from './knownFood';
 import { oneOf } from './portions';
 
+const MADE_TO_SIZE = ['bar', 'whole', 'pot', 'bag', 'packet', 'can'];
+
 type DatedFood = Food & { updatedAt: string | null };
 
 export interface OwnName {
@@ -62,7 +64,14 @@ function sizesOf(foods: Food[], unit: BaseUnit, twin?: Sizes): Sizes {
     const isNewest = logged.indexOf(name) === logged.length - 1;
     if (isNewest && Math.abs(size / one.size - 1) > 0.03) measures.set(name, one.size);
   }
-  return { unit, density, measures, piece: pieceOf(logged, factor ? twin : undefined) };
+  const piece = pieceOf(logged, factor ? twin : undefined);
+  // A bar or a sandwich that the user has weighed is the one that they mean by "a".
+  const weighed = foods[0] && logged.length === 0 && oneOf(foods[0]);
+  if (weighed && weighed.unit === unit && piece && MADE_TO_SIZE.includes(piece)) {
+    const ratio = weighed.size / (measures.get(piece) ?? 0);
+    if (ratio > 0.5 && ratio < 1.8) measures.set(piece, weighed.size);
+  }
+  return { unit, density, measures, piece };
 }
 
 function isTableFigure(basis: Basis | null, twin?: KnownFood): boolean {
@@ -72,11 +81,18 @@ function isTableFigure(basis: Basis | null, twin?: KnownFood): boolean {
   );
 }
 
+/** The table's measures are no use to someone who weighs it dry, or who counts pieces as grams. */
+function isMeasuredAlike(basis: Basis | null, twin: KnownFood): boolean {
+  const isDry =
+    basis && twin.basis && twin.hasTwoForms && per100Of(basis) > 1.8 * per100Of(twin.basis);
+  return !isDry && !countsPieces(basis);
+}
+
 /** `twin` is the table's food of that name. */
 function knownFrom(food: Food, { foods }: OwnName, twin?: KnownFood): KnownFood {
   const figured = [food, ...foods].find(({ calories }) => calories !== null) ?? food;
   const basis = basisOf(figured);
-  const source = countsPieces(basis) ? undefined : twin;
+  const source = twin && isMeasuredAlike(basis, twin) ? twin : undefined;
   const { portionAmount, unit, measure } = lend(basis, source?.density ?? null, food)
     ? food
     : figured;

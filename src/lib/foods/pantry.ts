@@ -1,7 +1,6 @@
 // Every food that a name can mean: the user's own and the table's.
 import type { Entry, Favorite, Food } from '@/types/journal.types';
 
-import { fold } from '../fold';
 import { nameKey } from '../food';
 import { wordKey } from '../words';
 import type { KnownFood } from './knownFood';
@@ -65,33 +64,38 @@ export function ownFoodNamed(pantry: Pantry, name: string): KnownFood | undefine
   return own && completed(pantry, own)[0];
 }
 
+function foodsWithWords(pantry: Pantry, name: string): KnownFood[] {
+  const typical = fromTable(wordKey(name), pantry.region);
+  // A fried egg is logged as "Egg, fried", and is the user's own from then on.
+  const logged = typical && ownFoodNamed(pantry, typical.name);
+  return [
+    ownFoodNamed(pantry, name),
+    logged && { ...logged, hasTwoForms: typical.hasTwoForms },
+    typical,
+  ].filter((food) => food !== undefined);
+}
+
+const BREAK = /[,;+\n]/;
+
 /** The foods that these whole words name: the user's own, then the table's. */
 export function foodsNamed(pantry: Pantry, name: string): KnownFood[] {
-  const typical = fromTable(wordKey(name), pantry.region);
-  // "Rice" is logged as "Rice, cooked", and is the user's own from then on.
-  const logged = typical?.hasTwoForms ? ownFoodNamed(pantry, typical.name) : undefined;
-  return [ownFoodNamed(pantry, name), logged && { ...logged, hasTwoForms: true }, typical].filter(
-    (food) => food !== undefined,
-  );
+  const foods = foodsWithWords(pantry, name);
+  if (foods.length === 0 || !BREAK.test(name)) return foods;
+  // "Coffee, black" only says which kind, but "apple, juice" is no apple juice.
+  const isKind =
+    !/\d/.test(name) &&
+    name.split(BREAK).some((piece) => foodsWithWords(pantry, piece).length === 0);
+  const piecesOf = (text: string): string => text.split(BREAK).map(wordKey).join();
+  return foods.filter((food) => isKind || piecesOf(food.name) === piecesOf(name));
 }
 
-/** Whether the text is one name, as it stands. "Rice, cooked" is, but "chicken, salad" is two. */
+/** Whether the text is one name, as it stands. */
 export function isKnownName(pantry: Pantry, name: string): boolean {
   const key = wordKey(name);
-  if (!/[,;+\n]/.test(name)) {
-    return ownName(pantry, name, key) !== undefined || isInTable(key, pantry.region);
-  }
-  const [whole] = foodsNamed(pantry, name);
-  if (!whole) return false;
-  const unspaced = (text: string): string => fold(text).replace(/\s/g, '');
-  if (unspaced(whole.name) === unspaced(name)) return true;
-  // "Coffee, black" only says which kind.
-  return name.split(/[,;+\n]/).some((piece) => foodsNamed(pantry, piece).length === 0);
-}
-
-/** Numbers count only in their place: "bean salad 3" is no "3 bean salad". */
-function isInTable(key: string, region: Region): boolean {
-  return /\d/.test(key)
+  // Numbers count only in their place: "bean salad 3" is no "3 bean salad".
+  const isInTable = /\d/.test(key)
     ? loadTable().index.exact(key).length > 0
-    : tableName(key, region) !== undefined;
+    : tableName(key, pantry.region);
+  if (!isInTable && !ownName(pantry, name, key)) return false;
+  return !BREAK.test(name) || foodsNamed(pantry, name).length > 0;
 }

@@ -41,7 +41,7 @@ const SMALL_SIZES: Record<string, number> = {
 };
 
 /** A bare number under this counts the food, and any other weighs it. */
-const FIRST_WEIGHT = 10;
+export const FIRST_WEIGHT = 10;
 /** More of a food that has no piece is probably of something small: "20 chips". */
 const MOST_PORTIONS = 3;
 

@@ -115,6 +115,21 @@ describe('a new portion', () => {
     expect(open().find('Kefir').portion('0.45').unit('l').saved()).toBe('Kefir, 0.45 L, 270');
   });
 
+  test('that looks like a count is asked about, and its row counts it', () => {
+    const form = () => open().name('apple').portion('2');
+    const question = { portion: 'Only 2 g? Tap g if so' };
+    expect([form().saved(), open().find('Egg').portion('2').saved()]).toEqual([question, question]);
+    expect([form().unit('g').saved(), form().pick('Apple').saved()]).toEqual([
+      'apple, 2 g, 1',
+      'Apple, 2 medium, 364 g, 194',
+    ]);
+    expect(open().name('pesto').portion('8').saved()).toBe('pesto, 8 g, 36');
+  });
+
+  test('that nobody typed keeps its size in a larger unit', () => {
+    expect(open().find('Milk').unit('l').saved()).toBe('Milk, 0.2 L, 120');
+  });
+
   test('typed over an emptied one leaves a name with figures in it whole', () => {
     const form = edit('Cola 330 ml', 660, 280).do({ type: 'typed', field: 'portion', text: '' });
     expect(form.portion('330').saved()).toBe('Cola 330 ml, 330 g, 140');

@@ -20,19 +20,23 @@ function starOf({ state, favorite, outdated }: FormView): EntryDraft['star'] {
     : undefined;
 }
 
+export type Placing = Pick<EntryDraft, 'instant' | 'mealType' | 'isTimeChosen'>;
+
+export function placingOf(state: FormState, zone: string): Placing {
+  const { when } = state;
+  return { instant: when.instant, mealType: mealOf(state, zone), isTimeChosen: isChosen(when) };
+}
+
 /** One for each food on show, or just one for a `row` whose "+" was tapped. */
 export function draftsOf(view: FormView, zone: string, row?: Row): EntryDraft[] {
   const {
-    when,
     edited,
     food: { filled },
   } = view.state;
   const used = row ?? (view.fields.food && filled);
   return (row ? [row.food] : view.foods).map((food) => ({
     food,
-    mealType: mealOf(view.state, zone),
-    instant: when.instant,
-    isTimeChosen: isChosen(when),
+    ...placingOf(view.state, zone),
     edited,
     favoriteId: edited ? undefined : used?.favorite?.id,
     star: starOf(view),

@@ -6,6 +6,7 @@ import type { Energy } from '@/types/line.types';
 import { basisOf, foodFrom, isSameKind, nameKey, per100Of, sizeOf, UNIT_FACTS } from '../food';
 import { lend, type KnownFood } from '../foods/knownFood';
 import { foodsNamed, ownFoodNamed, type Pantry } from '../foods/pantry';
+import { FIRST_WEIGHT } from '../foods/portions';
 import {
   accept,
   CALORIE_LIMITS,
@@ -29,6 +30,8 @@ export interface Fields {
   unit: Unit;
   portion: Portion | null;
   basis: Basis | null;
+  /** The digits in Portion may be a count, so Save asks. */
+  isDoubtful: boolean;
   errors: FieldErrors;
   /** Null if there is any error. */
   food: Food | null;
@@ -90,6 +93,12 @@ function lenderOf({ name, filled }: FoodState, pantry: Pantry): KnownFood | unde
   return isFree ? ownFoodNamed(pantry, name) : undefined;
 }
 
+/** 2 g of a food that comes in 50s is likelier two of them. */
+function looksCounted({ portionAmount, unit }: Portion, usual: Portion): boolean {
+  const size = sizeOf(portionAmount, unit);
+  return size < FIRST_WEIGHT && 10 * size <= sizeOf(usual.portionAmount, usual.unit);
+}
+
 export function fieldsOf(state: FoodState, context: FoodContext): Fields {
   const { filled, energy } = state;
   const name = parseName(state.name);
@@ -109,9 +118,13 @@ export function fieldsOf(state: FoodState, context: FoodContext): Fields {
   const food = portion && foodFrom(name.ok ? name.value : '', portion, basis);
   const total = food?.calories ?? null;
 
+  const known = lender?.usual ?? filled?.food;
+  const isDoubtful = Boolean(known && basis && !energy && !state.unit && looksCounted(some, known));
+
   const errors: FieldErrors = {};
   if (!name.ok) errors.name = name.message;
   if (!amount.ok) errors.portion = amount.message;
+  else if (isDoubtful) errors.portion = `Only ${amount.value} ${unit}? Tap ${unit} if so`;
   if (!read.ok) errors[energy?.field ?? 'calories'] = read.message;
   else if (total !== null && total > CALORIE_LIMITS.max) {
     errors.calories = `That makes ${total} kcal, and an entry can be at most ${CALORIE_LIMITS.max}`;
@@ -129,6 +142,7 @@ export function fieldsOf(state: FoodState, context: FoodContext): Fields {
     unit,
     portion,
     basis,
+    isDoubtful,
     errors,
     food: Object.keys(errors).length === 0 ? food : null,
   };

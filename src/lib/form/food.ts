@@ -2,11 +2,11 @@
 import type { FieldName, FoodState, Row } from '@/types/form.types';
 import type { Food, Unit } from '@/types/journal.types';
 
-import { nameKey } from '../food';
+import { basisOf, foodFrom, isSameKind, nameKey, UNIT_FACTS } from '../food';
 import type { FoodContext } from './fields';
 import { partsOfName, type Part } from './marking';
 import { withCountChanged, withMeasure, type MeasureOption } from './measures';
-import { filledBy, NOTHING_TYPED, saidIn, typedEnergy } from './rows';
+import { filledBy, inChosenUnit, NOTHING_TYPED, saidIn, typedEnergy } from './rows';
 
 export type FoodAction =
   | { type: 'typed'; field: FieldName; text: string }
@@ -41,7 +41,8 @@ function spread(state: FoodState, context: FoodContext): FoodState {
   if (!part?.reading || others.length > 0) return state;
   if (part.row) return { ...filledBy(part.row), list: state.list };
   const { energy } = saidIn(part.reading, state).typed;
-  return part.reading.energy ? { ...state, name: part.reading.words, energy } : state;
+  const { words, energy: said } = part.reading;
+  return said ? { ...state, name: words, energy, unit: state.unit ?? said.unit ?? null } : state;
 }
 
 function withName(state: FoodState, name: string, { saved }: FoodContext): FoodState {
@@ -60,6 +61,19 @@ function withName(state: FoodState, name: string, { saved }: FoodContext): FoodS
   };
 }
 
+/** A picked 300 ml becomes 0.3 L. Digits that were typed or stored stay as they are. */
+function withUnit(state: FoodState, unit: Unit, { saved }: FoodContext): FoodState {
+  const { filled, portion } = state;
+  if (!filled || filled.food === saved || portion !== null) return { ...state, unit };
+  const { food } = filled;
+  const alike = isSameKind(unit, food.unit) ? unit : UNIT_FACTS[unit].twin;
+  return {
+    ...state,
+    unit,
+    filled: { ...filled, food: foodFrom(food.name, inChosenUnit(food, alike), basisOf(food)) },
+  };
+}
+
 export function reduceFood(state: FoodState, action: FoodAction, context: FoodContext): FoodState {
   switch (action.type) {
     case 'typed': {
@@ -72,7 +86,7 @@ export function reduceFood(state: FoodState, action: FoodAction, context: FoodCo
     case 'leftName':
       return spread(state, context);
     case 'pickedUnit':
-      return { ...spread(state, context), unit: action.unit };
+      return withUnit(spread(state, context), action.unit, context);
     case 'pickedRow':
       return filledBy(action.row);
     case 'pickedMeasure':

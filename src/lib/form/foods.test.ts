@@ -33,6 +33,7 @@ describe('an amount', () => {
     ['2glasses red wine', 'Red wine, 2 glasses, 300 ml, 253'],
     ['a cup and a half of rice', 'Rice, cooked, 1½ cups, 251 g, 326'],
     ['packet of crisps', 'Crisps, 1 packet, 30 g, 160'],
+    ['3 egg omelette x1', '3 egg omelette, 1 whole, 180 g, 277'],
     ['2 oats', 'Oats, 2 × 40 g, 80 g, 303'],
     ['bowl of xyzzy 450 kcal', 'xyzzy, 1 bowl, 300 g, 450'],
     ['1 lb xyzzy', 'xyzzy, 1 lb, 454 g, null'],
@@ -134,9 +135,9 @@ describe('search', () => {
     expect(first('2 slices gluten free pizza').as).toBe('Pizza');
     expect(first('Acme piz').food.name).toBe('Acme pizza');
     expect(new Set(names(type('acme matcha soy')))).toEqual(new Set(['acme matcha soy']));
-    expect(['acme nettle soup', 'tea, no sugar'].map((line) => first(line).as)).toEqual([
+    expect([first('acme nettle soup').as, first('salad without dressing').food.name]).toEqual([
       'Soup',
-      'Tea',
+      'Salad',
     ]);
   });
 
@@ -232,6 +233,21 @@ describe('the next day', () => {
       logged('Toast', size, 3 * size, { measure: { count: 1, name: 'slice' } });
     const known = [slice(45), slice(20)];
     expect(type('2 toast', { known }).saved()).toBe('Toast, 2 slices, 90 g, 270');
+  });
+
+  test('a correction holds for the words that led to the food', () => {
+    expect(type('2 fried eggs').calories('250').nextDay().name('2 fried eggs').saved()).toBe(
+      'Egg, fried, 2 large, 92 g, 250',
+    );
+  });
+
+  test("a bar that was weighed is the user's bar, and rice that was weighed dry gets no cooked bowl", () => {
+    expect(type('protein bar 35 g 140').nextDay().name('a protein bar').draft().food.calories).toBe(
+      140,
+    );
+    expect(type('rice 75 g 350/100g').nextDay().name('a bowl of rice').draft().food.calories).toBe(
+      263,
+    );
   });
 
   test('a food that was logged from the table has one row', () => {
@@ -332,6 +348,19 @@ describe('measures', () => {
       'xyzzy, 1 bowl, 300 g, 450',
       'xyzzy, 1 plate, 400 g, 600',
     ]);
+  });
+
+  test('are rough for a dish that was given its calories, whatever it resembles', () => {
+    expect(type('chicken with rice 650 kcal').measure('plate').saved()).toBe(
+      'chicken with rice, 1 plate, 400 g, 650',
+    );
+  });
+
+  test('of a new name shape the rows of a stored food', () => {
+    const edited = logged('', 1, 1, type('2 eggs').draft().food);
+    expect(openWith({ edited }).name('3 eggs').pick('Egg').saved()).toBe(
+      'Egg, 3 large, 150 g, 215',
+    );
   });
 
   test('stay through an edit that leaves the portion alone', () => {

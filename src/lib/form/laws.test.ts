@@ -179,7 +179,7 @@ test('typed digits keep their meaning', () => {
       const line = LINES[before.fields.text.name];
       if (
         line &&
-        before.parts.length > 0 &&
+        (before.parts.length > 0 || (verb === 'pickAt' && before.state.food.portion === null)) &&
         verb !== 'name' &&
         fields.text.name !== before.fields.text.name
       ) {

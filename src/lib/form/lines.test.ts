@@ -26,6 +26,10 @@ test.each([
   ['yogurt 2 x 125 g', 'Yogurt, 2 × 125 g, 250 g, 200'],
   ['two 125 g yogurts', 'Yogurt, 2 × 125 g, 250 g, 200'],
   ['2 x yogurt 125 g', 'Yogurt, 2 × 125 g, 250 g, 200'],
+  ['40g oats', 'Oats, 40 g, 152'],
+  ['2 slices bread 80 g', 'Bread, 2 slices, 80 g, 214'],
+  ['one point five litres milk', 'Milk, 1.5 L, 773'],
+  ['chicken 200 g, 2', 'chicken, 200 g, 2'],
   ['400g butter', 'Butter, 400 g, 2868'],
   ['a 330 ml can of cola', 'Cola, 330 ml, 144'],
   ['glass of milk 200 ml', 'Milk, 1 glass, 200 ml, 103'],
@@ -40,6 +44,7 @@ test.each([
 
 test("a per-100 figure in a line is a label's", () => {
   expect(openWith().name('cheese 30 g 400/100g').portion('50').saved()).toBe('cheese, 50 g, 200');
+  expect(openWith().name('oil 820/100 ml').portion('10').saved()).toBe('oil, 10 ml, 82');
 });
 
 test.each([
@@ -52,6 +57,8 @@ test.each([
   ['2 eggs 120 g 170', '2 eggs, 120 g, 170'],
   ['Vitamin B12 drink 250 ml', 'Vitamin B12 drink, 250 ml, null'],
   ['Acme protein bar 60 g 210', 'Acme protein bar, 60 g, 210'],
+  ['2 cans cola 660 ml 280', '2 cans cola, 660 ml, 280'],
+  ['50 g almonds, milk', 'almonds, milk, 50 g, null'],
   ['Pot luck 200 g', 'Pot luck, 200 g, null'],
   ['Stew (lamb, 2 kinds of bean) 300 g', 'Stew (lamb, 2 kinds of bean), 300 g, null'],
   ['<b>"Ben & Jerry’s"</b> 🍦 100 g', '<b>"Ben & Jerry’s"</b> 🍦, 100 g, null'],
@@ -67,6 +74,7 @@ test.each([
   ['oats 60 g 110 kcal per 30 g', "Couldn't place “110 kcal per 30 g”"],
   ['oil 10 g 820/100 ml', 'The label is per 100 ml, but the amount is in g'],
   ['oats 60 g 960 kJ', 'Give calories in kcal, not in kJ'],
+  ['granola 45g 1850kJ/100g', 'Give calories in kcal, not in kJ'],
   ['rice 1,000 g', 'Portion takes at most 2 decimals and no thousands separator'],
   ['rice -5 g', "Portion can't be negative"],
   ['rice 0 g', 'Portion must be more than 0'],
@@ -120,6 +128,14 @@ test('a portion that was typed first keeps the name whole', () => {
   expect(openWith().portion('660').name('Cola 330 ml').saved()).toBe('Cola 330 ml, 660 g, null');
 });
 
+test('a known name that ends in an amount is that amount, unless another follows', () => {
+  const known = [logged('Moo 330 ml', 660, 280, { unit: 'ml' })];
+  expect(['Moo 330 ml 139', 'Moo 330 ml 330 ml'].map((line) => saved(line, { known }))).toEqual([
+    'Moo, 330 ml, 139',
+    'Moo 330 ml, 330 ml, 140',
+  ]);
+});
+
 test('calories in both places are refused', () => {
   expect(openWith().calories('200').name('oats 60 g 230').saved()).toEqual({
     name: 'Calories are in the name too: remove one of the two',
@@ -158,12 +174,16 @@ describe('a list', () => {
     ['I had 2 eggs on toast and some grapes', ['Egg', 'Toast', 'Grapes']],
     ['beans on toast, corn on the cob', ['Beans on toast', 'Corn on the cob']],
     ['tea with milk, no sugar', ['Tea', 'Milk']],
+    ['sandwich with crisps and cola', ['Sandwich', 'Crisps', 'Cola']],
     ['chicken, salad', ['Chicken', 'Salad']],
     ['apple and juice', ['Apple', 'Juice']],
     ['black coffee, white toast', ['Black coffee', 'White toast']],
     ['coffee and ham sandwich', ['Coffee', 'Ham sandwich']],
     ['fish and chips and peas', ['Fish and chips', 'Peas']],
   ])('"%s" is %j', (line, foods) => expect(names(line)).toEqual(foods));
+
+  test('gives any tea its splash of milk', () =>
+    expect(saved('acme tea with milk')).toBe('Milk, 1 splash, 30 ml, 15'));
 
   test('has a number before a food count it', () => {
     expect(['oats 40 g, 2 eggs', 'oats 40 g 2 eggs'].map((line) => saved(line))).toEqual(
@@ -183,6 +203,8 @@ describe('a list', () => {
     'chicken with rice 650 kcal',
     'Oats, banana and nuts',
     '2 eggs and',
+    '2 eggs and toast 300 kcal',
+    'wrap with chicken and lettuce',
   ])('"%s" is not split', (line) => {
     const known = [logged('Oats, banana and nuts', 200, null)];
     expect(openWith({ known }).name(line).view().parts).toHaveLength(1);
@@ -223,7 +245,7 @@ describe('a list', () => {
 
   test('can be taken as one food, until Name is emptied', () => {
     const form = openWith().name('2 eggs and toast').do({ type: 'joinedList' });
-    expect(form.saved()).toEqual({ portion: 'Portion required' });
+    expect([form.saved(), form.rows()]).toEqual([{ portion: 'Portion required' }, []]);
     expect(form.name('2 eggs and toast 200 g 300').saved()).toBe('2 eggs and toast, 200 g, 300');
     expect(form.name('').name('egg and toast').view().foods).toHaveLength(2);
   });

@@ -18,6 +18,9 @@ export interface Part extends Span {
   problem?: string;
 }
 
+/** Also under a name that the table lacks. */
+const HOT_DRINK = /\b(tea|coff?ee?)$/i;
+
 function isWeighed({ amount }: Said): boolean {
   return amount?.kind === 'metric' || (amount?.kind === 'measure' && /^(oz|lb)$/.test(amount.name));
 }
@@ -61,7 +64,9 @@ function markParts(readings: (Reading | Unread)[], typed: Typed, context: FoodCo
 
     const foods = foodsNamed(context.pantry, reading.name);
     const row = markedRow(saidIn(reading, typed), foods, context.pantry, isInHotDrink);
-    isInHotDrink = foods.some((food) => food.isHotDrink || (isInHotDrink && food.inHotDrink));
+    isInHotDrink =
+      HOT_DRINK.test(reading.name) ||
+      foods.some((food) => food.isHotDrink || (isInHotDrink && food.inHotDrink));
     if (!row || reading.name === '') return { start, end, reading };
     const { food, errors } = fieldsOf(filledBy(row), context);
     return food

@@ -1,6 +1,7 @@
 // The rows under Name.
 import type { FoodState, Row } from '@/types/form.types';
 import type { MealType, Portion } from '@/types/journal.types';
+import type { Reading } from '@/types/line.types';
 import type { DayKey } from '@/types/time.types';
 
 import { isSameKind, nameKey, portionLabel, UNIT_FACTS } from '../food';
@@ -12,7 +13,7 @@ import { servingOf } from '../foods/portions';
 import { usualFoods } from '../foods/usualFoods';
 import { MAX_NAME_LENGTH } from '../validation';
 import type { Fields, FoodContext } from './fields';
-import type { Part } from './marking';
+import { partsOfName, type Part } from './marking';
 import { NOTHING_TYPED, rowOf, saidIn, typedAmount, typedEnergy, type Said } from './rows';
 
 const MOST_ROWS = 12;
@@ -33,6 +34,14 @@ function saidInFields(state: FoodState, { portion }: Fields): Said {
     energy,
     typed: { portion: isTyped ? state.portion : null, unit: state.unit, energy },
   };
+}
+
+/** A stored food that is renamed "3 eggs" keeps its figures, but its rows are for three eggs. */
+function newAmountIn(state: FoodState, context: FoodContext): Reading | undefined {
+  const isRenamed =
+    state.filled && state.portion === null && nameKey(state) !== nameKey(state.filled.food);
+  const reading = isRenamed ? partsOfName(state, context)[0]?.reading : undefined;
+  return reading?.amount && reading.amount.kind !== 'bare' ? reading : undefined;
 }
 
 /** The portion in the fields for another food, or null if it doesn't suit that food. */
@@ -86,8 +95,9 @@ export function suggestionsFor(
   context: FoodContext & Occasion,
 ): Row[] {
   const { pantry } = context;
-  const said = part?.reading ? saidIn(part.reading, state) : saidInFields(state, fields);
-  const shown = state.filled && fields.portion;
+  const reading = part?.reading ?? newAmountIn(state, context);
+  const said = reading ? saidIn(reading, state) : saidInFields(state, fields);
+  const shown = state.filled && !reading && !fields.isDoubtful ? fields.portion : null;
 
   const rows = new Map<string, Row>();
   const add = (row: Row | null | undefined): void => {

@@ -3,7 +3,7 @@ import type { Row } from '@/types/form.types';
 import type { Favorite, Food } from '@/types/journal.types';
 
 import { exactFavorite } from '../favorites';
-import type { Pantry } from '../foods/pantry';
+import { foodsNamed, type Pantry } from '../foods/pantry';
 import { dayAt } from '../time/zone';
 import { fieldsOf, type FieldErrors, type Fields } from './fields';
 import { lineOf } from './food';
@@ -30,6 +30,9 @@ export interface FormView {
   outdated?: Favorite;
 }
 
+/** So that the rough measures for an unknown food are in view. */
+const ROWS_ABOVE_ROUGH = 2;
+
 function errorsOf({ errors }: Fields, parts: Part[]): FieldErrors {
   const problem = parts.find((part) => part.problem)?.problem;
   if (problem) return { name: problem };
@@ -53,9 +56,14 @@ export function viewOf(state: FormState, pantry: Pantry, zone: string): FormView
   const foods = fields.food ? [fields.food] : parts.flatMap(({ row }) => row?.food ?? []);
 
   const isSuggesting = food.list !== 'closed' && parts.length <= 1 && !parts[0]?.problem;
-  const rows = heldRows ?? (isSuggesting ? suggestionsFor(food, fields, parts[0], context) : []);
+  const found = heldRows ?? (isSuggesting ? suggestionsFor(food, fields, parts[0], context) : []);
+  const reading = isSuggesting && foods.length === 0 ? parts[0]?.reading : undefined;
+  // Someone who gives the calories has finished the name, so longer names are no answer.
   const isUnknown =
-    isSuggesting && parts.length === 1 && foods.length === 0 && rows.every(({ as }) => as);
+    reading &&
+    (reading.energy ?? found.every(({ as }) => as)) &&
+    foodsNamed(pantry, reading.name).length === 0;
+  const rows = isUnknown ? found.slice(0, ROWS_ABOVE_ROUGH) : found;
   const [only] = foods.length === 1 ? foods : [];
   const favorite = only && exactFavorite(pantry.favorites, only);
   return {

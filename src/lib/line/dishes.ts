@@ -16,3 +16,11 @@ const WHOLE_FOOD = new RegExp(`(^| )(${FILLED}|${NO_FILLING})$`);
 export function isOneDish(left: string, right: string): boolean {
   return DISH.test(wordKey(right)) && !WHOLE_FOOD.test(wordKey(left));
 }
+
+const BARE_DISH =
+  /^(sandwich|toastie|wrap|panini|sub|burrito|taco|pizza|omelet|omelette|smoothie)$/;
+
+/** Whether `filling`, joined by "with", says what is in a dish whose figures include a filling. */
+export function isFilledWith(dish: string, filling: string): boolean {
+  return BARE_DISH.test(wordKey(dish)) && !WHOLE_FOOD.test(wordKey(filling));
+}

@@ -6,20 +6,21 @@ import { asWord, kindsOf, spanOf, type Token } from './tokens';
 /** In tokens. It keeps the time linear in the line. */
 const LONGEST_NAME = 20;
 
-/** `around` is the kinds of the tokens just before and after. */
-function couldBeName(kinds: string, [before, after]: (string | undefined)[]): boolean {
-  if (/^w*$|^,|,$/.test(kinds) || after === 'w') return false;
-  // A number belongs to the unit beside it.
-  if (/[nc]$/.test(kinds) && /[ue]/.test(after ?? '')) return false;
-  // Calories are never the end of a name, though an older release saved some so.
-  if (kinds.endsWith('ne')) return false;
-  return before !== 'w' || /^[wc]/.test(kinds);
+/** Each is the kinds of some tokens: the one before the name, its own, and the two after it. */
+function couldBeName(before: string, own: string, after: string): boolean {
+  if (/^w*$|^,|,$/.test(own) || after.startsWith('w')) return false;
+  // A number and its unit are never parted: "40 g oats" are no goats.
+  if (/[nc]\|[ue]/.test(`${before}|${own}|${after}`)) return false;
+  // A figure at the end is a figure, unless the amount is still to come: "Cola 330 ml 660 ml".
+  if (/n[ue]$/.test(own) && !(own.endsWith('u') && after === 'nu')) return false;
+  return before !== 'w' || /^[wc]/.test(own);
 }
 
 export function joinKnownNames(tokens: Token[], text: string, isKnown: IsKnown): Token[] {
   const kinds = kindsOf(tokens);
   const isName = (from: number, to: number): boolean => {
-    if (!couldBeName(kinds.slice(from, to), [kinds[from - 1], kinds[to]])) return false;
+    if (!couldBeName(kinds.charAt(from - 1), kinds.slice(from, to), kinds.slice(to, to + 2)))
+      return false;
     const { start, end } = spanOf(tokens.slice(from, to));
     const name = text.slice(start, end);
     // In "black coffee, white toast" there is no "coffee, white".

@@ -1,13 +1,13 @@
 // Finds where one food of a list ends and the next begins.
-import { isOneDish } from './dishes';
+import { isFilledWith, isOneDish } from './dishes';
 import { isBare, isImplied, isMetric, isWord, type Phrase } from './phrases';
 import { spanOf } from './tokens';
 
 const isAmount = (phrase?: Phrase): boolean =>
   isBare(phrase) || (phrase?.kind === 'amount' && !isImplied(phrase));
 
-/** Calories alone, or one metric amount at either end, are for the whole line. */
-function isOneFood(phrases: Phrase[]): boolean {
+/** One calorie figure or one metric amount, at either end, is for the whole line. */
+export function hasFiguresOfOne(phrases: Phrase[]): boolean {
   const [first, last] = [phrases.findIndex(isWord), phrases.findLastIndex(isWord)];
   const metricAt = phrases.findIndex(isMetric);
   const energies = phrases.filter(
@@ -17,8 +17,10 @@ function isOneFood(phrases: Phrase[]): boolean {
   );
   const amounts = phrases.filter((phrase) => isAmount(phrase) || phrase.kind === 'stray').length;
   const others = amounts - energies.filter(isBare).length;
-  if (metricAt < 0) return energies.length === 1 && others === 0;
-  return energies.length <= 1 && others === 1 && (metricAt < first || metricAt > last);
+  const isAtEnd = (at: number): boolean => at < first || at > last;
+  if (metricAt >= 0) return energies.length <= 1 && others === 1 && isAtEnd(metricAt);
+  const energyAt = phrases.findIndex(({ kind }) => kind === 'energy');
+  return energies.length === 1 && (others === 0 || isAtEnd(energyAt));
 }
 
 /** Splits at the joints. Figures with no words of their own stay with the food before them. */
@@ -34,15 +36,16 @@ function splitAtJoints(phrases: Phrase[], text: string): Phrase[][] {
   };
 
   const parts: Phrase[][] = [[]];
-  let hasName = false;
+  let [hasName, dish] = [false, ''];
   pieces.forEach((piece, index) => {
     const [joint, ...rest] = piece;
-    const isFilling =
-      joint?.kind === 'joint' &&
-      joint.word === 'and' &&
-      isWord(rest[0]) &&
-      isWord(pieces[index - 1]?.at(-1)) &&
-      isOneDish(nameIn(pieces[index - 1]), nameIn(rest));
+    const word = joint?.kind === 'joint' && joint.word;
+    const [before, after] = [nameIn(pieces[index - 1]), nameIn(rest)];
+    // In "wrap with ham and cheese", both are in the wrap.
+    if (word !== 'and') dish = word === 'with' ? before : '';
+    if (!isFilledWith(dish, after)) dish = '';
+    const isPlain = isWord(rest[0]) && isWord(pieces[index - 1]?.at(-1));
+    const isFilling = dish !== '' || (word === 'and' && isPlain && isOneDish(before, after));
     if (hasName && rest.some(isWord) && !isFilling) parts.push(rest);
     else parts.at(-1)?.push(...piece);
     hasName ||= piece.some(isWord);
@@ -82,5 +85,5 @@ function splitAtAmounts(phrases: Phrase[]): Phrase[][] {
 
 /** The phrases of each food in the line. There is always at least one. */
 export function partsOf(phrases: Phrase[], text: string): Phrase[][] {
-  return isOneFood(phrases) ? [phrases] : splitAtJoints(phrases, text).flatMap(splitAtAmounts);
+  return splitAtJoints(phrases, text).flatMap(splitAtAmounts);
 }

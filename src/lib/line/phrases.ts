@@ -74,7 +74,7 @@ function label(tokens: Token[]): Meaning {
 /** Patterns over the tokens' kinds, where N is any number. The first that fits is taken. */
 const GRAMMAR: [pattern: string, read: (tokens: Token[]) => Meaning][] = [
   ['Ne?pNu?|e?pNuNe?(?!u)|Nep', label],
-  ['Nj', () => ({ kind: 'stray', message: 'Give calories in kcal, not in kJ' })],
+  ['Nj(?:pNu?)?', () => ({ kind: 'stray', message: 'Give calories in kcal, not in kJ' })],
   // "120 g", "2 x 125 g", "a 330 ml can of", "a litre of"
   ['(?:(?:Nx|(?<!w)[ca]|n(?=nuv))?N|a)u(?:xN(?![ue]))?(?:v(?=o?w))?o?', metric],
   // "105 kcal", "calories 105", and "2 400" after an amount

@@ -3,7 +3,7 @@ import type { IsKnown, Line, Reading, Unread } from '@/types/line.types';
 
 import { MAX_NAME_LENGTH, MAX_NAME_TEXT } from '../validation';
 import { joinKnownNames } from './knownNames';
-import { partsOf } from './parts';
+import { hasFiguresOfOne, partsOf } from './parts';
 import { phrasesOf } from './phrases';
 import { readPart } from './readPart';
 import { joinSpelledNumbers } from './spelledNumbers';
@@ -11,10 +11,10 @@ import { spanOf, tokensOf } from './tokens';
 
 export const MAX_PARTS = 12;
 
-/** A food that was once saved as "2 eggs" is had once. */
+/** A food that was once saved as "2 eggs" or "slice of cake" is had once. */
 function withOwnCount(part: Reading | Unread, isKnown: IsKnown): Reading | Unread {
   if (part.kind === 'unread' || part.amount) return part;
-  const counted = /^[\d/½]+ (.+)/.exec(part.name)?.[1];
+  const counted = /^(?:[\d/½]+|\w+ of) (.+)/.exec(part.name)?.[1];
   return counted && isKnown(counted) ? { ...part, amount: { kind: 'count', count: 1 } } : part;
 }
 
@@ -38,12 +38,13 @@ export function readLine(text: string, isKnown: IsKnown, isOneFood = false): Lin
   const phrases = phrasesOf(joinSpelledNumbers(joinKnownNames(tokensOf(text), text, isKnown)));
   const read = (own = phrases): Reading | Unread =>
     withOwnCount(readPart(own, text, isKnown), isKnown);
+  // "No sugar" is no food.
   const parts = partsOf(phrases, text).filter((own) => {
     const { start, end } = spanOf(own);
     return !/^no \p{L}+$/iu.test(text.slice(start, end));
   });
   if (parts.length <= 1) return read();
-  if (isOneFood) return withoutCount(read());
+  if (isOneFood || hasFiguresOfOne(phrases)) return withoutCount(read());
   if (parts.length > MAX_PARTS) {
     return refuse(`A list can have at most ${MAX_PARTS} foods, and this has ${parts.length}`);
   }

@@ -15,6 +15,11 @@ const MAY_DESCRIBE = /^(whole|double|thin|thick|fillet|pot|stick|ball|bar|head|l
 const isMeasure = (phrase: Phrase): boolean =>
   phrase.kind === 'amount' && phrase.amount.kind === 'measure';
 
+/** Whether a metric amount beside it can only be what it comes to: "2 slices of bread 80 g". */
+function canLabel({ count, name }: { count: number; name: string }): boolean {
+  return !isStandardMeasure(name) && (count === 1 || /slice|rasher|piece/.test(name));
+}
+
 type Role = 'name' | 'amount' | 'energy' | 'none';
 
 /** The text of some phrases, with whatever stands between neighbours. */
@@ -49,7 +54,9 @@ function rolesOf(phrases: Phrase[], text: string, isKnown: IsKnown): Role[] {
     const { amount } = phrase;
     if (amount.kind === 'metric') return 'amount';
     if (amount.kind !== 'measure') return isInside ? 'name' : 'amount';
-    if (!phrase.isImplied) return 'amount';
+    // "2 cans of cola 330 ml" may be one can's size or both, so nothing is made of the cans.
+    if (!phrase.isImplied)
+      return at < first && metricAt > last && !canLabel(amount) ? 'name' : 'amount';
     if (phrases.findIndex(isMeasure) < at || isInside) return 'name';
     if (first < 0 || (at > last && !MAY_FOLLOW.test(amount.name))) return 'name';
     const isDoubtful = at > last || metricAt >= 0 || MAY_DESCRIBE.test(amount.name);
@@ -78,8 +85,9 @@ function combine(a: Amount, b: Amount): Amount | null {
       ? b
       : metricAmount(a.count * b.value, b.unit, { count: a.count, name: null });
   }
-  if (a.kind !== 'measure' || a.count !== 1 || isStandardMeasure(a.name)) return null;
-  return { ...b, measure: { count: 1, name: a.name } };
+  return a.kind === 'measure' && canLabel(a)
+    ? { ...b, measure: { count: a.count, name: a.name } }
+    : null;
 }
 
 export function readPart(phrases: Phrase[], text: string, isKnown: IsKnown): Reading | Unread {

@@ -14,7 +14,6 @@ const NUMERALS = new Map<string, Numeral>([
   ['hundred', ['H', 100]],
   ['thousand', ['K', 1000]],
   ['couple', ['D', 2]],
-  ['few', ['D', 3]],
   ['dozen', ['D', 12]],
   ['half', ['F', 1 / 2]],
   ['third', ['F', 1 / 3]],
@@ -23,6 +22,7 @@ const NUMERALS = new Map<string, Numeral>([
   ['quarters', ['F', 1 / 4]],
   ['a', ['a', 1]],
   ['and', ['&', 0]],
+  ['point', ['P', 0]],
   ['of', ['o', 0]],
 ]);
 
@@ -30,7 +30,7 @@ const UNDER_100 = '(?:T1?|1)';
 const UNDER_1000 = `(?:[a1]?H(?:&?${UNDER_100})?|${UNDER_100})`;
 const WHOLE = `(?:[a1]K(?:&?${UNDER_1000})?|${UNDER_1000})`;
 const NUMBER = new RegExp(
-  `(?:[da]|${WHOLE})U&aF(?:o|$)|(?:d|${WHOLE})&aFo?|(?:Fa|[a1d])?Do?|(?:[a1d]?F|f)o?a?|${WHOLE}`,
+  `(?:[da]|${WHOLE})U&aF(?:o|$)|(?:d|${WHOLE})&aFo?|(?:Fa|[a1d])?Do?|(?:[a1d]?F|f)o?a?|${WHOLE}?P1+|${WHOLE}`,
   'g',
 );
 
@@ -45,6 +45,11 @@ function numeralOf({ kind, word, value }: Pick<Token, 'kind' | 'word' | 'value'>
 }
 
 function valueOf(numerals: Numeral[]): number {
+  const point = numerals.findIndex(([letter]) => letter === 'P');
+  if (point >= 0) {
+    const decimals = numerals.slice(point + 1).map(([, digit]) => digit);
+    return Number(`${valueOf(numerals.slice(0, point))}.${decimals.join('')}`);
+  }
   let [done, group] = [0, 0];
   for (const [letter, value] of numerals) {
     if ('HKDF'.includes(letter)) group = (group || 1) * value;

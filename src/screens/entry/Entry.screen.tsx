@@ -10,6 +10,7 @@ import type { RootRoutes } from '@/types/routes.types';
 
 import { AddedLine } from './components/AddedLine';
 import { DeleteButton } from './components/DeleteButton';
+import { MoveDialog } from './components/MoveDialog';
 import { FollowChip, StarToggle } from './components/StarToggle';
 import { TimeControl } from './components/TimeControl';
 import { useEntryForm } from './hooks/useEntryForm';
@@ -21,7 +22,7 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
   const { edited } = start;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const nameRef = useRef<TextInput>(null);
-  const { form, exit, added, save, saveAndStay, add, undoLast } = useEntryForm(start, {
+  const { form, exit, added, save, saveAndStay, add, undoLast, move } = useEntryForm(start, {
     showTime: () => scrollRef.current?.scrollTo({ y: 0 }),
     focusName: () => nameRef.current?.focus(),
   });
@@ -49,6 +50,7 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
       />
       {edited && <FollowChip form={form} />}
       {edited && <DeleteButton entry={edited} finish={exit.finish} />}
+      {move && <MoveDialog {...move} />}
     </FormLayout>
   );
 }

@@ -61,6 +61,18 @@ test('a "+" that fails is not hidden by the taps that wait behind it', async () 
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
 });
 
+test.each([
+  ['Move it there', '2026-06-09T19:00:00+02:00'],
+  ['Leave it', '2026-06-10T12:40:00+02:00'],
+])('Save asks about a time that was chosen after a "+": %s', async (answer, eatenAt) => {
+  await launch();
+  await tap('Add entry');
+  await type('Name', 'pizza');
+  for (const name of ['Add: Pizza', 'Dinner, yesterday 19:00', 'Save', answer]) await tap(name);
+  await wait(1000);
+  expect([stored().entries, screen.queryByLabelText('Name')]).toMatchObject([[{ eatenAt }], null]);
+});
+
 test('a list is stored whole or not at all', async () => {
   await launch();
   await tap('Add entry');

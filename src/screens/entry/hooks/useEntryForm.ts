@@ -3,7 +3,15 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { saveFromForm } from '@/actions/form.actions';
 import { useFoodForm, type FoodForm } from '@/components/food-form/useFoodForm';
 import type { FormExit } from '@/hooks/useFormExit';
-import { canAdd, draftsOf, isAbandoned, isDone, restOf } from '@/lib/form/drafts';
+import {
+  canAdd,
+  draftsOf,
+  isAbandoned,
+  isDone,
+  placingOf,
+  restOf,
+  type Placing,
+} from '@/lib/form/drafts';
 import type { FormView } from '@/lib/form/view';
 import { timeRefusal } from '@/lib/form/when';
 import { newId } from '@/services/id.service';
@@ -11,6 +19,8 @@ import { refreshClock, useClock } from '@/stores/clock.store';
 import { onIdle } from '@/stores/idle.store';
 import type { FormStart, Row } from '@/types/form.types';
 import type { Food } from '@/types/journal.types';
+
+import { useAdditions } from './useAdditions';
 
 export interface EntryForm {
   form: FoodForm;
@@ -21,6 +31,8 @@ export interface EntryForm {
   saveAndStay: () => void;
   add: (row: Row) => void;
   undoLast: () => void;
+  /** Set while Save asks whether a changed time is meant for the foods that were added. */
+  move: { to: Placing; confirm: () => void; decline: () => void; cancel: () => void } | null;
 }
 
 interface Attention {
@@ -28,14 +40,10 @@ interface Attention {
   focusName: () => void;
 }
 
-interface Addition {
-  foods: Food[];
-  undo: () => Promise<void>;
-}
-
 export function useEntryForm(start: FormStart, { showTime, focusName }: Attention): EntryForm {
   const { form, exit } = useFoodForm(start);
-  const [additions, setAdditions] = useState<Addition[]>([]);
+  const additions = useAdditions();
+  const [newPlacing, setNewPlacing] = useState<Placing | null>(null);
   // A write that failed late may have been stored all the same, so its retry has the same ids.
   const ids = useRef<string[]>([]);
 
@@ -50,20 +58,26 @@ export function useEntryForm(start: FormStart, { showTime, focusName }: Attentio
     if (timeRefusal(view.state.when, refreshClock(), start.edited)) return showTime();
 
     ids.current = drafts.map((_, place) => ids.current[place] ?? newId());
-    const undo = await saveFromForm(
-      drafts.map((draft, place) => ({ ...draft, id: ids.current[place] })),
-      stays,
-    );
+    const named = drafts.map((draft, place) => ({ ...draft, id: ids.current[place] }));
+    const undo = await saveFromForm(named, stays);
     ids.current = [];
     if (!stays) return exit.close();
-    setAdditions((before) => [...before, { foods: drafts.map(({ food }) => food), undo }]);
+    additions.note({ drafts: named, undo });
     form.dispatch({ type: 'savedAndStayed', sent: view.state, rest: restOf(view, row) });
     if (!row) focusName();
   };
 
+  const closeOrAsk = async (): Promise<void> => {
+    const { state } = form.store.getState();
+    const placing = placingOf(state, useClock.getState().zone);
+    if (!additions.isElsewhere(placing)) await exit.close();
+    else if (timeRefusal(state.when, refreshClock())) showTime();
+    else setNewPlacing(placing);
+  };
+
   const submit = (stays: boolean): void =>
     exit.run('save', async () => {
-      if (isDone(form.store.getState().state)) return stays ? focusName() : exit.close();
+      if (isDone(form.store.getState().state)) return stays ? focusName() : closeOrAsk();
       const view = await form.validate();
       if (view) await store(view, stays || restOf(view) !== '');
     });
@@ -71,7 +85,7 @@ export function useEntryForm(start: FormStart, { showTime, focusName }: Attentio
   return {
     form,
     exit,
-    added: additions.flatMap(({ foods }) => foods),
+    added: additions.foods,
     save: () => submit(false),
     saveAndStay: () => submit(true),
 
@@ -86,12 +100,13 @@ export function useEntryForm(start: FormStart, { showTime, focusName }: Attentio
       exit.run('save', () => store(view, true, row));
     },
 
-    undoLast() {
-      const last = additions.at(-1);
-      exit.run('undo', async () => {
-        await last?.undo();
-        setAdditions((before) => before.filter((addition) => addition !== last));
-      });
+    undoLast: () => exit.run('undo', additions.undoLast),
+
+    move: newPlacing && {
+      to: newPlacing,
+      confirm: () => exit.finish('save', () => additions.moveTo(newPlacing)),
+      decline: () => exit.run('close', exit.close),
+      cancel: () => setNewPlacing(null),
     },
   };
 }
