@@ -14,7 +14,6 @@ import { dropFavorite, keepFavorite, newFavorite, type Telling } from './favorit
 import { nudgeIfDue } from './nudge.actions';
 
 export interface Stored {
-  ids: string[];
   /** Removes new entries again, with their uses of favorites. */
   takeBack: UndoStep;
 }
@@ -104,7 +103,6 @@ export async function storeEntries(drafts: EntryDraft[]): Promise<Stored> {
   }
 
   return {
-    ids,
     async takeBack({ entries, favorites }) {
       const removed = (await entries.remove(ids)).map(({ id }) => id);
       for (const { record, used } of saves) {

@@ -1,7 +1,7 @@
 import { Chip as HeroChip } from 'heroui-native/chip';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -50,28 +50,5 @@ export function Chip({
         ) : null}
       </View>
     </HeroChip>
-  );
-}
-
-/** One row that scrolls sideways to the screen's edges, and leaves the keyboard open. */
-export function ChipRow({
-  children,
-  ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="gap-1.5 px-4"
-      {...props}
-    >
-      {/* Holds the height of a chip at any text size, so what is below never moves. */}
-      <AppText aria-hidden kind="label" className="-mr-1.5 min-h-11 py-0.5">
-        {'\u200b\n\u200b'}
-      </AppText>
-      {children}
-    </ScrollView>
   );
 }

@@ -41,10 +41,6 @@ function entriesOver(entries, zone) {
         .sort((a, b) => (precedes(a, b) ? -1 : 1))
         .slice(0, limit);
     },
-    lastChanged: async (limit) =>
-      all()
-        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
-        .slice(0, limit),
     async latestFoods(limit) {
       const kindOf = (row) => JSON.stringify([row.name, row.calories === null, row.measure?.name]);
       return all()

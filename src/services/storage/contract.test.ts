@@ -52,13 +52,13 @@ describe.each([
     expect(await ask('list', { order: 'oldest' })).toEqual([row]);
   });
 
-  test('the entries last changed come latest first, whenever they were eaten', async () => {
+  test('the foods last changed come latest first, whenever they were eaten', async () => {
     await insert(
       entry('Edited', '2026-06-01T12:00', 1, { updatedAt: '2026-06-10T12:00:00.000Z' }),
       entry('Old', '2026-06-08T12:00'),
       entry('New', '2026-06-09T12:00'),
     );
-    expect(await ask('lastChanged', 2)).toMatchObject([{ name: 'Edited' }, { name: 'New' }]);
+    expect(await ask('latestFoods', 2)).toMatchObject([{ name: 'Edited' }, { name: 'New' }]);
   });
 
   test('the latest foods are one for each name, measure and whether it has calories', async () => {

@@ -117,8 +117,6 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
   return {
     list: (query) => selectFoods(sql, NAMES, ...listing(query)),
 
-    lastChanged: (limit) => selectFoods(sql, NAMES, LAST_CHANGED, [limit]),
-
     latestFoods: (limit) => selectFoods(sql, [...FOOD_NAMES, 'updatedAt'], LATEST_FOODS, [limit]),
 
     async count(range) {

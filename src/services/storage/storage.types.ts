@@ -23,8 +23,6 @@ export interface EntryQuery {
 
 export interface EntryRepository {
   list(query: EntryQuery): Promise<Entry[]>;
-  /** The last to be added or edited, latest first. */
-  lastChanged(limit: number): Promise<Entry[]>;
   /**
    * Of the `limit` entries last added or edited, the latest for each name, measure name and
    * whether it has calories. Latest first.
