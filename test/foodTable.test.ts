@@ -45,7 +45,7 @@ describe('a line of a list', () => {
 
 describe.each(['GB', 'US'])('in %s, every food', (region) => {
   const pantry = pantryOf({ region });
-  const foods = ROWS.map((row) => tableFood(plainName({ row }, pantry.region), pantry.region));
+  const foods = ROWS.map((food) => tableFood(plainName({ food }, pantry.region), pantry.region));
 
   test('has a usual portion that one person would have', () => {
     const odd = foods

@@ -26,6 +26,8 @@ export function singular(word: string): string {
 
 /** The words of a text without case, accents or punctuation, as they were written. */
 export function foldedWords(text: string): string[] {
+  // Most names have nothing to fold, and the form reads a year of them at its first letter.
+  if (/^[a-z]+( [a-z]{2,})*$/.test(text)) return text.split(' ');
   return (
     fold(text)
       .replaceAll("'", '')

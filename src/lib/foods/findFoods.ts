@@ -40,7 +40,7 @@ function queryOf(typed: string): Query {
   const mainWords = wordKey(main).split(' ');
   const words = tellingWords(wordKey(typed.replace(/ (without|no) \p{L}{3,}$/iu, '')));
   const isMain = words.map((word) => mainWords.includes(word));
-  return { words, isMain, isReal: words.map(loadTable().index.hasWord) };
+  return { words, isMain, isReal: words.map(loadTable().hasWord) };
 }
 
 /** One of several foods is no likeness of them all. */
@@ -54,68 +54,54 @@ function isSeveral(typed: string): boolean {
 }
 
 function ownCandidates(pantry: Pantry, key: string, query: Query): Candidate[] {
-  const { names, keys, index } = pantry.own();
-  const found = new Map<number, Omit<Candidate, 'foods'>>();
-  keys.forEach((other, id) => {
-    if (query.words.every((word) => other.includes(word))) found.set(id, { score: TIER.inside });
-  });
-  for (const match of index.search(query.words)) {
-    const score = scoreOf(match, query) ?? 0;
-    if (score > (found.get(match.id)?.score ?? 0)) found.set(match.id, { score, match });
-  }
+  const index = pantry.own();
+  const matches = index.search(query.words);
   // What the table calls these words is the user's too, once they have logged it.
   const typical = tableName(key, pantry.region);
   const exactKeys = typical ? [wordKey(tableFood(typical, pantry.region).name), key] : [key];
-  for (const id of exactKeys.flatMap(index.exact)) {
-    found.set(id, { score: names[id] && hasCalories(names[id]) ? TIER.exact : TIER.holds + 50 });
-  }
+  const exact = exactKeys.flatMap(index.exact);
 
-  return [...found].flatMap(([id, { score, match }]) => {
-    const own = names[id];
-    if (!own) return [];
+  return index.names.flatMap((name, age) => {
+    const match = matches.get(name);
+    const isInside = query.words.every((word) => name.key.includes(word));
+    const fit = Math.max((match && scoreOf(match, query)) ?? 0, isInside ? TIER.inside : 0);
+    const score = exact.includes(name) ? TIER.exact - (hasCalories(name.food) ? 0 : 50) : fit;
+    if (score === 0) return [];
     // Favorites come first, then the newest.
-    const bonus = OWN + (own.favorites.length > 0 ? 10 : 0) - id / names.length;
+    const bonus = OWN + (name.food.favorites.length > 0 ? 10 : 0) - age / index.names.length;
     return {
       score: score + (isLikeness(score) ? bonus / 2 : bonus),
       match,
-      foods: () => completed(pantry, own),
+      foods: () => completed(pantry, name.food),
     };
   });
 }
 
 function tableCandidates({ region }: Pantry, key: string, query: Query): Candidate[] {
-  const { names, index } = loadTable();
+  const index = loadTable();
   const best = new Map<TableRow, Candidate>();
   const offer = (name: TableName | undefined, score: number, match?: NameMatch): void => {
-    if (!name || score <= (best.get(name.row)?.score ?? 0)) return;
+    if (!name || score <= (best.get(name.food)?.score ?? 0)) return;
     const local = (): TableName => (isLocal(name, region) ? name : plainName(name, region));
-    best.set(name.row, { score, match, foods: () => [tableFood(local(), region)] });
+    best.set(name.food, { score, match, foods: () => [tableFood(local(), region)] });
   };
 
   const isUnsweetened = NO_SUGAR.test(key);
-  for (const match of index.search(query.words)) {
-    const [name, score] = [names[match.id], scoreOf(match, query)];
-    if (!name || score === null) continue;
-    if (
-      isLikeness(score) &&
-      isUnsweetened &&
-      isSweetDrink(name) &&
-      !NO_SUGAR.test(match.words.join(' '))
-    )
-      continue;
-    const isOther = name.place > 0 && !isLikeness(score);
-    offer(
-      name,
-      score + commonnessOf(name) - (isOther ? 2.5 : 0) - (isLocal(name, region) ? 0 : 5),
-      match,
-    );
-  }
+  index.search(query.words).forEach((match, name) => {
+    const score = scoreOf(match, query);
+    if (score === null) return;
+    if (isLikeness(score) && isUnsweetened && isSweetDrink(name) && !NO_SUGAR.test(name.key))
+      return;
+    const isOtherName = name.place > 0 && !isLikeness(score);
+    const penalty = (isOtherName ? 2.5 : 0) + (isLocal(name, region) ? 0 : 5);
+    offer(name, score + commonnessOf(name) - penalty, match);
+  });
   // The very food comes first. Then what the words mean elsewhere, or its other form.
   const exact = tableName(key, region);
-  for (const id of index.exact(key)) offer(names[id], TIER.exact);
+  for (const name of index.exact(key)) offer(name, TIER.exact);
   offer(exact, TIER.exact + 1);
   if (exact && hasTwoForms(exact)) {
-    const bare = exact.row[1].split(';')[0]?.replace(/ \w+$/, '');
+    const bare = exact.food[1].split(';')[0]?.replace(/ \w+$/, '');
     for (const form of ['cooked', 'dry', 'raw'])
       offer(tableName(`${bare} ${form}`, region), TIER.exact);
   }

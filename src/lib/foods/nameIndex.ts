@@ -7,6 +7,15 @@ import { singular } from '../words';
 export const FIT = { whole: 0, begun: 1, slip: 2 } as const;
 type Fit = (typeof FIT)[keyof typeof FIT];
 
+/** One name of a food. */
+export interface Name<Food> {
+  food: Food;
+  /** Among the food's names, of which the first is its own. */
+  place: number;
+  /** Its `wordKey`. */
+  key: string;
+}
+
 export interface WordMatch {
   /** The name's word. */
   word: string;
@@ -14,30 +23,31 @@ export interface WordMatch {
 }
 
 export interface NameMatch {
-  /** The name's place among the keys. */
-  id: number;
-  /** Its words. */
+  /** The name's words. */
   words: string[];
   /** For each typed word, what it matched. */
   matches: (WordMatch | undefined)[];
 }
 
-export interface NameIndex {
+export interface NameIndex<Food> {
+  names: Name<Food>[];
   /** The names with exactly this key, however it is spaced. */
-  exact(key: string): number[];
-  /** The names with these words in another order. */
-  reordered(key: string): number[];
+  exact(key: string): Name<Food>[];
+  /** The names with these words in any order. */
+  reordered(key: string): Name<Food>[];
   hasWord(word: string): boolean;
-  /** The names that match any of the words. */
-  search(words: string[]): NameMatch[];
+  /** The names that match any of the words. One letter finds only a food's own name. */
+  search(words: string[]): Map<Name<Food>, NameMatch>;
 }
 
 const FILLERS = new Set(['a', 'an', 'the', 'of', 'and', 'with', 'in', 'on']);
 const SHORTEST_SLIP = 4;
+/** How many more or fewer spaces a name may be typed with. */
+const SPACINGS = [0, 1, -1, 2, -2];
 
 /** The words of a key that tell foods apart. */
 export function tellingWords(key: string): string[] {
-  const words = key.split(' ').filter(Boolean);
+  const words = key.split(' ');
   const telling = words.filter((word) => !FILLERS.has(word));
   return telling.length > 0 ? telling : words;
 }
@@ -46,70 +56,93 @@ export function tellingWords(key: string): string[] {
 const unspaced = (key: string): string => key.replace(/(\S\S) (?!\d)/g, '$1');
 const sorted = (parts: Iterable<string>): string => [...parts].sort().join(' ');
 
-function append(map: Map<string, number[]>, key: string, id: number): void {
-  const ids = map.get(key);
-  if (ids) ids.push(id);
-  else map.set(key, [id]);
+/** Best first. A slip is only looked for in a word that is no word as it stands. */
+function wordsLike(typed: string, shelf: SearchableMap<unknown>): WordMatch[] {
+  const found: WordMatch[] = shelf.has(typed) ? [{ word: typed, fit: FIT.whole }] : [];
+  for (const word of shelf.atPrefix(typed).keys()) {
+    if (word !== typed) found.push({ word, fit: FIT.begun });
+  }
+  if (shelf.has(typed) || typed.length < SHORTEST_SLIP) return found;
+  // On its way to "berries", the word is "berrie".
+  const one = singular(`${typed}s`);
+  if (shelf.has(one)) found.push({ word: one, fit: FIT.begun });
+  for (const [word, [, edits]] of shelf.fuzzyGet(typed.replace(/oe$/, 'o'), 2)) {
+    // Two swapped letters count as two edits.
+    const isSlip = edits === 1 || sorted(word) === sorted(typed);
+    if (isSlip && !word.startsWith(typed)) found.push({ word, fit: FIT.slip });
+  }
+  return found;
 }
 
-/** `keys` are the `wordKey` of each name. */
-export function indexNames(keys: string[]): NameIndex {
-  const byKey = new Map<string, number[]>();
-  const idsOfWord = new Map<string, number[]>();
-  keys.forEach((key, id) => {
-    append(byKey, unspaced(key), id);
-    for (const word of key.split(' ')) append(idsOfWord, word, id);
-  });
-  const byWord = SearchableMap.from<number[]>(idsOfWord);
+export function indexNames<Food>(names: Name<Food>[]): NameIndex<Food> {
+  const byLength: Name<Food>[][] = [];
+  for (const name of names) (byLength[name.key.length] ??= []).push(name);
 
-  /** Best first. A slip is only looked for in a word that is no word as it stands. */
-  function wordsLike(typed: string): WordMatch[] {
-    const found: WordMatch[] = idsOfWord.has(typed) ? [{ word: typed, fit: FIT.whole }] : [];
-    for (const word of byWord.atPrefix(typed).keys()) {
-      if (word !== typed) found.push({ word, fit: FIT.begun });
+  // Every match keeps the first letter, so a search needs only the words that begin with it.
+  const shelves = new Map<string, SearchableMap<Name<Food>[]>>();
+  function shelfFor(typed: string): SearchableMap<Name<Food>[]> {
+    const letter = typed.charAt(0);
+    const known = shelves.get(letter);
+    if (known) return known;
+    const namesOf = new Map<string, Name<Food>[]>();
+    const later = ` ${letter}`;
+    for (const name of names.filter(({ key }) => key[0] === letter || key.includes(later))) {
+      for (const word of name.key.split(' ')) {
+        if (word[0] !== letter) continue;
+        if (!namesOf.has(word)) namesOf.set(word, []);
+        namesOf.get(word)?.push(name);
+      }
     }
-    if (idsOfWord.has(typed) || typed.length < SHORTEST_SLIP) return found;
-    // On its way to "berries", the word is "berrie".
-    const one = singular(`${typed}s`);
-    if (idsOfWord.has(one)) found.push({ word: one, fit: FIT.begun });
-    for (const [word, [, edits]] of byWord.fuzzyGet(typed.replace(/oe$/, 'o'), 2)) {
-      // Two swapped letters count as two edits.
-      const isSlip = word[0] === typed[0] && (edits === 1 || sorted(word) === sorted(typed));
-      if (isSlip && !word.startsWith(typed)) found.push({ word, fit: FIT.slip });
-    }
-    return found;
+    const shelf = SearchableMap.from<Name<Food>[]>(namesOf);
+    shelves.set(letter, shelf);
+    return shelf;
   }
 
   return {
-    exact: (key) => byKey.get(unspaced(key)) ?? [],
+    names,
 
-    hasWord: (word) => idsOfWord.has(word),
+    exact(key) {
+      const [first, wanted] = [key[0], unspaced(key)];
+      return SPACINGS.flatMap(
+        (more) =>
+          byLength[key.length + more]?.filter(
+            (name) =>
+              name.key[0] === first &&
+              name.key.at(-1) === key.at(-1) &&
+              unspaced(name.key) === wanted,
+          ) ?? [],
+      );
+    },
 
     reordered(key) {
       const words = key.split(' ');
-      return (idsOfWord.get(words[0] ?? '') ?? []).filter((id) => {
-        const other = keys[id] ?? '';
-        return other.length === key.length && sorted(other.split(' ')) === sorted(words);
-      });
+      const [first = ''] = words;
+      return (byLength[key.length] ?? []).filter(
+        (name) => name.key.includes(first) && sorted(name.key.split(' ')) === sorted(words),
+      );
     },
 
+    hasWord: (word) => shelfFor(word).has(word),
+
     search(typedWords) {
-      const found = new Map<number, NameMatch>();
+      const found = new Map<Name<Food>, NameMatch>();
+      const isOneLetter = typedWords.join('').length === 1;
       typedWords.forEach((typed, place) => {
-        for (const match of wordsLike(typed)) {
-          for (const id of idsOfWord.get(match.word) ?? []) {
-            const name = found.get(id) ?? {
-              id,
-              words: tellingWords(keys[id] ?? ''),
+        const shelf = shelfFor(typed);
+        for (const match of wordsLike(typed, shelf)) {
+          for (const name of shelf.get(match.word) ?? []) {
+            if (isOneLetter && name.place > 0) continue;
+            const seen: NameMatch = found.get(name) ?? {
+              words: tellingWords(name.key),
               matches: typedWords.map(() => undefined),
             };
-            if (!name.words.includes(match.word)) continue;
-            name.matches[place] ??= match;
-            found.set(id, name);
+            if (!seen.words.includes(match.word)) continue;
+            seen.matches[place] ??= match;
+            found.set(name, seen);
           }
         }
       });
-      return [...found.values()];
+      return found;
     },
   };
 }

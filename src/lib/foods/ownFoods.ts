@@ -30,9 +30,10 @@ export function gatherNames(logged: DatedFood[], favorites: Favorite[]): Map<str
   );
   const names = new Map<string, OwnName>();
   for (const food of newestFirst) {
-    const own = names.get(nameKey(food));
+    const key = nameKey(food);
+    const own = names.get(key);
     if (own) own.foods.push(food);
-    else names.set(nameKey(food), { foods: [food], favorites: [] });
+    else names.set(key, { foods: [food], favorites: [] });
   }
   for (const favorite of sortFavorites(favorites))
     names.get(nameKey(favorite))?.favorites.push(favorite);

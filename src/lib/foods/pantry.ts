@@ -21,7 +21,7 @@ export interface Pantry extends Pick<JournalFoods, 'recent' | 'favorites'> {
   region: Region;
   byName: Map<string, OwnName>;
   /** Built at the first search. */
-  own: () => { names: OwnName[]; keys: string[]; index: NameIndex };
+  own: () => NameIndex<OwnName>;
 }
 
 export function stockPantry({ latest, recent, favorites }: JournalFoods, region: Region): Pantry {
@@ -32,12 +32,10 @@ export function stockPantry({ latest, recent, favorites }: JournalFoods, region:
     favorites,
     region,
     byName,
-    own() {
-      if (own) return own;
-      const names = [...byName.values()];
-      const keys = names.map(({ foods }) => wordKey(foods[0].name));
-      return (own = { names, keys, index: indexNames(keys) });
-    },
+    own: () =>
+      (own ??= indexNames(
+        Array.from(byName, ([name, food]) => ({ food, place: 0, key: wordKey(name) })),
+      )),
   };
 }
 
@@ -53,8 +51,12 @@ export function completed({ region }: Pantry, own: OwnName): KnownFood[] {
 
 /** Accents and plurals decide only between two foods. */
 function ownName(pantry: Pantry, name: string, key = wordKey(name)): OwnName | undefined {
-  const { names, index } = pantry.own();
-  const alike = key ? index.exact(key).map((id) => names[id]) : [];
+  const alike = key
+    ? pantry
+        .own()
+        .exact(key)
+        .map(({ food }) => food)
+    : [];
   const all = [pantry.byName.get(nameKey({ name })), ...alike].filter((own) => own !== undefined);
   return all.find(hasCalories) ?? all[0];
 }
@@ -94,7 +96,7 @@ export function isKnownName(pantry: Pantry, name: string): boolean {
   const key = wordKey(name);
   // Numbers count only in their place: "bean salad 3" is no "3 bean salad".
   const isInTable = /\d/.test(key)
-    ? loadTable().index.exact(key).length > 0
+    ? loadTable().exact(key).length > 0
     : tableName(key, pantry.region);
   if (!isInTable && !ownName(pantry, name, key)) return false;
   return !BREAK.test(name) || foodsNamed(pantry, name).length > 0;

@@ -2,55 +2,45 @@
 import type { Portion } from '@/types/journal.types';
 
 import { convertBasis, type KnownFood, type Sizes } from './knownFood';
-import { indexNames, type NameIndex } from './nameIndex';
+import { indexNames, type Name, type NameIndex } from './nameIndex';
 import { portionBy, statedSize } from './portions';
 import type { Region } from './region';
 import ROWS from './table.json';
 import type { TableRow } from './tableRow';
 
-/** One name of a food. */
-export interface TableName {
-  row: TableRow;
-  /** Among the food's names, of which the first is its own. */
-  place: number;
-}
+export type TableName = Omit<Name<TableRow>, 'key'>;
 
-let table: { names: TableName[]; index: NameIndex } | undefined;
+let table: NameIndex<TableRow> | undefined;
 
-export function loadTable(): NonNullable<typeof table> {
+export function loadTable(): NameIndex<TableRow> {
   if (table) return table;
-  const names: TableName[] = [];
-  const keys: string[] = [];
-  for (const row of ROWS as TableRow[]) {
-    row[1].split(';').forEach((key, place) => {
-      keys.push(key);
-      names.push({ row, place });
-    });
-  }
-  return (table = { names, index: indexNames(keys) });
+  const names: Name<TableRow>[] = [];
+  for (const food of ROWS as TableRow[])
+    food[1].split(';').forEach((key, place) => names.push({ food, place, key }));
+  return (table = indexNames(names));
 }
 
-function spellingOf({ row, place }: TableName): [name: string, dialect?: string] {
-  const [name = '', dialect] = row[0].split(';')[place]?.split('@') ?? [];
+function spellingOf({ food, place }: TableName): [name: string, dialect?: string] {
+  const [name = '', dialect] = food[0].split(';')[place]?.split('@') ?? [];
   return [name.charAt(0).toUpperCase() + name.slice(1), dialect];
 }
 
 /** Whether the name means this food in the region. */
 export function isLocal(name: TableName, { dialect }: Region): boolean {
-  return !name.row[0].includes('@') || (spellingOf(name)[1] ?? dialect) === dialect;
+  return !name.food[0].includes('@') || (spellingOf(name)[1] ?? dialect) === dialect;
 }
 
 /** The food's first name that the region knows it by. */
-export function plainName({ row }: TableName, region: Region): TableName {
+export function plainName({ food }: TableName, region: Region): TableName {
   let place = 0;
-  while (!isLocal({ row, place }, region)) place++;
-  return { row, place };
+  while (!isLocal({ food, place }, region)) place++;
+  return { food, place };
 }
 
-export const commonnessOf = ({ row }: TableName): number => row[6];
-export const hasTwoForms = ({ row }: TableName): boolean => row[7].includes('two forms');
-export const isSweetDrink = ({ row }: TableName): boolean =>
-  /(^|;)drink/.test(row[7]) && row[2] > 20;
+export const commonnessOf = ({ food }: TableName): number => food[6];
+export const hasTwoForms = ({ food }: TableName): boolean => food[7].includes('two forms');
+export const isSweetDrink = ({ food }: TableName): boolean =>
+  /(^|;)drink/.test(food[7]) && food[2] > 20;
 
 export function saysForm(name: string): boolean {
   return /cooked|boiled|dry|dried|raw|grilled|baked|roast|steamed|poached|fried|canned/i.test(name);
@@ -73,8 +63,8 @@ function sizesOf([, , , density, measures, , , tags]: TableRow, region: Region):
 }
 
 export function tableFood(found: TableName, region: Region): KnownFood {
-  const [, , calories, , , usual, , tags] = found.row;
-  const sizes = sizesOf(found.row, region);
+  const [, , calories, , , usual, , tags] = found.food;
+  const sizes = sizesOf(found.food, region);
   const portionOf = (text: string): Portion => {
     const [count, name] = [parseFloat(text), text.replace(/^[\d.]+ ?/, '')];
     const size = sizes.measures.get(name);
@@ -107,9 +97,9 @@ export function tableFood(found: TableName, region: Region): KnownFood {
 
 /** The food whose name has exactly these words. Their order decides between two. */
 export function tableName(key: string, region: Region): TableName | undefined {
-  const { names, index } = loadTable();
-  const local = (ids: number[]): TableName | undefined =>
-    ids.flatMap((id) => names[id] ?? []).find((name) => isLocal(name, region));
+  const index = loadTable();
+  const local = (names: TableName[]): TableName | undefined =>
+    names.find((name) => isLocal(name, region));
   const found = local(index.exact(key)) ?? local(index.reordered(key));
   const bare = key.replace(/^cooked | cooked$/, '');
   if (found || bare === key) return found;

@@ -81,7 +81,7 @@ describe('search', () => {
     ['tomotoes', 'Tomato'],
     ['strawberrie', 'Strawberries'],
     ['wine red', 'Red wine'],
-    ['oatmilk', 'Oat milk'],
+    ['blue berries', 'Blueberries'],
     ['courg', 'Courgette'],
     ['milk chocolate', 'Milk chocolate'],
     ['chocolate milk', 'Chocolate milk'],

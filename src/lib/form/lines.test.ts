@@ -239,8 +239,8 @@ describe('a list', () => {
   });
 
   test('taken as one food keeps its number in the name, and is not two of that food', () => {
-    const [{ food }] = openWith().name('2 eggs and toast').do({ type: 'joinedList' }).view().rows;
-    expect(food).toMatchObject({ name: '2 eggs and toast', measure: { count: 1 } });
+    const form = openWith().name('2 eggs and toast').do({ type: 'joinedList' });
+    expect(form.view().parts[0].reading).toMatchObject({ name: '2 eggs and toast', amount: null });
   });
 
   test('can be taken as one food, until Name is emptied', () => {
