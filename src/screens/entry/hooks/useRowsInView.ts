@@ -24,7 +24,7 @@ export function useRowsInView(
     const { y, height } = name.current;
     const hidden = y + height - (page.current.height - KeyboardController.state().height);
     if (hidden > 0 && nameRef.current?.isFocused())
-      scrollRef.current?.scrollTo({ y: Math.min(y, hidden) });
+      scrollRef.current?.scrollTo({ y: Math.min(y, hidden), animated: false });
   };
   useEffect(() =>
     store.subscribe((now, before) => now.fields.text.name !== before.fields.text.name && reveal()),
