@@ -4,6 +4,7 @@ import { useForm, type Control, type ResolverResult } from 'react-hook-form';
 import { useFormExit, type FormExit } from '@/hooks/useFormExit';
 import { isDirty } from '@/lib/form/drafts';
 import type { FormView } from '@/lib/form/view';
+import { warmUp } from '@/lib/form/warmUp';
 import { freshFormFacts, useFormFacts } from '@/queries/form.queries';
 import { useClock } from '@/stores/clock.store';
 import type { FieldName, FormStart } from '@/types/form.types';
@@ -12,6 +13,9 @@ import { createFormStore, useFormPart, type FormStore } from './formStore';
 
 /** react-hook-form holds the errors and moves the focus. The text is in the store alone. */
 type Validated = Partial<Record<FieldName, string>>;
+
+/** The form has slid in by then, and the finger is still on its way to the first letter. */
+const SLIDE_TIME = 300;
 
 const FIELDS: FieldName[] = ['name', 'portion', 'calories', 'per100'];
 
@@ -40,6 +44,10 @@ export function useFoodForm(start: FormStart): { form: FoodForm; exit: FormExit 
   // A save that closes the form has no use for the foods to be read again.
   const facts = useFormFacts(!exit.isBusy);
   useEffect(() => store.stock(facts?.pantry), [store, facts]);
+  useEffect(() => {
+    const timer = facts && setTimeout(() => warmUp(facts.pantry), SLIDE_TIME);
+    return () => clearTimeout(timer);
+  }, [facts]);
   useEffect(() => useClock.subscribe(store.tick), [store]);
 
   const { control, trigger, getFieldState } = useForm<Validated>({
