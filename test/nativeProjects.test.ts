@@ -35,6 +35,15 @@ describe('the generated native projects', () => {
   });
   afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
+  test('the build numbers follow the version, or a store would refuse the update', () => {
+    const [major, minor, patch] = JSON.parse(read('app.json')).expo.version.split('.').map(Number);
+    const build = 10_000 * major + 100 * minor + patch;
+    expect(read('android/app/build.gradle')).toContain(`versionCode ${build}\n`);
+    expect(read('ios/FoodJournal/Info.plist')).toMatch(
+      new RegExp(`CFBundleVersion</key>\\s*<string>${build}<`),
+    );
+  });
+
   test('the Android release removes INTERNET, and debug builds keep it for Metro', async () => {
     expect(await permissions('release')).toEqual({ asked: [], removed: ['INTERNET'] });
     expect((await permissions('main')).asked).toEqual(['INTERNET', 'VIBRATE']);

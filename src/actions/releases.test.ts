@@ -109,19 +109,29 @@ test('what 1.0.0 stored opens whole', async () => {
   });
 });
 
-test('what 1.1.0 stored opens whole', async () => {
+test.each(['1.1.0', '1.2.0'])(
+  'what %s stored opens whole, and its backup restores whole',
+  async (version) => {
+    // That release wrote the backup from the same journal.
+    const backup = fileOf(version, 'backup.json');
+    const { entries, favorites, pastTargets, reminders, settings } = JSON.parse(backup.toString());
+    await openRelease(version);
+    expect(await read(loadWholeJournal)).toMatchObject({
+      entries,
+      favorites,
+      pastTargets,
+      reminders,
+      settings,
+    });
+
+    await eraseEverything();
+    await restore((await examineFile(backup, goOn)).contents, goOn);
+    expect(await read(loadWholeJournal)).toMatchObject({ entries, favorites });
+  },
+);
+
+test("1.1.0's names are found, and its last backup is remembered", async () => {
   await openRelease('1.1.0');
-  // That release wrote the backup from the same journal.
-  const { entries, favorites, pastTargets, reminders, settings } = JSON.parse(
-    fileOf('1.1.0', 'backup.json').toString(),
-  );
-  expect(await read(loadWholeJournal)).toMatchObject({
-    entries,
-    favorites,
-    pastTargets,
-    reminders,
-    settings,
-  });
   expect((await found('musli fein')).map(({ dayKey }) => dayKey)).toEqual([
     '2027-01-06',
     '2027-01-05',
@@ -136,6 +146,7 @@ test('what 1.1.0 stored opens whole', async () => {
 test.each([
   ['1.0.0', 'Europe/Berlin', 3],
   ['1.1.0', 'Pacific/Auckland', 4],
+  ['1.2.0', 'Europe/Berlin', 7],
 ])("each row of %s's CSV is read as the entry that it came from", async (version, zone, count) => {
   await openRelease(version, zone);
   expect(await examineFile(fileOf(version, 'export.csv'), goOn)).toMatchObject({
