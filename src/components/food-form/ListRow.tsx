@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { caloriesLabel, portionFacts } from '@/lib/food';
 import { totalLabel } from '@/lib/stats';
+import { announce } from '@/services/screenReader.service';
 import type { Row } from '@/types/form.types';
 
 import { AppText } from '../AppText';
@@ -28,17 +29,18 @@ export function ListRow({ row, isMarked, onPress, onAdd }: ListRowProps): ReactE
     favorite ? 'favorite' : isTypical && 'typical',
   ].filter(Boolean);
   const energy = totalLabel(food.calories);
+  const label = [food.name, ...portion, ...(food.calories === null ? [] : [energy]), ...notes].join(
+    ', ',
+  );
+  useEffect(() => {
+    if (isMarked) announce(label);
+  }, [isMarked, label]);
   const tone = isMarked ? 'text-accent-soft-foreground' : '';
   return (
     <View className={isMarked ? 'flex-row items-center bg-accent-soft' : 'flex-row items-center'}>
       {/* Its texts are in the order of its name, so that voice control can match them. */}
       <Tap
-        aria-label={[
-          food.name,
-          ...portion,
-          ...(food.calories === null ? [] : [energy]),
-          ...notes,
-        ].join(', ')}
+        aria-label={label}
         className={`min-h-12 flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1 pl-4 ${onAdd ? '' : 'mr-4'}`}
         onPress={onPress}
       >

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 
 import { failOnce, slowDown, stored } from '@test/fakes/disk';
 import { entry, favorite } from '@test/support/journal';
-import { control, launch, tap, type, wait } from '@test/support/phone';
+import { announced, control, launch, tap, type, wait } from '@test/support/phone';
 
 const USUAL = [entry('Oats', '2026-06-09T12:00', 400), entry('Moo', '2026-06-09T12:01', 60)];
 const names = () =>
@@ -77,6 +77,7 @@ test('a list is stored whole or not at all', async () => {
   await launch();
   await tap('Add entry');
   await type('Name', '2 eggs, toast and coffee');
+  expect(announced()).toContain('Egg, 2 large, 100 g, 143 kcal, will be saved, typical');
   failOnce(/COMMIT/);
   await tap('Save');
   expect([names(), field('Name').props.value]).toEqual([[], '2 eggs, toast and coffee']);
