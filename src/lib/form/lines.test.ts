@@ -86,7 +86,8 @@ test.each([
 ])('"%s" is not saved: %s', (line, name) => expect(saved(line)).toEqual({ name }));
 
 test('a huge paste is refused', () => {
-  expect(saved('egg, '.repeat(200_000))).toEqual({ name: 'Name can be at most 80 characters' });
+  for (const line of ['egg, '.repeat(200_000), 'half a '.repeat(300)])
+    expect(saved(line)).toEqual({ name: 'Name can be at most 80 characters' });
 });
 
 test.each(['Apple', 'oats 30', '2 xyzzy', 'Apple 80 kcal'])(

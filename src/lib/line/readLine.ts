@@ -9,7 +9,9 @@ import { readPart } from './readPart';
 import { joinSpelledNumbers } from './spelledNumbers';
 import { spanOf, tokensOf } from './tokens';
 
-export const MAX_PARTS = 12;
+const MAX_PARTS = 12;
+/** More than the longest list has words and figures. */
+const MAX_TOKENS = 20 * MAX_PARTS;
 
 /** A food that was once saved as "2 eggs" or "slice of cake" is had once. */
 function withOwnCount(part: Reading | Unread, isKnown: IsKnown): Reading | Unread {
@@ -32,10 +34,11 @@ export function readLine(text: string, isKnown: IsKnown, isOneFood = false): Lin
     start: 0,
     end: text.length,
   });
-  if (text.length > MAX_NAME_TEXT)
+  const tokens = text.length > MAX_NAME_TEXT ? null : tokensOf(text);
+  if (!tokens || tokens.length > MAX_TOKENS)
     return refuse(`Name can be at most ${MAX_NAME_LENGTH} characters`);
 
-  const phrases = phrasesOf(joinSpelledNumbers(joinKnownNames(tokensOf(text), text, isKnown)));
+  const phrases = phrasesOf(joinSpelledNumbers(joinKnownNames(tokens, text, isKnown)));
   const read = (own = phrases): Reading | Unread =>
     withOwnCount(readPart(own, text, isKnown), isKnown);
   // "No sugar" is no food.
