@@ -1,6 +1,7 @@
 // All that the form shows, worked out from its state. Save stores `foods`, and nothing else.
 import type { Row } from '@/types/form.types';
 import type { Favorite, Food } from '@/types/journal.types';
+import type { Reading } from '@/types/line.types';
 
 import { exactFavorite } from '../favorites';
 import { foodsNamed, type Pantry } from '../foods/pantry';
@@ -33,6 +34,16 @@ export interface FormView {
 /** So that the rough measures for an unknown food are in view. */
 const ROWS_ABOVE_ROUGH = 2;
 
+function needsRoughMeasure(
+  { name, amount, energy }: Reading,
+  rows: Row[],
+  pantry: Pantry,
+): boolean {
+  // Someone who gives the calories has finished the name, so longer names are no answer.
+  const hasNoAnswer = amount ? rows.length === 0 : energy !== null || rows.every(({ as }) => as);
+  return hasNoAnswer && foodsNamed(pantry, name).length === 0;
+}
+
 function errorsOf({ errors }: Fields, parts: Part[]): FieldErrors {
   const problem = parts.find((part) => part.problem)?.problem;
   if (problem) return { name: problem };
@@ -58,11 +69,7 @@ export function viewOf(state: FormState, pantry: Pantry, zone: string): FormView
   const isSuggesting = food.list !== 'closed' && parts.length <= 1 && !parts[0]?.problem;
   const found = heldRows ?? (isSuggesting ? suggestionsFor(food, fields, parts[0], context) : []);
   const reading = isSuggesting && foods.length === 0 ? parts[0]?.reading : undefined;
-  // Someone who gives the calories has finished the name, so longer names are no answer.
-  const isUnknown =
-    reading &&
-    (reading.energy ?? found.every(({ as }) => as)) &&
-    foodsNamed(pantry, reading.name).length === 0;
+  const isUnknown = reading && needsRoughMeasure(reading, found, pantry);
   const rows = isUnknown ? found.slice(0, ROWS_ABOVE_ROUGH) : found;
   const [only] = foods.length === 1 ? foods : [];
   const favorite = only && exactFavorite(pantry.favorites, only);
