@@ -1,6 +1,7 @@
 // One ranking over the user's foods and the table's.
 import { nameKey } from '../food';
 import { isOneDish } from '../line/dishes';
+import { HOLDERS } from '../measureWords';
 import { wordKey } from '../words';
 import type { KnownFood } from './knownFood';
 import { FIT, tellingWords, type NameMatch } from './nameIndex';
@@ -40,7 +41,8 @@ function queryOf(typed: string): Query {
   const mainWords = wordKey(main).split(' ');
   const words = tellingWords(wordKey(typed.replace(/ (without|no) \p{L}{3,}$/iu, '')));
   const isMain = words.map((word) => mainWords.includes(word));
-  return { words, isMain, isReal: words.map(loadTable().hasWord) };
+  const isReal = words.map((word) => loadTable().hasWord(word) || HOLDERS.includes(word));
+  return { words, isMain, isReal };
 }
 
 /** One of several foods is no likeness of them all. */

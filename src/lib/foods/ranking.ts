@@ -19,7 +19,7 @@ export interface Query {
   words: string[];
   /** For each word, whether it is outside brackets and before any "with". */
   isMain: boolean[];
-  /** For each word, whether some food of the table has it, so that it needs no mending. */
+  /** For each word, whether it names a food or a vessel, so that it needs no mending. */
   isReal: boolean[];
 }
 

@@ -136,6 +136,7 @@ describe('search', () => {
       rows: [{ as: 'Pizza' }],
       measures: [],
     });
+    expect(first('acme popcorn bag').as).toBe('Popcorn');
     expect(first('Acme piz').food.name).toBe('Acme pizza');
     expect(new Set(names(type('acme matcha soy')))).toEqual(new Set(['acme matcha soy']));
     expect([first('acme nettle soup').as, first('salad without dressing').food.name]).toEqual([

@@ -176,6 +176,7 @@ describe('a list', () => {
     ['beans on toast, corn on the cob', ['Beans on toast', 'Corn on the cob']],
     ['tea with milk, no sugar', ['Tea', 'Milk']],
     ['sandwich with crisps and cola', ['Sandwich', 'Crisps', 'Cola']],
+    ['toast w/ jam', ['Toast', 'Jam']],
     ['chicken, salad', ['Chicken', 'Salad']],
     ['apple and juice', ['Apple', 'Juice']],
     ['black coffee, white toast', ['Black coffee', 'White toast']],

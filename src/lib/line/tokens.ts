@@ -20,7 +20,7 @@ const TOKEN = new RegExp(
       String.raw`|(?:half fat|half caf+|on the)\b|\d\d/\d\d(?!\d)|\d{1,3}-\d{1,3}(?![\d/]))`,
     String.raw`((?:\d{1,2}[ -])?\d ?[/⁄] ?[1-9](?!\d)|(?:\d{1,2} ?)?[¼-¾⅐-⅞])`,
     `(${DIGITS})`,
-    String.raw`(?:fl(?:uid)?\.? ?(?:oz|ounces?)|extra large|(?:tea|table) spoons?)(?!\p{L})`,
+    String.raw`(?:fl(?:uid)?\.? ?(?:oz|ounces?)|extra large|(?:tea|table) spoons?)(?!\p{L})|w/(?!o\b)`,
     `${LETTERS}(?:['’&-]${LETTERS})*`,
     String.raw`\n|[^\s.:–—\p{Cf}-]`,
   ].join('|'),

@@ -59,6 +59,7 @@ const OTHER_SPELLINGS: Record<string, string> = {
   a: 'an',
   ',': '; ، ， \n',
   and: '&',
+  with: 'w/',
   '+': 'plus',
 };
 
