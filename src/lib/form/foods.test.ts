@@ -81,7 +81,7 @@ describe('search', () => {
     ['tomotoes', 'Tomato'],
     ['strawberrie', 'Strawberries'],
     ['wine red', 'Red wine'],
-    ['blue berries', 'Blueberries'],
+    ['peanutbutter', 'Peanut butter'],
     ['courg', 'Courgette'],
     ['milk chocolate', 'Milk chocolate'],
     ['chocolate milk', 'Chocolate milk'],
