@@ -1,5 +1,7 @@
+import { backupOfferQuery } from '@/queries/backup.queries';
 import { queryClient } from '@/queries/client';
 import { remindersQuery } from '@/queries/reminders.queries';
+import { statsQuery } from '@/queries/stats.queries';
 import { pastTargetsQuery } from '@/queries/targets.queries';
 import { readThisWeek } from '@/queries/week.queries';
 import { exporter } from '@/services/exporter/exporter.service';
@@ -22,11 +24,15 @@ async function openJournal(): Promise<void> {
     const recovering = recoverSettings();
     if (!useJournal.getState().storage) useJournal.setState({ storage: await openStorage() });
     await moveDaysToZone();
+    const calendar = calendarOf(useClock.getState());
+    // All that Today shows, so that it is drawn once.
     await Promise.all([
       recovering,
       queryClient.fetchQuery(remindersQuery),
       queryClient.fetchQuery(pastTargetsQuery),
-      readThisWeek(calendarOf(useClock.getState())),
+      readThisWeek(calendar),
+      queryClient.prefetchQuery(statsQuery(calendar.today)),
+      queryClient.prefetchQuery(backupOfferQuery(calendar.today)),
     ]);
   } catch (cause) {
     reportError('open the journal', cause);

@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { DAYS_AT_RISK, isDismissed } from '@/lib/backup/heldDays';
 import { getBackupFacts } from '@/services/storage/backupFacts';
@@ -21,10 +26,14 @@ function loadOffer(today: DayKey): Promise<BackupOffer> {
   });
 }
 
+export const backupOfferQuery = (today: DayKey): UseQueryOptions<BackupOffer> => ({
+  queryKey: ['backup offer', today],
+  queryFn: () => loadOffer(today),
+});
+
 export function useBackupOffer(today: DayKey): UseQueryResult<BackupOffer> {
   return useQuery({
-    queryKey: ['backup offer', today],
-    queryFn: () => loadOffer(today),
+    ...backupOfferQuery(today),
     placeholderData: keepPreviousData,
     enabled: useIsInView(),
   });

@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { averageOf, streaksOf, type Average, type Streaks } from '@/lib/stats';
 import { lastDays } from '@/lib/time/days';
@@ -13,17 +18,22 @@ export interface Stats extends Streaks {
   average: Average | null;
 }
 
-export function loadStats(today: DayKey): Promise<Stats> {
-  return read(async ({ entries }) => ({
-    ...streaksOf(await entries.runs(), today),
-    average: averageOf(await entries.totals(lastDays(AVERAGE_DAYS + 1, today)), today),
-  }));
+export async function loadStats(today: DayKey): Promise<Stats> {
+  const [runs, totals] = await Promise.all([
+    read(({ entries }) => entries.runs()),
+    read(({ entries }) => entries.totals(lastDays(AVERAGE_DAYS + 1, today))),
+  ]);
+  return { ...streaksOf(runs, today), average: averageOf(totals, today) };
 }
+
+export const statsQuery = (today: DayKey): UseQueryOptions<Stats> => ({
+  queryKey: ['stats', today],
+  queryFn: () => loadStats(today),
+});
 
 export function useStats(today: DayKey): UseQueryResult<Stats> {
   return useQuery({
-    queryKey: ['stats', today],
-    queryFn: () => loadStats(today),
+    ...statsQuery(today),
     placeholderData: keepPreviousData,
     enabled: useIsInView(),
   });

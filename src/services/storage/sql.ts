@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { reportError } from '../log.service';
 import type { SqlConnection, SqlStatement, SqlValue } from './storage.types';
 
@@ -18,6 +20,8 @@ export interface Sql {
 /** Each call to SQLite crosses a thread, so a statement is prepared once and kept. */
 export function createSql(connection: SqlConnection): Sql {
   const prepared = new Map<string, SqlStatement>();
+  // A statement has one cursor, so reads that share one take turns.
+  const turns = new Map<string, Mutex>();
   let isClosed = false;
 
   async function close(): Promise<void> {
@@ -26,20 +30,24 @@ export function createSql(connection: SqlConnection): Sql {
     await connection.closeAsync().catch((cause) => reportError('close the journal', cause));
   }
 
-  async function withStatement<T>(
+  function withStatement<T>(
     sql: string,
     work: (statement: SqlStatement) => Promise<T>,
   ): Promise<T> {
-    const statement = prepared.get(sql) ?? (await connection.prepareAsync(sql));
-    prepared.set(sql, statement);
-    try {
-      return await work(statement);
-    } catch (error) {
-      // A statement that failed half way would keep its lock and its error.
-      prepared.delete(sql);
-      await statement.finalizeAsync().catch((cause) => reportError('free a statement', cause));
-      throw error;
-    }
+    const turn = turns.get(sql) ?? new Mutex();
+    turns.set(sql, turn);
+    return turn.runExclusive(async () => {
+      const statement = prepared.get(sql) ?? (await connection.prepareAsync(sql));
+      prepared.set(sql, statement);
+      try {
+        return await work(statement);
+      } catch (error) {
+        // A statement that failed half way would keep its lock and its error.
+        prepared.delete(sql);
+        await statement.finalizeAsync().catch((cause) => reportError('free a statement', cause));
+        throw error;
+      }
+    });
   }
 
   return {

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 
 import { moveToZone } from './dayKeys';
 import { createEntryRepository } from './entries.repository';
@@ -10,6 +10,9 @@ import { createReminderRepository } from './reminders.repository';
 import { createSql, type Sql } from './sql';
 import type { JournalStorage, Repositories, SqlConnection } from './storage.types';
 import { createTargetRepository } from './targets.repository';
+
+/** A read takes one place in the queue, and a write takes them all. */
+const PLACES = 16;
 
 function repositoriesOver(sql: Sql, zone?: string): Repositories {
   return {
@@ -43,20 +46,23 @@ export async function openSqlStorage(
   reconnect: () => Promise<SqlConnection>,
 ): Promise<JournalStorage> {
   let latest = await setUp(connection);
-  const connected = async (): Promise<Sql> => {
-    if (latest.isClosed()) latest = await setUp(await reconnect());
-    return latest;
-  };
+  const connecting = new Mutex();
+  const connected = (): Promise<Sql> =>
+    connecting.runExclusive(async () => {
+      if (latest.isClosed()) latest = await setUp(await reconnect());
+      return latest;
+    });
 
+  const queue = new Semaphore(PLACES);
   // On one connection, anything that overlaps a transaction would join it or roll it back.
-  const queue = new Mutex();
+  const alone = <T>(work: () => Promise<T>): Promise<T> => queue.runExclusive(work, PLACES);
   let keyedZone: string | undefined;
 
   return {
     read: (work) => queue.runExclusive(async () => work(repositoriesOver(await connected()))),
 
     write: (zone, work) =>
-      queue.runExclusive(async () => {
+      alone(async () => {
         const sql = await connected();
         const isKeyed = zone === keyedZone;
         // A commit that reports a failure may have been stored all the same.
@@ -70,7 +76,7 @@ export async function openSqlStorage(
       }),
 
     erase: () =>
-      queue.runExclusive(() => {
+      alone(() => {
         keyedZone = undefined;
         return eraseDatabase(connected);
       }),
