@@ -17,21 +17,20 @@ const OWN_COLUMNS: Columns<EntryRecord> = {
   createdAt: (entry) => entry.createdAt,
   updatedAt: (entry) => entry.updatedAt,
 };
-const FOOD_NAMES = Object.keys(FOOD_COLUMNS);
+const LATEST_NAMES = [...Object.keys(FOOD_COLUMNS), 'updatedAt'];
 const NAMES = [...Object.keys(OWN_COLUMNS), 'dayKey'];
 const FIELDS = NAMES.join(', ');
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /** The rows of one restored CSV share a time of edit, and the last stored is the last eaten. */
 const LAST_CHANGED = `
-  SELECT rowid AS place, ${FIELDS} FROM entries ORDER BY updatedAt DESC, rowid DESC LIMIT ?`;
+  SELECT ${LATEST_NAMES.join(', ')}, format('%s %019d', updatedAt, rowid) AS recency
+  FROM entries ORDER BY updatedAt DESC, rowid DESC LIMIT ?`;
 
+/** Beside a max(), SQLite takes a group's other columns from the row that has it. */
 const LATEST_FOODS = `
-  SELECT * FROM (
-    SELECT *, row_number() OVER (
-      PARTITION BY name, calories IS NULL, measure ->> 'name' ORDER BY updatedAt DESC, place DESC
-    ) AS age FROM (${LAST_CHANGED})
-  ) WHERE age = 1 ORDER BY updatedAt DESC, place DESC`;
+  SELECT *, max(recency) FROM (${LAST_CHANGED})
+  GROUP BY name, calories IS NULL, measure ->> 'name' ORDER BY recency DESC`;
 
 /** The days of one run are all as far from their rank as each other. */
 const RUNS = `
@@ -117,7 +116,7 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
   return {
     list: (query) => selectFoods(sql, NAMES, ...listing(query)),
 
-    latestFoods: (limit) => selectFoods(sql, [...FOOD_NAMES, 'updatedAt'], LATEST_FOODS, [limit]),
+    latestFoods: (limit) => selectFoods(sql, LATEST_NAMES, LATEST_FOODS, [limit]),
 
     async count(range) {
       const { clause, params } = where(within(range));
