@@ -63,6 +63,11 @@ input[aria-invalid='true'] {
 [style*='touch-action: none'] {
   touch-action: pan-y !important;
 }
+/* They also set these after the list is drawn, which would restyle all of Settings twice. */
+#settings-list {
+  touch-action: auto !important;
+  user-select: none;
+}
 .drag-grip {
   touch-action: none !important;
   cursor: grab !important;

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 
@@ -68,8 +68,11 @@ export function SectionOrderList({
   below: ReactElement;
 }): ReactElement {
   const order = useSettings((settings) => settings.sectionOrder);
+  // Half of the page's views, and all out of sight at first, so they are drawn second.
+  const footer = useDeferredValue(below, null);
   return (
     <ReorderableList
+      id="settings-list"
       data={order}
       keyExtractor={(section) => section}
       renderItem={({ item, index }) => <SectionRow section={item} index={index} />}
@@ -80,7 +83,7 @@ export function SectionOrderList({
           <GroupCaption>Order on Today</GroupCaption>
         </View>
       }
-      ListFooterComponent={below}
+      ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[COLUMN, { paddingBottom: TOAST_ROOM }]}
     />
