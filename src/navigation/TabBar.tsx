@@ -17,6 +17,7 @@ import type { TabRoutes } from '@/types/routes.types';
 
 import { AddButton } from './AddButton';
 import { useReminderTaps } from './useReminderTaps';
+import { WorkAhead } from './WorkAhead';
 
 const TABS: [keyof TabRoutes, LucideIcon][] = [
   ['Today', Utensils],
@@ -99,6 +100,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <AddButton />
       </View>
       <Toaster above={height + 12} />
+      <WorkAhead navigation={navigation} />
     </>
   );
 }

@@ -26,21 +26,24 @@ export interface HistoryPage {
 export function loadHistoryPage(search: string, after?: Entry): Promise<HistoryPage> {
   return read(async ({ entries }) => {
     const page = await entries.list({ order: 'newest', search, after, limit: PAGE_SIZE });
-    const totals = await entries.totalsOn([...new Set(page.map(({ dayKey }) => dayKey))]);
-    const month =
-      search || after ? undefined : await entries.totals(lastMonth(useClock.getState().today));
+    const [totals, month] = await Promise.all([
+      entries.totalsOn([...new Set(page.map(({ dayKey }) => dayKey))]),
+      search || after ? undefined : entries.totals(lastMonth(useClock.getState().today)),
+    ]);
     return { search, entries: page, totals, month };
   });
 }
 
 /** While another search loads, the last one stays. */
 export function useHistoryPages(search: string): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
+  const isInView = useIsInView();
   return useInfiniteQuery({
     queryKey: ['history', search, useClock((clock) => clock.today)],
     queryFn: ({ pageParam }) => loadHistoryPage(search, pageParam),
     initialPageParam: undefined as Entry | undefined,
     getNextPageParam: ({ entries }) => entries[PAGE_SIZE - 1],
     placeholderData: keepPreviousData,
-    enabled: useIsInView(),
+    // The tab may be preloaded, and then reads its first page out of sight.
+    enabled: ({ state }) => isInView || state.data === undefined,
   });
 }
