@@ -339,3 +339,25 @@ test.describe('with US formats on the smallest screen', () => {
     });
   }
 });
+
+test('on a narrow phone an offer breaks no word, and says what its figure leaves out', async ({
+  app,
+}) => {
+  await app.page.setViewportSize({ width: 320, height: 900 });
+  await app.start({
+    now: '2026-06-10T08:20+02:00',
+    entries: [
+      entry('Minestrone', '2026-06-09T08:00'),
+      entry('Chicken', '2026-06-08T08:00', null),
+      entry('Cola', '2026-06-08T08:01', 139),
+      entry('Oats', '2026-06-07T08:00'),
+    ],
+  });
+  await expect(app.row('Repeat breakfast, Chicken, Cola')).toContainText('1 food has no calories');
+  const lines = await app.text('Minestrone').evaluate((text) => {
+    const range = document.createRange();
+    range.selectNodeContents(text);
+    return range.getClientRects().length;
+  });
+  expect(lines).toBe(1);
+});
