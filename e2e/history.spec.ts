@@ -166,3 +166,11 @@ test('"log again" on the lowest rows, one after the other, meets no Undo', async
   await app.tab('Today');
   await expect.poll(app.rowNames).toEqual(names);
 });
+
+test('History has an entry that was saved after it was preloaded', async ({ app, page }) => {
+  await app.start({ entries: [entry('Soup', '2026-06-09T19:00')] });
+  await expect(page.getByLabel('Log again: Soup')).toBeAttached();
+  await app.add('Toast', '40', '110');
+  await app.tab('History');
+  await expect.poll(app.rowNames).toEqual(['Toast', 'Soup']);
+});

@@ -14,6 +14,8 @@ test('499 and 10001 are refused, and an empty target is off', async ({ app }) =>
     await app.field('Daily target').clear();
     await app.field('Daily target').pressSequentially(`${text}\n`);
     await expect(app.text('Target must be from 500 to 10000')).toBeVisible();
+    // Enter blurs the field on a timer, which would otherwise save it just as it is cleared.
+    await expect(app.field('Daily target')).not.toBeFocused();
   }
   await app.tab('Today');
   await expect(app.ring()).toHaveAccessibleName(/of 2000/);
