@@ -81,7 +81,7 @@ describe('search', () => {
     ['tomotoes', 'Tomato'],
     ['strawberrie', 'Strawberries'],
     ['wine red', 'Red wine'],
-    ['peanutbutter', 'Peanut butter'],
+    ['orangejuice', 'Orange juice'],
     ['courg', 'Courgette'],
     ['milk chocolate', 'Milk chocolate'],
     ['chocolate milk', 'Chocolate milk'],
