@@ -42,13 +42,14 @@ interface Attention {
 
 export function useEntryForm(start: FormStart, { showTime, focusName }: Attention): EntryForm {
   const { form, exit } = useFoodForm(start);
+  const { run, close, finish } = exit;
   const additions = useAdditions();
   const [newPlacing, setNewPlacing] = useState<Placing | null>(null);
   // A write that failed late may have been stored all the same, so its retry has the same ids.
   const ids = useRef<string[]>([]);
 
   const closeIfAbandoned = useEffectEvent(() => {
-    if (isAbandoned(form.store.getState().state)) exit.run('close', exit.close);
+    if (isAbandoned(form.store.getState().state)) run('close', close);
   });
   useEffect(() => onIdle(() => closeIfAbandoned()), []);
 
@@ -61,7 +62,7 @@ export function useEntryForm(start: FormStart, { showTime, focusName }: Attentio
     const named = drafts.map((draft, place) => ({ ...draft, id: ids.current[place] }));
     const undo = await saveFromForm(named, stays);
     ids.current = [];
-    if (!stays) return exit.close();
+    if (!stays) return close();
     additions.note({ drafts: named, undo });
     form.dispatch({ type: 'savedAndStayed', sent: view.state, rest: restOf(view, row) });
     if (!row) focusName();
@@ -70,13 +71,13 @@ export function useEntryForm(start: FormStart, { showTime, focusName }: Attentio
   const closeOrAsk = async (): Promise<void> => {
     const { state } = form.store.getState();
     const placing = placingOf(state, useClock.getState().zone);
-    if (!additions.isElsewhere(placing)) await exit.close();
+    if (!additions.isElsewhere(placing)) await close();
     else if (timeRefusal(state.when, refreshClock())) showTime();
     else setNewPlacing(placing);
   };
 
   const submit = (stays: boolean): void =>
-    exit.run('save', async () => {
+    run('save', async () => {
       if (isDone(form.store.getState().state)) return stays ? focusName() : closeOrAsk();
       const view = await form.validate();
       if (view) await store(view, stays || restOf(view) !== '');
@@ -97,15 +98,15 @@ export function useEntryForm(start: FormStart, { showTime, focusName }: Attentio
       }
       const view = form.store.getState();
       form.dispatch({ type: 'tappedPlus', rows: view.rows });
-      exit.run('save', () => store(view, true, row));
+      run('save', () => store(view, true, row));
     },
 
-    undoLast: () => exit.run('undo', additions.undoLast),
+    undoLast: () => run('undo', additions.undoLast),
 
     move: newPlacing && {
       to: newPlacing,
-      confirm: () => exit.finish('save', () => additions.moveTo(newPlacing)),
-      decline: () => exit.run('close', exit.close),
+      confirm: () => finish('save', () => additions.moveTo(newPlacing)),
+      decline: () => run('close', close),
       cancel: () => setNewPlacing(null),
     },
   };
