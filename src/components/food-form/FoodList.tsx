@@ -12,6 +12,8 @@ import { ListRow } from './ListRow';
 import { MealParts, type MealPartsProps } from './MealParts';
 import { MeasureChips } from './Measures';
 
+const FOUR_ROWS = 4 * 48;
+
 function Example(): ReactElement | null {
   if (!useFormFacts(false)) return null;
   return (
@@ -76,7 +78,7 @@ function Suggestions({ form, onAdd }: Omit<MealPartsProps, 'onSelect'>): ReactEl
 /** It has one height however many rows there are, so that typing never moves the fields below. */
 export function FoodList({ form, onAdd, onSelect }: MealPartsProps): ReactElement {
   const isMeal = useFormPart(form, ({ parts }) => parts.length > 1);
-  const height = useIsLargeText() ? 340 : 208;
+  const height = useIsLargeText() ? 340 : FOUR_ROWS;
   return (
     <Card
       role="group"
