@@ -42,7 +42,7 @@ function queryOf(typed: string): Query {
   const words = tellingWords(wordKey(typed.replace(/ (without|no) \p{L}{3,}$/iu, '')));
   const isMain = words.map((word) => mainWords.includes(word));
   const isReal = words.map((word) => loadTable().hasWord(word) || HOLDERS.includes(word));
-  return { words, isMain, isReal };
+  return { words, distinct: new Set(words).size, isMain, isReal };
 }
 
 /** One of several foods is no likeness of them all. */
@@ -63,20 +63,23 @@ function ownCandidates(pantry: Pantry, key: string, query: Query): Candidate[] {
   const exactKeys = typical ? [wordKey(tableFood(typical, pantry.region).name), key] : [key];
   const exact = exactKeys.flatMap(index.exact);
 
-  return index.names.flatMap((name, age) => {
+  const candidates: Candidate[] = [];
+  const [first = '', ...others] = query.words;
+  index.names.forEach((name, age) => {
     const match = matches.get(name);
-    const isInside = query.words.every((word) => name.key.includes(word));
+    const isInside = name.key.includes(first) && others.every((word) => name.key.includes(word));
     const fit = Math.max((match && scoreOf(match, query)) ?? 0, isInside ? TIER.inside : 0);
     const score = exact.includes(name) ? TIER.exact - (hasCalories(name.food) ? 0 : 50) : fit;
-    if (score === 0) return [];
+    if (score === 0) return;
     // Favorites come first, then the newest.
     const bonus = OWN + (name.food.favorites.length > 0 ? 10 : 0) - age / index.names.length;
-    return {
+    candidates.push({
       score: score + (isLikeness(score) ? bonus / 2 : bonus),
       match,
       foods: () => completed(pantry, name.food),
-    };
+    });
   });
+  return candidates;
 }
 
 function tableCandidates({ region }: Pantry, key: string, query: Query): Candidate[] {

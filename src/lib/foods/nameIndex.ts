@@ -43,10 +43,11 @@ export interface NameIndex<Food> {
 const FILLERS = new Set(['a', 'an', 'the', 'of', 'and', 'with', 'in', 'on']);
 const SHORTEST_SLIP = 4;
 /** How many more or fewer spaces a name may be typed with. */
-const SPACINGS = [0, 1, -1, 2, -2];
+const MOST_SPACES = 2;
 
 /** The words of a key that tell foods apart. */
 export function tellingWords(key: string): string[] {
+  if (!key.includes(' ')) return [key];
   const words = key.split(' ');
   const telling = words.filter((word) => !FILLERS.has(word));
   return telling.length > 0 ? telling : words;
@@ -57,89 +58,90 @@ const unspaced = (key: string): string => key.replace(/(\S\S) (?!\d)/g, '$1');
 const sorted = (parts: Iterable<string>): string => [...parts].sort().join(' ');
 
 /** Best first. A slip is only looked for in a word that is no word as it stands. */
-function wordsLike(typed: string, shelf: SearchableMap<unknown>): WordMatch[] {
-  const found: WordMatch[] = shelf.has(typed) ? [{ word: typed, fit: FIT.whole }] : [];
-  for (const word of shelf.atPrefix(typed).keys()) {
+function wordsLike(typed: string, vocabulary: SearchableMap<unknown>): WordMatch[] {
+  const isWord = vocabulary.has(typed);
+  const found: WordMatch[] = isWord ? [{ word: typed, fit: FIT.whole }] : [];
+  for (const word of vocabulary.atPrefix(typed).keys()) {
     if (word !== typed) found.push({ word, fit: FIT.begun });
   }
-  if (shelf.has(typed) || typed.length < SHORTEST_SLIP) return found;
+  if (isWord || typed.length < SHORTEST_SLIP) return found;
   // On its way to "berries", the word is "berrie".
   const one = singular(`${typed}s`);
-  if (shelf.has(one)) found.push({ word: one, fit: FIT.begun });
-  for (const [word, [, edits]] of shelf.fuzzyGet(typed.replace(/oe$/, 'o'), 2)) {
-    // Two swapped letters count as two edits.
-    const isSlip = edits === 1 || sorted(word) === sorted(typed);
+  if (vocabulary.has(one)) found.push({ word: one, fit: FIT.begun });
+  for (const [word, [, edits]] of vocabulary.fuzzyGet(typed.replace(/oe$/, 'o'), 2)) {
+    // Two swapped letters count as two edits. The first letter is seldom the wrong one.
+    const isSlip = word[0] === typed[0] && (edits === 1 || sorted(word) === sorted(typed));
     if (isSlip && !word.startsWith(typed)) found.push({ word, fit: FIT.slip });
   }
   return found;
 }
 
-export function indexNames<Food>(names: Name<Food>[]): NameIndex<Food> {
-  const byLength: Name<Food>[][] = [];
-  for (const name of names) (byLength[name.key.length] ??= []).push(name);
+function file<Label, Item>(drawers: Map<Label, Item[]>, label: Label, item: Item): void {
+  const drawer = drawers.get(label);
+  if (drawer) drawer.push(item);
+  else drawers.set(label, [item]);
+}
 
-  // Every match keeps the first letter, so a search needs only the words that begin with it.
-  const shelves = new Map<string, SearchableMap<Name<Food>[]>>();
-  function shelfFor(typed: string): SearchableMap<Name<Food>[]> {
-    const letter = typed.charAt(0);
-    const known = shelves.get(letter);
-    if (known) return known;
-    const namesOf = new Map<string, Name<Food>[]>();
-    const later = ` ${letter}`;
-    for (const name of names.filter(({ key }) => key[0] === letter || key.includes(later))) {
-      for (const word of name.key.split(' ')) {
-        if (word[0] !== letter) continue;
-        if (!namesOf.has(word)) namesOf.set(word, []);
-        namesOf.get(word)?.push(name);
-      }
-    }
-    const shelf = SearchableMap.from<Name<Food>[]>(namesOf);
-    shelves.set(letter, shelf);
-    return shelf;
-  }
+/** Each word, with the names that have it. */
+type Vocabulary<Food> = SearchableMap<{ name: Name<Food>; words: string[] }[]>;
+
+function vocabularyOf<Food>(names: Name<Food>[]): Vocabulary<Food> {
+  const byWord = new Map<string, { name: Name<Food>; words: string[] }[]>();
+  names.forEach((name) => {
+    const worded = { name, words: tellingWords(name.key) };
+    worded.words.forEach((word) => file(byWord, word, worded));
+  });
+  return SearchableMap.from(byWord);
+}
+
+/** Its first and last letter, which no spacing changes. */
+const endsOf = (key: string): number => key.charCodeAt(0) * 256 + key.charCodeAt(key.length - 1);
+
+export function indexNames<Food>(names: Name<Food>[]): NameIndex<Food> {
+  const byEnds = new Map<number, Name<Food>[]>();
+  const byLength = new Map<number, Name<Food>[]>();
+  names.forEach((name) => {
+    file(byEnds, endsOf(name.key), name);
+    file(byLength, name.key.length, name);
+  });
+  // It takes far longer to build, and a form that opens on a stored food needs only whole names.
+  let built: Vocabulary<Food> | undefined;
+  const vocabulary = (): Vocabulary<Food> => (built ??= vocabularyOf(names));
 
   return {
     names,
-
     exact(key) {
-      const [first, wanted] = [key[0], unspaced(key)];
-      return SPACINGS.flatMap(
-        (more) =>
-          byLength[key.length + more]?.filter(
-            (name) =>
-              name.key[0] === first &&
-              name.key.at(-1) === key.at(-1) &&
-              unspaced(name.key) === wanted,
-          ) ?? [],
-      );
+      const wanted = unspaced(key);
+      const gap = (name: Name<Food>): number => Math.abs(name.key.length - key.length);
+      return (byEnds.get(endsOf(key)) ?? [])
+        .filter((name) => gap(name) <= MOST_SPACES && unspaced(name.key) === wanted)
+        .sort((a, b) => gap(a) - gap(b));
     },
 
     reordered(key) {
       const words = key.split(' ');
       const [first = ''] = words;
-      return (byLength[key.length] ?? []).filter(
+      return (byLength.get(key.length) ?? []).filter(
         (name) => name.key.includes(first) && sorted(name.key.split(' ')) === sorted(words),
       );
     },
 
-    hasWord: (word) => shelfFor(word).has(word),
+    hasWord: (word) => vocabulary().has(word),
 
     search(typedWords) {
       const found = new Map<Name<Food>, NameMatch>();
       const isOneLetter = typedWords.join('').length === 1;
+      const unmatched = typedWords.map(() => undefined);
       typedWords.forEach((typed, place) => {
-        const shelf = shelfFor(typed);
-        for (const match of wordsLike(typed, shelf)) {
-          for (const name of shelf.get(match.word) ?? []) {
-            if (isOneLetter && name.place > 0) continue;
-            const seen: NameMatch = found.get(name) ?? {
-              words: tellingWords(name.key),
-              matches: typedWords.map(() => undefined),
-            };
-            if (!seen.words.includes(match.word)) continue;
-            seen.matches[place] ??= match;
-            found.set(name, seen);
-          }
+        for (const match of wordsLike(typed, vocabulary())) {
+          vocabulary()
+            .get(match.word)
+            ?.forEach(({ name, words }) => {
+              if (isOneLetter && name.place > 0) return;
+              const seen: NameMatch = found.get(name) ?? { words, matches: unmatched.slice() };
+              seen.matches[place] ??= match;
+              found.set(name, seen);
+            });
         }
       });
       return found;

@@ -51,14 +51,13 @@ export function completed({ region }: Pantry, own: OwnName): KnownFood[] {
 
 /** Accents and plurals decide only between two foods. */
 function ownName(pantry: Pantry, name: string, key = wordKey(name)): OwnName | undefined {
-  const alike = key
-    ? pantry
-        .own()
-        .exact(key)
-        .map(({ food }) => food)
-    : [];
-  const all = [pantry.byName.get(nameKey({ name })), ...alike].filter((own) => own !== undefined);
-  return all.find(hasCalories) ?? all[0];
+  const same = pantry.byName.get(nameKey({ name }));
+  if (key === '' || (same && hasCalories(same))) return same;
+  const alike = pantry
+    .own()
+    .exact(key)
+    .map(({ food }) => food);
+  return alike.find(hasCalories) ?? same ?? alike[0];
 }
 
 export function ownFoodNamed(pantry: Pantry, name: string): KnownFood | undefined {

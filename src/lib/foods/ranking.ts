@@ -17,6 +17,8 @@ export const TIER = {
 
 export interface Query {
   words: string[];
+  /** How many different ones there are. */
+  distinct: number;
   /** For each word, whether it is outside brackets and before any "with". */
   isMain: boolean[];
   /** For each word, whether it names a food or a vessel, so that it needs no mending. */
@@ -37,9 +39,9 @@ function firmMatches({ matches }: NameMatch, { words, isReal }: Query): NameMatc
   });
 }
 
-function likenessScore(name: NameMatch, query: Query): number | null {
-  const matches = firmMatches(name, query);
-  if (!name.words.every((word) => matches.some((match) => match?.word === word))) return null;
+function likenessScore(found: NameMatch, query: Query): number | null {
+  const matches = firmMatches(found, query);
+  if (!found.words.every((word) => matches.some((match) => match?.word === word))) return null;
   let score = TIER.likeness;
   matches.forEach((match, place) => {
     if (match) score += (query.isMain[place] ? 12 : 2) - 5 * Math.sign(match.fit);
@@ -51,17 +53,24 @@ function likenessScore(name: NameMatch, query: Query): number | null {
 }
 
 /** Null if the name is no answer. How common the food is, from 1 to 9, is added to this. */
-export function scoreOf(name: NameMatch, query: Query): number | null {
-  const matches = name.matches.filter((match) => match !== undefined);
-  const matched = new Set(matches.map(({ word }) => word));
-  if (matched.size < new Set(query.words).size) return likenessScore(name, query);
+export function scoreOf(found: NameMatch, query: Query): number | null {
+  const { words } = found;
+  const matched: string[] = [];
+  let isSlip = false;
+  let isBegun = false;
+  for (const match of found.matches) {
+    if (!match) continue;
+    if (!matched.includes(match.word)) matched.push(match.word);
+    isSlip ||= match.fit === FIT.slip;
+    isBegun ||= match.fit === FIT.begun;
+  }
+  if (matched.length < query.distinct) return likenessScore(found, query);
 
-  const tier = matches.some(({ fit }) => fit === FIT.slip) ? TIER.slip : TIER.holds;
-  const isBegun = matches.some(({ fit }) => fit === FIT.begun);
-  const others = Math.min(name.words.length - matched.size, 5);
+  const others = Math.min(words.length - matched.length, 5);
   // A slip and further words together are too far a guess.
-  if (tier === TIER.slip && others > 0 && matched.size > 1) return null;
-  return tier + 20 - 1.5 * others - (isBegun ? 3 : 0) + (matched.has(name.words[0] ?? '') ? 1 : 0);
+  if (isSlip && others > 0 && matched.length > 1) return null;
+  const tier = isSlip ? TIER.slip : TIER.holds;
+  return tier + 20 - 1.5 * others - (isBegun ? 3 : 0) + (matched.includes(words[0] ?? '') ? 1 : 0);
 }
 
 export function isLikeness(score: number): boolean {
