@@ -39,13 +39,29 @@ export function countsPieces(basis: Basis | null): boolean {
   return basis !== null && per100Of(basis) > MAX_LABEL_CALORIES;
 }
 
+/** How many `to` one `from` makes, or null if that takes a density and there is none. */
+export function factorBetween(
+  from: BaseUnit,
+  to: BaseUnit,
+  density?: number | null,
+): number | null {
+  if (from === to) return 1;
+  if (!density) return null;
+  return to === 'g' ? density : 1 / density;
+}
+
+/** Whether two sizes differ by no more than rounding would make them. */
+export function isAboutTheSame(size: number, other: number): boolean {
+  return Math.abs(size / other - 1) <= 0.03;
+}
+
 /** `basis` for a unit of either kind. Between weight and volume, that takes a density. */
 export function convertBasis(basis: Basis, unit: Unit, density: number | null): Basis | null {
   if (isSameKind(basis.unit, unit)) return basis;
-  if (!density || countsPieces(basis)) return null;
   const { base } = UNIT_FACTS[unit];
-  const each =
-    (basis.calories / sizeOf(basis.amount, basis.unit)) * (base === 'ml' ? density : 1 / density);
+  const factor = factorBetween(base, UNIT_FACTS[basis.unit].base, density);
+  if (!factor || countsPieces(basis)) return null;
+  const each = (basis.calories / sizeOf(basis.amount, basis.unit)) * factor;
   const converted = { calories: Math.round(1000 * each), amount: 1000, unit: base, isLabel: false };
   return countsPieces(converted) ? null : converted;
 }

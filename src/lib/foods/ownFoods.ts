@@ -4,7 +4,15 @@ import type { Basis, Favorite, Food } from '@/types/journal.types';
 import { sortFavorites } from '../favorites';
 import { basisOf, nameKey, per100Of, UNIT_FACTS, type BaseUnit } from '../food';
 import { PIECES, splitMeasure } from '../measureWords';
-import { convertBasis, countsPieces, lend, type KnownFood, type Sizes } from './knownFood';
+import {
+  convertBasis,
+  countsPieces,
+  factorBetween,
+  isAboutTheSame,
+  lend,
+  type KnownFood,
+  type Sizes,
+} from './knownFood';
 import { oneOf } from './portions';
 
 const MADE_TO_SIZE = ['bar', 'whole', 'pot', 'bag', 'packet', 'can'];
@@ -52,7 +60,7 @@ function pieceOf(logged: string[], twin?: Sizes): string | null {
 
 function sizesOf(foods: Food[], unit: BaseUnit, twin?: Sizes): Sizes {
   const density = twin?.density ?? null;
-  const factor = twin?.unit === unit ? 1 : density && (unit === 'g' ? density : 1 / density);
+  const factor = twin && factorBetween(twin.unit, unit, density);
   const measures = new Map<string, number>();
   if (factor) twin?.measures.forEach((size, name) => measures.set(name, size * factor));
   const logged: string[] = [];
@@ -63,7 +71,7 @@ function sizesOf(foods: Food[], unit: BaseUnit, twin?: Sizes): Sizes {
     // The table's size has not been rounded, so it stands for one that is about the same.
     const size = measures.get(name) ?? Infinity;
     const isNewest = logged.indexOf(name) === logged.length - 1;
-    if (isNewest && Math.abs(size / one.size - 1) > 0.03) measures.set(name, one.size);
+    if (isNewest && !isAboutTheSame(size, one.size)) measures.set(name, one.size);
   }
   const piece = pieceOf(logged, factor ? twin : undefined);
   // A bar or a sandwich that the user has weighed is the one that they mean by "a".

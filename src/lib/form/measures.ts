@@ -3,7 +3,7 @@ import type { FoodState } from '@/types/form.types';
 import type { Portion } from '@/types/journal.types';
 
 import { foodFrom, isSameKind } from '../food';
-import { convertBasis } from '../foods/knownFood';
+import { convertBasis, isAboutTheSame } from '../foods/knownFood';
 import { oneOf, portionBy, ROUGH_MEASURES, type Size } from '../foods/portions';
 import { splitMeasure } from '../measureWords';
 import { fieldsOf, knownFoodOf, type Fields, type FoodContext } from './fields';
@@ -85,6 +85,6 @@ export function withCountChanged(state: FoodState, by: 1 | -1, context: FoodCont
   const one = measureOptions(state, fields, context).find((option) => option.name === name);
   const shown = oneOf(fields.portion);
   // The option's size has not been rounded, but the portion may have been given another.
-  const size = one?.unit === shown.unit && Math.abs(one.size / shown.size - 1) < 0.03 ? one : shown;
+  const size = one?.unit === shown.unit && isAboutTheSame(one.size, shown.size) ? one : shown;
   return withPortion(state, fields, portionBy(next, name, size), context);
 }

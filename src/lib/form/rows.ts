@@ -4,7 +4,7 @@ import type { Portion, Unit } from '@/types/journal.types';
 import type { Amount, Reading } from '@/types/line.types';
 
 import { foodFrom, isSameKind, roundSize, roundTo, sizeOf, UNIT_FACTS } from '../food';
-import { lend, type KnownFood } from '../foods/knownFood';
+import { factorBetween, lend, type KnownFood } from '../foods/knownFood';
 import { typedBasis } from './fields';
 
 /** What the user has said of a food, in the fields or in a line. */
@@ -52,9 +52,7 @@ export function inChosenUnit(
 ): Portion {
   if (!unit || unit === portion.unit) return portion;
   const { base, factor } = UNIT_FACTS[unit];
-  const ratio = isSameKind(unit, portion.unit)
-    ? 1
-    : density && (base === 'g' ? density : 1 / density);
+  const ratio = factorBetween(UNIT_FACTS[portion.unit].base, base, density);
   if (!ratio) return portion;
   const size = roundSize(sizeOf(portion.portionAmount, portion.unit) * ratio);
   const portionAmount = Math.max(0.01, roundTo(size / factor, 2));
