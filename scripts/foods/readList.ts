@@ -41,6 +41,7 @@ function checkMeasure(measure: string, density: number): string {
     check(density > 0 || name === 'oz' || name === 'lb', `"${name}" needs a density`);
     return name;
   }
+  if (name === 'can' && !size) return name;
   const { noun } = splitMeasure(name);
   check(name && (!noun || [...PIECES, ...HOLDERS].includes(noun)), `"${measure}" is no measure`);
   check(Number(size) >= 0.1 && Number(size) <= 2500, `the size of "${measure}" is out of bounds`);

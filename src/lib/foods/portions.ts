@@ -28,7 +28,7 @@ const SAME_VESSELS = [
   ['bag', 'packet', 'sachet'],
   ['pot', 'tub', 'carton'],
 ];
-const DRINK_SIZES: Record<string, number> = { can: 330, bottle: 500, shot: 30, splash: 30 };
+const DRINK_SIZES: Record<string, number> = { bottle: 500, shot: 30, splash: 30 };
 /** In g. They are only for suggestions. */
 const SMALL_SIZES: Record<string, number> = {
   slice: 30,
@@ -90,7 +90,8 @@ function likelySize(food: KnownFood, noun: string | undefined, region: Region): 
   if (other) return statedSize(food, other, region) ?? helping;
 
   const rough = ROUGH_MEASURES.get(noun);
-  const [drink, small] = [food.unit === 'ml' && DRINK_SIZES[noun], SMALL_SIZES[noun]];
+  const drink = food.unit === 'ml' && (noun === 'can' ? region.can : DRINK_SIZES[noun]);
+  const small = SMALL_SIZES[noun];
   if (drink) return { size: drink, unit: 'ml' };
   if (rough && noun === 'handful') return rough;
   if (rough) return food.density && noun !== 'plate' ? volumeOf(rough.size, food) : helping;

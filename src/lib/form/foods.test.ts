@@ -55,6 +55,11 @@ describe('an amount', () => {
     ['8 oz milk', 'US', 237, 'ml'],
     ['8 oz steak', 'US', 227, 'g'],
     ['1 tbsp milk', 'AU', 20, 'ml'],
+    ['can of coke', 'US', 355, 'ml'],
+    ['can of coke', 'GB', 330, 'ml'],
+    ['2 cokes', 'AU', 750, 'ml'],
+    ['can of orange juice', 'US', 355, 'ml'],
+    ['can of energy drink', 'GB', 250, 'ml'],
   ])('"%s" in %s is %d %s', (line, region, portionAmount, unit) => {
     expect(type(line, { region }).draft().food).toMatchObject({ portionAmount, unit });
   });
