@@ -4,7 +4,7 @@ import type { ScrollView, ScrollViewProps } from 'react-native';
 type Rewinding = ScrollViewProps & { ref: RefObject<ScrollView | null> };
 
 /** The props of a scroll view that returns to its start when `subject` changes. */
-export function useRewind(subject: string): Rewinding {
+export function useRewind(subject: string, onLeaveStart?: () => void): Rewinding {
   const ref = useRef<ScrollView>(null);
   const isScrolled = useRef(false);
   useEffect(() => {
@@ -15,6 +15,7 @@ export function useRewind(subject: string): Rewinding {
     scrollEventThrottle: 100,
     onScroll({ nativeEvent: { contentOffset } }) {
       isScrolled.current = contentOffset.x + contentOffset.y > 0;
+      if (isScrolled.current) onLeaveStart?.();
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -12,7 +12,11 @@ import { ListRow } from './ListRow';
 import { MealParts, type MealPartsProps } from './MealParts';
 import { MeasureChips } from './Measures';
 
-const FOUR_ROWS = 4 * 48;
+const LEAST_ROW_HEIGHT = 48;
+
+function useRoomForRows(): number {
+  return useIsLargeText() ? 7 : 4;
+}
 
 function Example(): ReactElement | null {
   if (!useFormFacts(false)) return null;
@@ -39,15 +43,20 @@ function Suggestions({ form, onAdd }: Omit<MealPartsProps, 'onSelect'>): ReactEl
     isBlank: view.state.food.name.trim() === '',
     isUnknown: view.measures.length > 0,
   }));
-  const scrolling = useRewind(rows[0]?.food.name ?? '');
+  const room = useRoomForRows();
+  const first = rows[0]?.food.name ?? '';
+  const [scrolledFrom, setScrolledFrom] = useState<string | null>(null);
+  const scrolling = useRewind(first, () => setScrolledFrom(first));
+  // Few lists are ever scrolled. One row out of view leads Tab or a screen reader on to the rest.
+  const drawn = rows.slice(0, scrolledFrom === first ? undefined : room + 1);
   return (
     <ScrollView
       {...scrolling}
       nestedScrollEnabled
       keyboardShouldPersistTaps="always"
-      contentContainerClassName="grow"
+      contentContainerStyle={{ flexGrow: 1, minHeight: rows.length * LEAST_ROW_HEIGHT }}
     >
-      {rows.map((row, place) => (
+      {drawn.map((row, place) => (
         // By place, so that each letter relabels the rows instead of building new ones.
         <ListRow
           key={place}
@@ -78,7 +87,7 @@ function Suggestions({ form, onAdd }: Omit<MealPartsProps, 'onSelect'>): ReactEl
 /** It has one height however many rows there are, so that typing never moves the fields below. */
 export function FoodList({ form, onAdd, onSelect }: MealPartsProps): ReactElement {
   const isMeal = useFormPart(form, ({ parts }) => parts.length > 1);
-  const height = useIsLargeText() ? 340 : FOUR_ROWS;
+  const height = useRoomForRows() * LEAST_ROW_HEIGHT;
   return (
     <Card
       role="group"

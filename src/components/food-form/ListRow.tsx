@@ -18,20 +18,41 @@ interface ListRowProps {
   onAdd?: (row: Row) => void;
 }
 
-export function ListRow({ row, isMarked, onPress, onAdd }: ListRowProps): ReactElement {
-  const isStacked = useIsLargeText();
-  const { food, as, isTypical, favorite } = row;
+const PLUS = (
+  <Text
+    aria-hidden
+    allowFontScaling={false}
+    className="size-8 overflow-hidden rounded-full bg-default text-center font-normal text-[22px] leading-[30px] text-accent-soft-foreground"
+  >
+    +
+  </Text>
+);
+
+type Words = Record<'name' | 'portion' | 'energy' | 'notes' | 'label', string>;
+
+function wordsOf({ food, as, isTypical, favorite }: Row, isMarked: boolean): Words {
   const portion = portionFacts(food);
+  const energy = totalLabel(food.calories);
   const notes = [
     food.calories === null && caloriesLabel(null),
     isMarked && 'will be saved',
     as && `as ${as}`,
     favorite ? 'favorite' : isTypical && 'typical',
   ].filter(Boolean);
-  const energy = totalLabel(food.calories);
-  const label = [food.name, ...portion, ...(food.calories === null ? [] : [energy]), ...notes].join(
-    ', ',
-  );
+  return {
+    name: food.name,
+    portion: portion.join(' · '),
+    energy,
+    notes: notes.join(' · '),
+    label: [food.name, ...portion, ...(food.calories === null ? [] : [energy]), ...notes].join(
+      ', ',
+    ),
+  };
+}
+
+export function ListRow({ row, isMarked, onPress, onAdd }: ListRowProps): ReactElement {
+  const isStacked = useIsLargeText();
+  const { name, portion, energy, notes, label } = wordsOf(row, isMarked);
   useEffect(() => {
     if (isMarked) announce(label);
   }, [isMarked, label]);
@@ -49,37 +70,31 @@ export function ListRow({ row, isMarked, onPress, onAdd }: ListRowProps): ReactE
           numberOfLines={1}
           className={`w-full ${isStacked ? '' : 'pr-22'} ${tone}`}
         >
-          {food.name}
+          {name}
         </AppText>
         <AppText kind="caption" className={`shrink ${tone}`}>
-          {portion.join(' · ')}
+          {portion}
         </AppText>
         <AppText kind="label" className={`${isStacked ? '' : 'absolute top-1.5 right-0'} ${tone}`}>
           {energy}
         </AppText>
-        {notes.length > 0 && (
+        {notes !== '' && (
           <AppText
             kind="caption"
             className={`shrink ${isStacked ? '' : 'grow text-right'} ${tone}`}
           >
-            {notes.join(' · ')}
+            {notes}
           </AppText>
         )}
       </Tap>
       {onAdd && (
         <Tap
           isOnce
-          aria-label={`Add: ${food.name}`}
+          aria-label={`Add: ${name}`}
           className="min-h-12 w-13 items-center justify-center"
           onPress={() => onAdd(row)}
         >
-          <Text
-            aria-hidden
-            allowFontScaling={false}
-            className="size-8 overflow-hidden rounded-full bg-default text-center font-normal text-[22px] leading-[30px] text-accent-soft-foreground"
-          >
-            +
-          </Text>
+          {PLUS}
         </Tap>
       )}
     </View>

@@ -73,6 +73,19 @@ test.each([
   expect([stored().entries, screen.queryByLabelText('Name')]).toMatchObject([[{ eatenAt }], null]);
 });
 
+test('rows beyond those in view are drawn by a scroll, and stay when the list is back at its top', async () => {
+  await launch();
+  await tap('Add entry');
+  await type('Name', 'ch');
+  const rows = () => screen.getAllByLabelText(/^Add: /);
+  const scrollTo = (y) =>
+    fireEvent.scroll(rows()[0], { nativeEvent: { contentOffset: { x: 0, y } } });
+  expect(rows().length).toBeLessThan(12);
+  scrollTo(1);
+  scrollTo(0);
+  expect(rows()).toHaveLength(12);
+});
+
 test('a list is stored whole or not at all', async () => {
   await launch();
   await tap('Add entry');
