@@ -1,6 +1,6 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 const KINDS = {
   title: 'text-2xl font-semibold text-foreground',
@@ -17,5 +17,5 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({ kind, className, ...props }: AppTextProps): ReactElement {
-  return <Text className={twMerge(KINDS[kind], className)} {...props} />;
+  return <Text className={cn(KINDS[kind], className)} {...props} />;
 }

@@ -1,9 +1,7 @@
 import { Input } from 'heroui-native/input';
+import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
-import { twMerge } from 'tailwind-merge';
-
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { ErrorText } from './LiveText';
@@ -14,24 +12,32 @@ interface LabelledProps {
   hint?: string;
   /** Takes the hint's place. It stands above the control, where no keyboard covers it. */
   aside?: ReactNode;
+  className?: string;
   children: ReactNode;
 }
 
 /** The control inside carries the label as its name, so screen readers skip the visible one. */
-export function Labelled({ label, hint, aside, children }: LabelledProps): ReactElement {
+export function Labelled({ label, hint, aside, className, children }: LabelledProps): ReactElement {
+  const hasNote = Boolean(aside ?? hint);
+  const title = (
+    <AppText aria-hidden kind="label" className={hasNote ? undefined : 'px-2'}>
+      {label}
+    </AppText>
+  );
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-baseline gap-x-2 px-2">
-        <AppText aria-hidden kind="label">
-          {label}
-        </AppText>
-        {aside ??
-          (hint ? (
+    <View className={cn('gap-1', className)}>
+      {hasNote ? (
+        <View className="flex-row flex-wrap items-baseline gap-x-2 px-2">
+          {title}
+          {aside ?? (
             <AppText aria-hidden kind="caption" className="shrink">
               {hint}
             </AppText>
-          ) : null)}
-      </View>
+          )}
+        </View>
+      ) : (
+        title
+      )}
       {children}
     </View>
   );
@@ -61,7 +67,7 @@ export function BareField({
       aria-invalid={error !== undefined}
       accessibilityHint={error ?? hint}
       autoComplete="off"
-      className={twMerge(
+      className={cn(
         'w-full rounded-3xl border px-4 text-(length:--text-base)',
         isOnCard ? 'bg-default' : 'bg-field',
         error === undefined ? 'border-separator android:border-separator' : 'border-danger',
@@ -74,19 +80,27 @@ export function BareField({
 
 interface FieldLineProps extends FieldProps, Pick<LabelledProps, 'aside'> {
   beside?: ReactNode;
+  /** For the label and the input together. */
+  boxClassName?: string;
 }
 
-export function Field({ beside, aside, ...props }: FieldLineProps): ReactElement {
-  const { label, hint, error } = props;
-  const isStacked = useIsLargeText();
+export function Field({ beside, aside, boxClassName, ...props }: FieldLineProps): ReactElement {
+  const { label, hint, error, className } = props;
   return (
-    <Labelled label={label} hint={hint} aside={error ? <ErrorText>{error}</ErrorText> : aside}>
-      <View className="flex-row flex-wrap items-center gap-2">
-        <View className={isStacked ? 'w-full' : 'min-w-20 flex-1'}>
-          <BareField {...props} />
+    <Labelled
+      label={label}
+      hint={hint}
+      aside={error ? <ErrorText>{error}</ErrorText> : aside}
+      className={boxClassName}
+    >
+      {beside ? (
+        <View className="flex-row flex-wrap items-center gap-2">
+          <BareField {...props} className={cn('w-20 grow', className)} />
+          {beside}
         </View>
-        {beside}
-      </View>
+      ) : (
+        <BareField {...props} />
+      )}
     </Labelled>
   );
 }

@@ -1,6 +1,6 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { caloriesLabel, portionFacts } from '@/lib/food';
@@ -40,11 +40,7 @@ export function FoodRow({
   return (
     <Tap
       aria-label={[food.name, ...facts, ...ending].filter(Boolean).join(', ')}
-      className={twMerge(
-        'min-h-14 px-4 py-2',
-        !isStacked && 'flex-row items-center gap-3',
-        className,
-      )}
+      className={cn('min-h-14 px-4 py-2', !isStacked && 'flex-row items-center gap-3', className)}
       {...props}
     >
       <View className={isStacked ? undefined : 'flex-1'}>

@@ -1,6 +1,6 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 interface ListCellProps {
   isFirst: boolean;
@@ -12,7 +12,7 @@ interface ListCellProps {
 export function ListCell({ isFirst, isLast, children }: ListCellProps): ReactElement {
   return (
     <View
-      className={twMerge(
+      className={cn(
         'flex-row items-center bg-surface pr-2',
         isFirst ? 'rounded-t-3xl' : 'border-t border-separator',
         isLast && 'rounded-b-3xl',

@@ -1,7 +1,7 @@
 import { Chip } from 'heroui-native/chip';
+import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { useControl } from './Tap';
 
@@ -52,7 +52,7 @@ export function Segmented<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={twMerge('flex-row flex-wrap rounded-3xl bg-default', className)}
+      className={cn('flex-row flex-wrap rounded-3xl bg-default', className)}
     >
       {options.map(({ value: own, ...words }) => (
         <Segment

@@ -1,7 +1,7 @@
+import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { useTapGuard } from '@/hooks/useTapGuard';
 
@@ -21,7 +21,7 @@ export function useControl<Props extends TapProps>({
   return {
     role: 'button',
     ...props,
-    className: twMerge(
+    className: cn(
       'min-h-11 min-w-11 active:opacity-60',
       props.disabled && 'opacity-40',
       props.className,
@@ -51,7 +51,7 @@ export function IconTap({
   return (
     <Tap
       aria-label={label}
-      className={twMerge('items-center justify-center rounded-full', className)}
+      className={cn('items-center justify-center rounded-full', className)}
       {...props}
     >
       <Icon of={icon} tone={tone} />

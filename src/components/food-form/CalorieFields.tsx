@@ -35,30 +35,28 @@ export function CalorieFields({
 
   return (
     <View className="flex-row flex-wrap items-end gap-2">
-      <View className={half}>
-        <NumberField
-          {...props}
-          inputRef={inputRef}
-          name="calories"
-          label="Calories"
-          placeholder="Optional"
-          className={isLabel ? 'text-muted' : undefined}
-          inputMode="numeric"
-          returnKeyType="done"
-        />
-      </View>
-      <View className={half}>
-        <NumberField
-          {...props}
-          inputRef={per100Ref}
-          name="per100"
-          label={`Per 100 ${base}`}
-          placeholder="From a label"
-          className={isLabel ? undefined : 'text-muted'}
-          inputMode="decimal"
-          returnKeyType="done"
-        />
-      </View>
+      <NumberField
+        {...props}
+        boxClassName={half}
+        inputRef={inputRef}
+        name="calories"
+        label="Calories"
+        placeholder="Optional"
+        className={isLabel ? 'text-muted' : undefined}
+        inputMode="numeric"
+        returnKeyType="done"
+      />
+      <NumberField
+        {...props}
+        boxClassName={half}
+        inputRef={per100Ref}
+        name="per100"
+        label={`Per 100 ${base}`}
+        placeholder="From a label"
+        className={isLabel ? undefined : 'text-muted'}
+        inputMode="decimal"
+        returnKeyType="done"
+      />
       {isDense && (
         <AppText kind="note" className="w-full px-2">
           {`No food has over ${MAX_LABEL_CALORIES} kcal in 100 ${base}. Is the portion right?`}

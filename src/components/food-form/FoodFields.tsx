@@ -59,23 +59,19 @@ export function FoodFields({
   return (
     <>
       <View className="gap-2" onLayout={onNameLayout}>
-        <View className="flex-row items-end gap-2">
-          <View className="flex-1">
-            <FormField
-              form={form}
-              name="name"
-              inputRef={nameRef}
-              label="Name"
-              placeholder="What did you eat?"
-              autoFocus={!form.store.getInitialState().state.saved}
-              // On iOS, a pending correction would overwrite a picked row.
-              autoCorrect={false}
-              returnKeyType="go"
-              onSubmitEditing={leaveName}
-            />
-          </View>
-          {besideName}
-        </View>
+        <FormField
+          form={form}
+          name="name"
+          inputRef={nameRef}
+          label="Name"
+          placeholder="What did you eat?"
+          autoFocus={!form.store.getInitialState().state.saved}
+          // On iOS, a pending correction would overwrite a picked row.
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={leaveName}
+          beside={besideName}
+        />
         {isListOpen ? (
           <FoodList form={form} onAdd={onAdd} onSelect={selectInName} />
         ) : (

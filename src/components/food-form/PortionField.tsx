@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { UNIT_FACTS } from '@/lib/food';
 import { UNITS } from '@/types/journal.types';
 
@@ -26,6 +27,7 @@ export function PortionField(
       {...props}
       name="portion"
       label="Portion"
+      className={useIsLargeText() ? 'w-full' : undefined}
       inputMode="decimal"
       returnKeyType="next"
       beside={

@@ -15,7 +15,11 @@ export interface FormStore extends StoreApi<FormView> {
   dispatch: (action: FormAction) => void;
   tick: (clock: Clock) => void;
   stock: (pantry: Pantry | undefined) => void;
+  /** Works out a line that is never shown, which indexes the foods ahead of the first letter. */
+  warmUp: () => void;
 }
+
+const ANY_LINE: FormAction = { type: 'typed', field: 'name', text: '2 c' };
 
 export function createFormStore(start: FormStart, known?: Pantry): FormStore {
   let pantry = known ?? stockPantry({ latest: [], recent: [], favorites: [] }, readRegion());
@@ -39,6 +43,11 @@ export function createFormStore(start: FormStart, known?: Pantry): FormStore {
       if (fresh === pantry) return;
       pantry = fresh;
       tick(useClock.getState());
+    },
+    warmUp() {
+      const clock = useClock.getState();
+      const typed = reduceForm(openForm({}, clock), ANY_LINE, clock, pantry);
+      viewOf(typed, pantry, clock.zone);
     },
   };
 }

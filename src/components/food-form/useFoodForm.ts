@@ -4,7 +4,6 @@ import { useForm, type Control, type ResolverResult } from 'react-hook-form';
 import { useFormExit, type FormExit } from '@/hooks/useFormExit';
 import { isDirty } from '@/lib/form/drafts';
 import type { FormView } from '@/lib/form/view';
-import { warmUp } from '@/lib/form/warmUp';
 import { freshFormFacts, useFormFacts } from '@/queries/form.queries';
 import { useClock } from '@/stores/clock.store';
 import type { FieldName, FormStart } from '@/types/form.types';
@@ -14,9 +13,8 @@ import { createFormStore, useFormPart, type FormStore } from './formStore';
 /** react-hook-form holds the errors and moves the focus. The text is in the store alone. */
 type Validated = Partial<Record<FieldName, string>>;
 
-/** The form has slid in by then, and the finger is still on its way to the first letter. */
-const SLIDE_TIME = 300;
-
+/** The form has been drawn by then, and the finger is still on its way to the first letter. */
+const WARM_UP_AFTER = 100;
 const FIELDS: FieldName[] = ['name', 'portion', 'calories', 'per100'];
 
 /** It stays the same object for as long as the form is open. */
@@ -45,9 +43,9 @@ export function useFoodForm(start: FormStart): { form: FoodForm; exit: FormExit 
   const facts = useFormFacts(!exit.isBusy);
   useEffect(() => store.stock(facts?.pantry), [store, facts]);
   useEffect(() => {
-    const timer = facts && setTimeout(() => warmUp(facts.pantry), SLIDE_TIME);
+    const timer = setTimeout(store.warmUp, WARM_UP_AFTER);
     return () => clearTimeout(timer);
-  }, [facts]);
+  }, [store, facts]);
   useEffect(() => useClock.subscribe(store.tick), [store]);
 
   const { control, trigger, getFieldState } = useForm<Validated>({
@@ -67,7 +65,9 @@ export function useFoodForm(start: FormStart): { form: FoodForm; exit: FormExit 
     async validate() {
       store.stock((await freshFormFacts())?.pantry);
       const view = store.getState();
-      return (await trigger(FIELDS, { shouldFocus: true })) ? view : null;
+      if (view.foods.length > 0) return view;
+      await trigger(FIELDS, { shouldFocus: true });
+      return null;
     },
   }));
   return { form, exit };

@@ -1,7 +1,7 @@
+import { cn } from 'heroui-native/utils';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useCalendar } from '@/stores/clock.store';
@@ -19,7 +19,7 @@ const BOXES: Record<PickerLook, string> = {
 };
 
 export function pickerBox({ isAccented }: PickerField, look: PickerLook = 'field'): string {
-  return twMerge(
+  return cn(
     'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl',
     BOXES[look],
     isAccented && 'bg-accent',
@@ -56,7 +56,7 @@ export function PickerFace({ field, look, isOpen }: FaceProps): ReactElement {
       {hasIcon && <Icon of={Calendar} tone="accent" size={16} />}
       <AppText
         kind="label"
-        className={twMerge(
+        className={cn(
           'shrink tabular-nums',
           isOpen && 'text-accent',
           field.isAccented && 'text-accent-foreground',

@@ -22,21 +22,16 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
   const { edited } = start;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const nameRef = useRef<TextInput>(null);
-  const { form, exit, added, save, saveAndStay, add, undoLast, move } = useEntryForm(start, {
+  const { form, exit, additions, save, saveAndStay, add, undoLast, move } = useEntryForm(start, {
     showTime: () => scrollRef.current?.scrollTo({ y: 0 }),
     focusName: () => nameRef.current?.focus(),
   });
   const { onScrollLayout, onNameLayout } = useRowsInView(form, scrollRef, nameRef);
+  const { finish } = exit;
 
-  return (
-    <FormLayout
-      title={edited ? 'Edit entry' : 'Add entry'}
-      exit={exit}
-      onSave={save}
-      onSaveAndStay={edited ? undefined : saveAndStay}
-      scrollRef={scrollRef}
-      onScrollLayout={onScrollLayout}
-    >
+  // Apart from the layout, so that the start and end of a save redraw none of it.
+  const fields = (
+    <>
       <TimeControl form={form} />
       <MealControl form={form} />
       <FoodFields
@@ -46,11 +41,23 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
         onAdd={edited ? undefined : add}
         onNameLayout={onNameLayout}
         besideName={<StarToggle form={form} />}
-        belowList={<AddedLine foods={added} onUndo={undoLast} />}
+        belowList={<AddedLine additions={additions} onUndo={undoLast} />}
       />
       {edited && <FollowChip form={form} />}
-      {edited && <DeleteButton entry={edited} finish={exit.finish} />}
+      {edited && <DeleteButton entry={edited} finish={finish} />}
       {move && <MoveDialog {...move} />}
+    </>
+  );
+  return (
+    <FormLayout
+      title={edited ? 'Edit entry' : 'Add entry'}
+      exit={exit}
+      onSave={save}
+      onSaveAndStay={edited ? undefined : saveAndStay}
+      scrollRef={scrollRef}
+      onScrollLayout={onScrollLayout}
+    >
+      {fields}
     </FormLayout>
   );
 }

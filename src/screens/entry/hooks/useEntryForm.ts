@@ -18,15 +18,13 @@ import { newId } from '@/services/id.service';
 import { refreshClock, useClock } from '@/stores/clock.store';
 import { onIdle } from '@/stores/idle.store';
 import type { FormStart, Row } from '@/types/form.types';
-import type { Food } from '@/types/journal.types';
 
-import { useAdditions } from './useAdditions';
+import { createAdditions, type Additions } from '../additions';
 
 export interface EntryForm {
   form: FoodForm;
   exit: FormExit;
-  /** What the form has stored while staying open. */
-  added: Food[];
+  additions: Additions;
   save: () => void;
   saveAndStay: () => void;
   add: (row: Row) => void;
@@ -43,7 +41,7 @@ interface Attention {
 export function useEntryForm(start: FormStart, { showTime, focusName }: Attention): EntryForm {
   const { form, exit } = useFoodForm(start);
   const { run, close, finish } = exit;
-  const additions = useAdditions();
+  const [additions] = useState(createAdditions);
   const [newPlacing, setNewPlacing] = useState<Placing | null>(null);
   // A write that failed late may have been stored all the same, so its retry has the same ids.
   const ids = useRef<string[]>([]);
@@ -83,24 +81,25 @@ export function useEntryForm(start: FormStart, { showTime, focusName }: Attentio
       if (view) await store(view, stays || restOf(view) !== '');
     });
 
+  const add = (row: Row): void => {
+    if (!canAdd(row)) {
+      // The fields can say what is wrong with it.
+      form.dispatch({ type: 'pickedRow', row });
+      return void form.validate();
+    }
+    const view = form.store.getState();
+    form.dispatch({ type: 'tappedPlus', rows: view.rows });
+    run('save', () => store(view, true, row));
+  };
+
   return {
     form,
     exit,
-    added: additions.foods,
+    additions,
     save: () => submit(false),
     saveAndStay: () => submit(true),
 
-    add(row) {
-      if (!canAdd(row)) {
-        // The fields can say what is wrong with it.
-        form.dispatch({ type: 'pickedRow', row });
-        return void form.validate();
-      }
-      const view = form.store.getState();
-      form.dispatch({ type: 'tappedPlus', rows: view.rows });
-      run('save', () => store(view, true, row));
-    },
-
+    add,
     undoLast: () => run('undo', additions.undoLast),
 
     move: newPlacing && {

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import { saveFromForm } from '@/actions/form.actions';
 import type { Placing } from '@/lib/form/drafts';
-import type { EntryDraft, Food } from '@/types/journal.types';
+import type { EntryDraft } from '@/types/journal.types';
 
 interface Addition {
   drafts: EntryDraft[];
@@ -11,7 +11,7 @@ interface Addition {
 
 /** What a form has stored while staying open. */
 export interface Additions {
-  foods: Food[];
+  store: StoreApi<Addition[]>;
   note: (addition: Addition) => void;
   undoLast: () => Promise<void>;
   /** Whether the last food has another time or meal than this. */
@@ -23,22 +23,25 @@ export interface Additions {
 const isAt = (a: Placing, b?: Placing): boolean =>
   a.instant === b?.instant && a.mealType === b.mealType;
 
-export function useAdditions(): Additions {
-  const [additions, setAdditions] = useState<Addition[]>([]);
-  const drafts = additions.flatMap((addition) => addition.drafts);
-  const last = additions.at(-1);
+export const draftsIn = (additions: Addition[]): EntryDraft[] =>
+  additions.flatMap(({ drafts }) => drafts);
+
+export function createAdditions(): Additions {
+  const store = createStore<Addition[]>(() => []);
+  const lastDraft = (): EntryDraft | undefined => draftsIn(store.getState()).at(-1);
   return {
-    foods: drafts.map(({ food }) => food),
-    note: (addition) => setAdditions((before) => [...before, addition]),
+    store,
+    note: (addition) => store.setState((before) => [...before, addition], true),
     async undoLast() {
+      const last = store.getState().at(-1);
       await last?.undo();
-      setAdditions((before) => before.filter((addition) => addition !== last));
+      store.setState((before) => before.filter((addition) => addition !== last), true);
     },
-    isElsewhere: (placing) => drafts.length > 0 && !isAt(placing, drafts.at(-1)),
+    isElsewhere: (placing) => lastDraft() !== undefined && !isAt(placing, lastDraft()),
     moveTo: (placing) =>
       saveFromForm(
-        drafts
-          .filter((draft) => isAt(draft, drafts.at(-1)))
+        draftsIn(store.getState())
+          .filter((draft) => isAt(draft, lastDraft()))
           .map(({ id, food }) => ({ id, food, ...placing })),
         true,
       ),
