@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigationState } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { useIsInView } from '@/queries/useIsInView';
 import { FavoritesScreen } from '@/screens/favorites/Favorites.screen';
 import { HistoryScreen } from '@/screens/history/History.screen';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
@@ -27,6 +28,11 @@ const RETURN_TO_TODAY = {
   },
 };
 
+/** A tab that is drawn ahead is drawn in slices, so that a tap never waits for it. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, useIsInView()) && <WhenOpen>{children}</WhenOpen>;
+}
+
 export function Tabs(): ReactElement {
   const erasures = useJournal((journal) => journal.erasures);
   return (
@@ -38,7 +44,7 @@ export function Tabs(): ReactElement {
           <TabBar {...props} />
         </WhenOpen>
       )}
-      screenLayout={({ children }) => <WhenOpen>{children}</WhenOpen>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -19,12 +19,13 @@ function useAfterPause(isDue: boolean, pause: number, work: () => unknown): void
 export function WorkAhead({ navigation }: Pick<BottomTabBarProps, 'navigation'>): null {
   const isReading = useIsFetching({ type: 'active' }) > 0;
   const isAtRest = useIsFocused() && !isReading;
-  const [hasHistory, setHasHistory] = useState(false);
+  const [hasTabs, setHasTabs] = useState(false);
 
   useAfterPause(isAtRest, 500, freshFormFacts);
-  useAfterPause(isAtRest && !hasHistory, 1000, () => {
+  useAfterPause(isAtRest && !hasTabs, 1000, () => {
     navigation.preload('History');
-    setHasHistory(true);
+    navigation.preload('Settings');
+    setHasTabs(true);
   });
   return null;
 }

@@ -44,7 +44,7 @@ export function HistoryScreen(): ReactElement {
         stickyHeaderIndices={headings}
         ListEmptyComponent={search === undefined || isError ? null : <NoHistory search={search} />}
         onEndReached={loadMore}
-        windowSize={5}
+        windowSize={7}
         // With it, Android's pinned headings and animated rows blink.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
