@@ -30,7 +30,9 @@ const RETURN_TO_TODAY = {
 
 /** A tab that is drawn ahead is drawn in slices, so that a tap never waits for it. */
 function TabScene({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, useIsInView()) && <WhenOpen>{children}</WhenOpen>;
+  const isInView = useIsInView();
+  const isDue = useDeferredValue(true, isInView);
+  return (isDue || isInView) && <WhenOpen>{children}</WhenOpen>;
 }
 
 export function Tabs(): ReactElement {
