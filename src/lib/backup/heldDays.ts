@@ -1,20 +1,14 @@
 // Which logged days some backup holds, and when to suggest another.
 import type { DayKey, DayRange } from '@/types/time.types';
 
-import { daysIn, dayNumber } from '../time/days';
+import { daysIn, dayNumber, runsOf } from '../time/days';
 
 /** This many logged days that no backup holds bring the line on Today. */
 export const DAYS_AT_RISK = 14;
 const QUIET_DAYS = 30;
 
 export function withDays(held: DayRange[], days: Iterable<DayKey>): DayRange[] {
-  const runs: DayRange[] = [];
-  for (const day of [...held.flatMap(daysIn), ...days].sort()) {
-    const last = runs.at(-1);
-    if (last && dayNumber(day) - dayNumber(last.to) <= 1) last.to = day;
-    else runs.push({ from: day, to: day });
-  }
-  return runs;
+  return runsOf([...new Set([...held.flatMap(daysIn), ...days])].sort());
 }
 
 /** A dismissal that lies far ahead was made on a wrong clock, and doesn't silence for years. */

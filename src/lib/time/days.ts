@@ -31,6 +31,24 @@ export function daysIn({ from, to }: DayRange): DayKey[] {
   return Array.from({ length: dayNumber(to) - dayNumber(from) + 1 }, (_, n) => shiftDay(from, n));
 }
 
+/** The unbroken stretches of `days`, which are distinct and in order. */
+export function runsOf(days: DayKey[]): DayRange[] {
+  const runs: DayRange[] = [];
+  // By halves, so that a streak of years is not read day by day.
+  const add = (first: number, last: number): void => {
+    const [from, to, before] = [days[first], days[last], runs.at(-1)];
+    if (!from || !to) return;
+    if (dayNumber(to) - dayNumber(from) > last - first) {
+      const middle = Math.floor((first + last) / 2);
+      add(first, middle);
+      add(middle + 1, last);
+    } else if (before && dayNumber(from) - dayNumber(before.to) === 1) before.to = to;
+    else runs.push({ from, to });
+  };
+  add(0, days.length - 1);
+  return runs;
+}
+
 /** The seven days that hold `day`, counting whole weeks back from `today`. */
 export function weekOf(day: DayKey, today: DayKey): DayRange {
   const weeksBack = Math.floor((dayNumber(today) - dayNumber(day)) / 7);

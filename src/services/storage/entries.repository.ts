@@ -1,6 +1,7 @@
 import { searchKey } from '@/lib/fold';
 import { searchTerms, type SearchTerm } from '@/lib/search';
 import { lacksCalories } from '@/lib/stats';
+import { runsOf } from '@/lib/time/days';
 import { dayOf, instantOf } from '@/lib/time/zone';
 import type { DayTotal, Entry, EntryRecord } from '@/types/journal.types';
 import type { DayRange } from '@/types/time.types';
@@ -32,12 +33,9 @@ const LATEST_FOODS = `
   SELECT *, max(recency) FROM (${LAST_CHANGED})
   GROUP BY name, calories IS NULL, measure ->> 'name' ORDER BY recency DESC`;
 
-/** The days of one run are all as far from their rank as each other. */
-const RUNS = `
-  SELECT min(dayKey) AS "from", max(dayKey) AS "to" FROM (
-    SELECT dayKey, julianday(dayKey) - row_number() OVER (ORDER BY dayKey) AS run
-    FROM (SELECT DISTINCT dayKey FROM entries)
-  ) GROUP BY run ORDER BY run`;
+/** As one text, since each row would cross a thread. */
+const LOGGED_DAYS = `
+  SELECT group_concat(dayKey) AS days FROM (SELECT DISTINCT dayKey FROM entries ORDER BY dayKey)`;
 
 /** One seek in the index for each gap, however long the journal is. */
 const DAYS_IN_GAPS = `
@@ -128,7 +126,10 @@ export function createEntryRepository(sql: Sql, zone?: string): EntryRepository 
 
     totalsOn: (days) => totals([[`dayKey ${IN_LIST}`, JSON.stringify(days)]]),
 
-    runs: () => sql.query<DayRange>(RUNS),
+    async runs() {
+      const [row] = await sql.query<{ days: string | null }>(LOGGED_DAYS);
+      return runsOf(row?.days?.split(',') ?? []);
+    },
 
     async countDaysOutside(ranges, limit) {
       const starts = ['', ...ranges.map(({ to }) => to)];

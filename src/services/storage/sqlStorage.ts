@@ -28,10 +28,11 @@ function repositoriesOver(sql: Sql, zone?: string): Repositories {
 async function setUp(connection: SqlConnection): Promise<Sql> {
   const sql = createSql(connection);
   try {
-    // secure_delete overwrites what is deleted, so that it can't be read out of the file.
-    await sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
-    // Up to 32 MB, taken only as needed. A restore that outgrows the cache writes pages many times.
-    await sql.exec('PRAGMA cache_size = -32000');
+    // secure_delete overwrites what is deleted, so that it can't be read out of the file. The cache
+    // takes its 32 MB only as needed: a restore that outgrows it writes pages many times.
+    await sql.exec(
+      'PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA cache_size = -32000',
+    );
     await migrate(sql);
   } catch (error) {
     await sql.close();
