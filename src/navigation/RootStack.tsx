@@ -11,6 +11,7 @@ import { RestoreScreen } from '@/screens/restore/Restore.screen';
 import { EraseScreen } from '@/screens/settings/Erase.screen';
 import type { RootRoutes } from '@/types/routes.types';
 
+import { Scene } from './Scene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -27,7 +28,11 @@ export function RootStack(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          <Stack.Screen name="Entry" component={EntryScreen} />
+          <Stack.Screen
+            name="Entry"
+            component={EntryScreen}
+            layout={({ children }) => <Scene>{children}</Scene>}
+          />
           <Stack.Screen name="Favorite" getComponent={() => EditFavoriteScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />

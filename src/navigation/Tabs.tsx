@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigationState } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-import { useIsInView } from '@/queries/useIsInView';
 import { FavoritesScreen } from '@/screens/favorites/Favorites.screen';
 import { HistoryScreen } from '@/screens/history/History.screen';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
@@ -13,6 +12,7 @@ import { useJournal } from '@/stores/journal.store';
 import { showDay } from '@/stores/shownDay.store';
 import type { TabRoutes } from '@/types/routes.types';
 
+import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 import { WhenOpen } from './WhenOpen';
 
@@ -28,13 +28,6 @@ const RETURN_TO_TODAY = {
   },
 };
 
-/** A tab that is drawn ahead is drawn in slices, so that a tap never waits for it. */
-function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const isInView = useIsInView();
-  const isDue = useDeferredValue(true, isInView);
-  return (isDue || isInView) && <WhenOpen>{children}</WhenOpen>;
-}
-
 export function Tabs(): ReactElement {
   const erasures = useJournal((journal) => journal.erasures);
   return (
@@ -46,7 +39,7 @@ export function Tabs(): ReactElement {
           <TabBar {...props} />
         </WhenOpen>
       )}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

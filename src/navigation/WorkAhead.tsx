@@ -15,13 +15,15 @@ function useAfterPause(isDue: boolean, pause: number, work: () => unknown): void
   }, [isDue, pause]);
 }
 
-/** All that is done before it is asked for, while no form is open and no screen is reading. */
+/** All that is done before it is asked for, while no form is open. */
 export function WorkAhead({ navigation }: Pick<BottomTabBarProps, 'navigation'>): null {
   const isReading = useIsFetching({ type: 'active' }) > 0;
-  const isAtRest = useIsFocused() && !isReading;
+  const isUncovered = useIsFocused();
+  const isAtRest = isUncovered && !isReading;
   const [hasTabs, setHasTabs] = useState(false);
 
   useAfterPause(isAtRest, 500, freshFormFacts);
+  useAfterPause(isUncovered, 500, () => navigation.preload('Entry', {}));
   useAfterPause(isAtRest && !hasTabs, 1000, () => {
     navigation.preload('History');
     navigation.preload('Settings');

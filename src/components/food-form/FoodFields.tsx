@@ -1,5 +1,6 @@
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { View, type TextInput, type ViewProps } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { Platform, View, type TextInput, type ViewProps } from 'react-native';
 
 import type { Part } from '@/lib/form/marking';
 import type { Row } from '@/types/form.types';
@@ -47,6 +48,13 @@ export function FoodFields({
   const portionRef = useRef<TextInput>(null);
   const caloriesRef = useRef<TextInput>(null);
 
+  const isNew = !form.store.getInitialState().state.saved;
+  const isShown = useIsFocused();
+  // A phone's autoFocus waits until a form that was drawn ahead is shown. A browser's does not.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web' && isNew && isShown) nameRef.current?.focus();
+  }, [isNew, isShown, nameRef]);
+
   const leaveName = (): void => {
     if (form.store.getState().parts.some(saysAmount)) onSubmit();
     else portionRef.current?.focus();
@@ -65,7 +73,7 @@ export function FoodFields({
           inputRef={nameRef}
           label="Name"
           placeholder="What did you eat?"
-          autoFocus={!form.store.getInitialState().state.saved}
+          autoFocus={isNew}
           // On iOS, a pending correction would overwrite a picked row.
           autoCorrect={false}
           returnKeyType="go"

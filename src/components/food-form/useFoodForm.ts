@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, type Control, type ResolverResult } from 'react-hook-form';
 
@@ -39,13 +40,15 @@ export function useFoodForm(start: FormStart): { form: FoodForm; exit: FormExit 
   const exit = useFormExit(
     useFormPart({ store }, (view) => isDirty(view, store.getInitialState())),
   );
+  const isShown = useIsFocused();
   // A save that closes the form has no use for the foods to be read again.
-  const facts = useFormFacts(!exit.isBusy);
+  const facts = useFormFacts(isShown && !exit.isBusy);
   useEffect(() => store.stock(facts?.pantry), [store, facts]);
   useEffect(() => {
+    if (!isShown || !facts) return;
     const timer = setTimeout(store.warmUp, WARM_UP_AFTER);
     return () => clearTimeout(timer);
-  }, [store, facts]);
+  }, [store, facts, isShown]);
   useEffect(() => useClock.subscribe(store.tick), [store]);
 
   const { control, trigger, getFieldState } = useForm<Validated>({

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import isEqual from 'fast-deep-equal';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -6,6 +8,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { FoodFields } from '@/components/food-form/FoodFields';
 import { MealControl } from '@/components/food-form/MealControl';
 import { FormLayout } from '@/layouts/Form.layout';
+import type { FormStart } from '@/types/form.types';
 import type { RootRoutes } from '@/types/routes.types';
 
 import { AddedLine } from './components/AddedLine';
@@ -16,9 +19,7 @@ import { TimeControl } from './components/TimeControl';
 import { useEntryForm } from './hooks/useEntryForm';
 import { useRowsInView } from './hooks/useRowsInView';
 
-export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry'>): ReactElement {
-  // A quick tap on a second row changes the params, but the form stays with the first.
-  const [start] = useState(route.params);
+function EntryForm({ start }: { start: FormStart }): ReactElement {
   const { edited } = start;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const nameRef = useRef<TextInput>(null);
@@ -60,4 +61,15 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
       {fields}
     </FormLayout>
   );
+}
+
+const PLAIN: FormStart = {};
+
+/** The plain form may have been drawn ahead, and have followed the clock. Any other starts anew. */
+export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry'>): ReactElement {
+  // A quick tap on a second row changes the params, but the form stays with the first.
+  const [opened, setOpened] = useState<FormStart>();
+  if (useIsFocused() && !opened) setOpened(route.params);
+  const start = opened && !isEqual(opened, PLAIN) ? opened : PLAIN;
+  return <EntryForm key={String(start === PLAIN)} start={start} />;
 }
