@@ -8,6 +8,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { FoodFields } from '@/components/food-form/FoodFields';
 import { MealControl } from '@/components/food-form/MealControl';
 import { FormLayout } from '@/layouts/Form.layout';
+import { useJournal } from '@/stores/journal.store';
 import type { FormStart } from '@/types/form.types';
 import type { RootRoutes } from '@/types/routes.types';
 
@@ -71,5 +72,7 @@ export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry
   const [opened, setOpened] = useState<FormStart>();
   if (useIsFocused() && !opened) setOpened(route.params);
   const start = opened && !isEqual(opened, PLAIN) ? opened : PLAIN;
-  return <EntryForm key={String(start === PLAIN)} start={start} />;
+  // Its rows must not outlive "Delete all data".
+  const erasures = useJournal((journal) => journal.erasures);
+  return <EntryForm key={start === PLAIN ? erasures : 'given'} start={start} />;
 }
