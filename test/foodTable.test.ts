@@ -34,6 +34,7 @@ describe('a line of a list', () => {
     ['A | | 1 | | | 30 | 3 | drink', 'needs a density'],
     ['A | | 1 | | cup | 1 cup | 3', 'needs a density'],
     ['A | | 1 | | slice 9000 | 1 slice | 3', 'out of bounds'],
+    ['A | | 1 | | can | 1 can | 3', 'size of "can" is out of bounds'],
     ['A | | 1 | | hunk 90 | 30 | 3', 'is no measure'],
     ['A | | 1 | | slice 30 | 1 bowl | 3', 'not one of its measures'],
     ['A | | 1*100 = 500 | | | 30 | 3', 'cooked weight'],

@@ -33,7 +33,7 @@ function caloriesOf(source: string, usda: Map<string, number>): number {
 }
 
 /** Returns the measure's name. */
-function checkMeasure(measure: string, density: number): string {
+function checkMeasure(measure: string, density: number, isDrink: boolean): string {
   const [, star, name = '', size] = /^(\*?)([a-z ]+?)(?: ([\d.]+))?$/.exec(measure) ?? [];
   if (isStandardMeasure(name)) {
     check(!size, `"${name}" takes its size from the region and the density`);
@@ -41,7 +41,7 @@ function checkMeasure(measure: string, density: number): string {
     check(density > 0 || name === 'oz' || name === 'lb', `"${name}" needs a density`);
     return name;
   }
-  if (name === 'can' && !size) return name;
+  if (name === 'can' && isDrink && !size) return name;
   const { noun } = splitMeasure(name);
   check(name && (!noun || [...PIECES, ...HOLDERS].includes(noun)), `"${measure}" is no measure`);
   check(Number(size) >= 0.1 && Number(size) <= 2500, `the size of "${measure}" is out of bounds`);
@@ -61,13 +61,14 @@ export function readFoodLine(line: string, usda: Map<string, number>): TableRow 
   const [density, commonness] = [Number(cells[3]), Number(cells[6])];
   const names = [name, ...items(others)];
   const [measures, tags] = [items(measureCell), items(tagCell ?? '')];
+  const isDrink = tags.includes('drink');
 
   check(density === 0 || (density >= 0.03 && density <= 1.5), 'the density is out of bounds');
-  check(density > 0 || !tags.includes('drink'), 'a drink needs a density');
+  check(density > 0 || !isDrink, 'a drink needs a density');
   check(/^[1-9]$/.test(String(commonness)), 'how common it is runs from 1 to 9');
   check(measures.filter((text) => text.startsWith('*')).length <= 1, 'it has two pieces');
   check(!tags.includes('two forms') || FORM.test(name), 'its name must say which form it is');
-  const measureNames = measures.map((measure) => checkMeasure(measure, density));
+  const measureNames = measures.map((measure) => checkMeasure(measure, density, isDrink));
   checkPortion(usual, measureNames);
   for (const tag of tags) {
     check(TAG.test(tag), `"${tag}" is no tag`);

@@ -62,11 +62,12 @@ function volumeOf(ml: number, { unit, density }: Sizes): Size {
 }
 
 /** The size of a measure that the food has, or that is the same for any food. */
-export function statedSize(food: Sizes, name: string, { sizes }: Region): Size | undefined {
+export function statedSize(food: Sizes, name: string, region: Region): Size | undefined {
+  const { sizes, can } = region;
   if (name === 'lb' || (name === 'oz' && food.unit === 'g'))
     return { size: sizes[name], unit: 'g' };
   if (isStandardMeasure(name)) return volumeOf(sizes[name === 'oz' ? 'fl oz' : name], food);
-  const size = food.measures.get(name);
+  const size = food.measures.get(name) ?? (name === 'can' && food.unit === 'ml' ? can : undefined);
   return size === undefined ? undefined : { size, unit: food.unit };
 }
 
@@ -90,7 +91,7 @@ function likelySize(food: KnownFood, noun: string | undefined, region: Region): 
   if (other) return statedSize(food, other, region) ?? helping;
 
   const rough = ROUGH_MEASURES.get(noun);
-  const drink = food.unit === 'ml' && (noun === 'can' ? region.can : DRINK_SIZES[noun]);
+  const drink = food.unit === 'ml' && DRINK_SIZES[noun];
   const small = SMALL_SIZES[noun];
   if (drink) return { size: drink, unit: 'ml' };
   if (rough && noun === 'handful') return rough;

@@ -56,8 +56,7 @@ function sizesOf([, , , density, measures, , , tags]: TableRow, region: Region):
   const unit = tags.split(';').includes('drink') ? 'ml' : 'g';
   const sizes: Sizes = { unit, density: density || null, measures: new Map(), piece: null };
   for (const [, star, name = '', size] of measures.matchAll(/(\*?)([a-z ]*[a-z]) ?([\d.]*)/g)) {
-    const regional = name === 'can' ? region.can : statedSize(sizes, name, region)?.size;
-    sizes.measures.set(name, Number(size || regional));
+    sizes.measures.set(name, Number(size || statedSize(sizes, name, region)?.size));
     if (star) sizes.piece = name;
   }
   return sizes;
