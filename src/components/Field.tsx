@@ -18,26 +18,19 @@ interface LabelledProps {
 
 /** The control inside carries the label as its name, so screen readers skip the visible one. */
 export function Labelled({ label, hint, aside, className, children }: LabelledProps): ReactElement {
-  const hasNote = Boolean(aside ?? hint);
-  const title = (
-    <AppText aria-hidden kind="label" className={hasNote ? undefined : 'px-2'}>
-      {label}
-    </AppText>
-  );
   return (
     <View className={cn('gap-1', className)}>
-      {hasNote ? (
-        <View className="flex-row flex-wrap items-baseline gap-x-2 px-2">
-          {title}
-          {aside ?? (
+      <View className="flex-row flex-wrap items-baseline gap-x-2 px-2">
+        <AppText aria-hidden kind="label">
+          {label}
+        </AppText>
+        {aside ??
+          (hint ? (
             <AppText aria-hidden kind="caption" className="shrink">
               {hint}
             </AppText>
-          )}
-        </View>
-      ) : (
-        title
-      )}
+          ) : null)}
+      </View>
       {children}
     </View>
   );

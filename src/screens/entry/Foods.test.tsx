@@ -49,6 +49,16 @@ test('taps on "+" and Save during a slow write all count, in their order', async
   ]);
 });
 
+test('Undo, tapped while a "+" is being written, takes that food back', async () => {
+  await launch({ entries: USUAL });
+  await tap('Add entry');
+  await tap('Add: Oats');
+  slowDown(/COMMIT/, 500);
+  for (const name of ['Add: Moo', 'Undo']) await tap(name);
+  await wait(3000);
+  expect(names()).toEqual(['Moo', 'Oats', 'Oats']);
+});
+
 test('a "+" that fails is not hidden by the taps that wait behind it', async () => {
   await launch({ entries: USUAL });
   await tap('Add entry');
