@@ -1,8 +1,6 @@
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { FormView } from '@/lib/form/view';
 import { plural } from '@/lib/plural';
 import { partialNote, totalLabel, totalOf } from '@/lib/stats';
 import type { Row } from '@/types/form.types';
@@ -22,32 +20,6 @@ export interface MealPartsProps {
   onSelect: (span: Span) => void;
 }
 
-interface PartRowProps extends Omit<MealPartsProps, 'form'> {
-  part: FormView['parts'][number];
-  words: string;
-}
-
-/** Compared by value, since each letter reads the whole line anew and changes only one part. */
-const PartRow = memo(function PartRow({
-  part,
-  words,
-  onAdd,
-  onSelect,
-}: PartRowProps): ReactElement {
-  const row = part.row ?? part.guess;
-  const select = (): void => onSelect(part);
-  return row ? (
-    <ListRow row={row} isMarked={!part.guess} onPress={select} onAdd={part.guess && onAdd} />
-  ) : (
-    <Tap className="min-h-12 justify-center px-4" onPress={select}>
-      <AppText kind="strong" numberOfLines={1}>
-        {words}
-      </AppText>
-      <AppText kind="caption">{part.problem ?? 'Not known yet'}</AppText>
-    </Tap>
-  );
-}, isEqual);
-
 /** The foods of a line that lists a whole meal, above their total. */
 export function MealParts({ form, onAdd, onSelect }: MealPartsProps): ReactElement {
   const { parts, foods, name } = useFormPart(form, ({ parts, foods, state }) => ({
@@ -60,15 +32,26 @@ export function MealParts({ form, onAdd, onSelect }: MealPartsProps): ReactEleme
   const missing = left > 0 ? `${plural(left, 'food')} left to choose` : partialNote([total]);
   return (
     <>
-      {parts.map((part, place) => (
-        <PartRow
-          key={place}
-          part={part}
-          words={name.slice(part.start, part.end)}
-          onAdd={onAdd}
-          onSelect={onSelect}
-        />
-      ))}
+      {parts.map((part, place) => {
+        const row = part.row ?? part.guess;
+        const select = (): void => onSelect(part);
+        return row ? (
+          <ListRow
+            key={place}
+            row={row}
+            isMarked={!part.guess}
+            onPress={select}
+            onAdd={part.guess && onAdd}
+          />
+        ) : (
+          <Tap key={place} className="min-h-12 justify-center px-4" onPress={select}>
+            <AppText kind="strong" numberOfLines={1}>
+              {name.slice(part.start, part.end)}
+            </AppText>
+            <AppText kind="caption">{part.problem ?? 'Not known yet'}</AppText>
+          </Tap>
+        );
+      })}
       <View className="mt-auto flex-row flex-wrap items-center gap-x-2 py-2 pr-4 pl-2">
         <Chip title="As one food" onPress={() => form.dispatch({ type: 'joinedList' })} />
         <View className="grow items-end pl-2">

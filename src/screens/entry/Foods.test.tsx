@@ -49,6 +49,18 @@ test('taps on "+" and Save during a slow write all count, in their order', async
   ]);
 });
 
+test('a guess that is added leaves the list, also after the foods were read again', async () => {
+  await launch({ entries: USUAL });
+  await tap('Add entry');
+  await type('Name', 'toast with chesse, xyzzy');
+  slowDown(/FROM favorites/, 500);
+  await tap('Save');
+  await wait(3000);
+  await tap('Add: Cheese');
+  await wait(3000);
+  expect(field('Name').props.value).toBe('xyzzy');
+});
+
 test('Undo, tapped while a "+" is being written, takes that food back', async () => {
   await launch({ entries: USUAL });
   await tap('Add entry');
