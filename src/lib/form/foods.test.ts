@@ -305,6 +305,19 @@ describe('measures', () => {
     ]);
   });
 
+  test.each([
+    [51, 100],
+    [52, 104],
+    [49, 100],
+    [48, 96],
+  ])(
+    "one more egg of %d g makes %d g: only a rounded size gives way to the table's",
+    (one, two) => {
+      const edited = logged('Egg', one, 70, { measure: { count: 1, name: 'large' } });
+      expect(openWith({ edited }).more().draft().food.portionAmount).toBe(two);
+    },
+  );
+
   test('count down to a half, and back', () => {
     const form = openWith().find('Banana').less().less();
     expect([form.saved(), form.more().saved()]).toEqual([
