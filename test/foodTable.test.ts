@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 
 import { foodFrom } from '@/lib/food';
-import { foodsNamed } from '@/lib/foods/pantry';
 import { plainName, tableFood } from '@/lib/foods/table';
 import ROWS from '@/lib/foods/table.json';
 
@@ -59,9 +58,7 @@ describe.each(['GB', 'US'])('in %s, every food', (region) => {
   });
 
   test('is found again under the name that it is logged with', () => {
-    expect(foods.filter((food) => foodsNamed(pantry, food.name)[0]?.name !== food.name)).toEqual(
-      [],
-    );
+    expect(foods.filter((food) => pantry.foodsNamed(food.name)[0]?.name !== food.name)).toEqual([]);
   });
 
   test('is marked as one part of a list', () => {

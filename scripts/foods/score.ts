@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { parse } from 'csv-parse/sync';
 
 import { portionLabel } from '@/lib/food';
-import { isKnownName, stockPantry } from '@/lib/foods/pantry';
+import { stockPantry } from '@/lib/foods/pantry';
 import { regionOf } from '@/lib/foods/region';
 import { NO_FOOD } from '@/lib/form/food';
 import { viewOf, type FormView } from '@/lib/form/view';
@@ -40,7 +40,7 @@ function judge({ line = '', kcal, times = '1' }: Record<string, string | undefin
     typeof figure === 'number' && Math.abs(figure - right) <= Math.max(30, 0.25 * right);
   const [low, high] = [figures[0] ?? right, right].sort((a, b) => a - b);
 
-  const read = readLine(line, (name) => isKnownName(pantry, name));
+  const read = readLine(line, pantry.isKnown);
   const unknown = (read.kind === 'list' ? read.parts : [read])
     .filter(({ start }) => !hasCalories(parts.find((part) => part.start === start)?.row))
     .map(({ start, end }) => line.slice(start, end))

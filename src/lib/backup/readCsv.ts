@@ -3,6 +3,7 @@ import type { EntryRecord } from '@/types/journal.types';
 import type { DateOrder, Instant, WallTime } from '@/types/time.types';
 
 import { unescapeFormula } from '../export/csv';
+import { remember } from '../remember';
 import { DAY, dayAt, instantsAt, toEatenAt } from '../time/zone';
 import { accept, parseCalories, parsePortion, refuse, type Parsed } from '../validation';
 import { YEAR_LIMITS } from './calendar';
@@ -14,7 +15,6 @@ import { excerpt } from './excerpt';
 import { GARBLED, type FileText } from './fileText';
 import { refuseFile } from './format';
 import { inPages } from './inPages';
-import { remember } from './remember';
 import { parseStoredName } from './storedName';
 import { parseMeal, parseUnit } from './words';
 

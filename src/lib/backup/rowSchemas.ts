@@ -5,6 +5,7 @@ import type { PortableReminder } from '@/types/backup.types';
 import type { EntryRecord, Favorite, Food, PastTarget } from '@/types/journal.types';
 
 import { scaleCalories } from '../food';
+import { remember } from '../remember';
 import {
   accept,
   parseCalories,
@@ -15,7 +16,6 @@ import {
   type Parsed,
 } from '../validation';
 import { isDayKey, YEAR_LIMITS } from './calendar';
-import { remember } from './remember';
 import { parseStoredName } from './storedName';
 import { parseMeal, parseUnit } from './words';
 

@@ -120,9 +120,10 @@ export function indexNames<Food>(names: Name<Food>[]): NameIndex<Food> {
 
     reordered(key) {
       const words = key.split(' ');
+      const wanted = sorted(words);
       const [longest = ''] = [...words].sort((a, b) => b.length - a.length);
       return (byLength.get(key.length) ?? []).filter(
-        (name) => name.key.includes(longest) && sorted(name.key.split(' ')) === sorted(words),
+        (name) => name.key.includes(longest) && sorted(name.key.split(' ')) === wanted,
       );
     },
 

@@ -2,6 +2,7 @@
 import type { Entry, Favorite, Food } from '@/types/journal.types';
 
 import { nameKey } from '../food';
+import { remember } from '../remember';
 import { wordKey } from '../words';
 import type { KnownFood } from './knownFood';
 import { indexNames, type NameIndex } from './nameIndex';
@@ -22,12 +23,16 @@ export interface Pantry extends Pick<JournalFoods, 'recent' | 'favorites'> {
   byName: Map<string, OwnName>;
   /** Built at the first search. */
   own: () => NameIndex<OwnName>;
+  /** The foods that these whole words name: the user's own, then the table's. */
+  foodsNamed: (name: string) => readonly KnownFood[];
+  /** Whether the text is one name, as it stands. */
+  isKnown: (name: string) => boolean;
 }
 
 export function stockPantry({ latest, recent, favorites }: JournalFoods, region: Region): Pantry {
   const byName = gatherNames(latest, favorites);
   let own: ReturnType<Pantry['own']> | undefined;
-  return {
+  const pantry: Pantry = {
     recent,
     favorites,
     region,
@@ -36,7 +41,11 @@ export function stockPantry({ latest, recent, favorites }: JournalFoods, region:
       (own ??= indexNames(
         Array.from(byName, ([name, food]) => ({ food, place: 0, key: wordKey(name) })),
       )),
+    // Each letter reads the whole line again, and most of its names are as they were.
+    foodsNamed: remember((name) => foodsNamed(pantry, name)),
+    isKnown: remember((name) => isKnownName(pantry, name)),
   };
+  return pantry;
 }
 
 function fromTable(key: string, region: Region): KnownFood | undefined {
@@ -78,8 +87,7 @@ function foodsWithWords(pantry: Pantry, name: string): KnownFood[] {
 
 const BREAK = /[,;+\n]/;
 
-/** The foods that these whole words name: the user's own, then the table's. */
-export function foodsNamed(pantry: Pantry, name: string): KnownFood[] {
+function foodsNamed(pantry: Pantry, name: string): KnownFood[] {
   const foods = foodsWithWords(pantry, name);
   if (foods.length === 0 || !BREAK.test(name)) return foods;
   // "Coffee, black" only says which kind, but "apple, juice" is no apple juice.
@@ -90,13 +98,12 @@ export function foodsNamed(pantry: Pantry, name: string): KnownFood[] {
   return foods.filter((food) => isKind || piecesOf(food.name) === piecesOf(name));
 }
 
-/** Whether the text is one name, as it stands. */
-export function isKnownName(pantry: Pantry, name: string): boolean {
+function isKnownName(pantry: Pantry, name: string): boolean {
   const key = wordKey(name);
   // Numbers count only in their place: "bean salad 3" is no "3 bean salad".
   const isInTable = /\d/.test(key)
     ? loadTable().exact(key).length > 0
     : tableName(key, pantry.region);
   if (!isInTable && !ownName(pantry, name, key)) return false;
-  return !BREAK.test(name) || foodsNamed(pantry, name).length > 0;
+  return !BREAK.test(name) || pantry.foodsNamed(name).length > 0;
 }

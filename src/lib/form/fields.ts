@@ -5,7 +5,7 @@ import type { Energy } from '@/types/line.types';
 
 import { basisOf, foodFrom, isSameKind, nameKey, per100Of, sizeOf, UNIT_FACTS } from '../food';
 import { lend, type KnownFood } from '../foods/knownFood';
-import { foodsNamed, ownFoodNamed, type Pantry } from '../foods/pantry';
+import { ownFoodNamed, type Pantry } from '../foods/pantry';
 import { FIRST_WEIGHT } from '../foods/portions';
 import {
   accept,
@@ -67,7 +67,7 @@ export function knownFoodOf(
   { as, food }: NonNullable<FoodState['filled']>,
   pantry: Pantry,
 ): KnownFood | undefined {
-  return foodsNamed(pantry, as ?? food.name)[0];
+  return pantry.foodsNamed(as ?? food.name)[0];
 }
 
 function filledBasis(

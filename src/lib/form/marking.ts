@@ -3,7 +3,7 @@ import type { FoodState, Row, Typed } from '@/types/form.types';
 import type { Reading, Span, Unread } from '@/types/line.types';
 
 import type { KnownFood } from '../foods/knownFood';
-import { foodsNamed, isKnownName, type Pantry } from '../foods/pantry';
+import type { Pantry } from '../foods/pantry';
 import { plainPortion, servingOf, type Serving } from '../foods/portions';
 import { saysForm } from '../foods/table';
 import { readLine } from '../line/readLine';
@@ -34,7 +34,7 @@ function needsPick({ hasTwoForms, isOwn, basis }: KnownFood, said: Said): boolea
 
 function markedRow(
   said: Said,
-  foods: KnownFood[],
+  foods: readonly KnownFood[],
   { region }: Pantry,
   isInHotDrink: boolean,
 ): Row | null {
@@ -62,7 +62,7 @@ function markParts(readings: (Reading | Unread)[], typed: Typed, context: FoodCo
     const hasPortion = reading.amount ? reading.amount.kind !== 'bare' : readings.length > 1;
     if (!hasPortion) return { start, end, reading };
 
-    const foods = foodsNamed(context.pantry, reading.name);
+    const foods = context.pantry.foodsNamed(reading.name);
     const row = markedRow(saidIn(reading, typed), foods, context.pantry, isInHotDrink);
     isInHotDrink =
       HOT_DRINK.test(reading.name) ||
@@ -77,11 +77,10 @@ function markParts(readings: (Reading | Unread)[], typed: Typed, context: FoodCo
 
 /** The foods in Name: one, or those of a list. */
 export function partsOfName(state: FoodState, context: FoodContext): Part[] {
-  const isKnown = (name: string): boolean => isKnownName(context.pantry, name);
   // Typed calories are for one food.
   const isOneFood =
     state.list === 'whole' || context.saved !== undefined || typedEnergy(state) !== null;
-  const line = readLine(state.name, isKnown, isOneFood);
+  const line = readLine(state.name, context.pantry.isKnown, isOneFood);
   if (line.kind !== 'list') return markParts([line], state, context);
   return markParts(line.parts, NOTHING_TYPED, context);
 }

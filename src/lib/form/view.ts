@@ -4,7 +4,7 @@ import type { Favorite, Food } from '@/types/journal.types';
 import type { Reading } from '@/types/line.types';
 
 import { exactFavorite } from '../favorites';
-import { foodsNamed, type Pantry } from '../foods/pantry';
+import type { Pantry } from '../foods/pantry';
 import { dayAt } from '../time/zone';
 import { fieldsOf, type FieldErrors, type Fields } from './fields';
 import { lineOf } from './food';
@@ -41,7 +41,7 @@ function needsRoughMeasure(
 ): boolean {
   // Someone who gives the calories has finished the name, so longer names are no answer.
   const hasNoAnswer = amount ? rows.length === 0 : energy !== null || rows.every(({ as }) => as);
-  return hasNoAnswer && foodsNamed(pantry, name).length === 0;
+  return hasNoAnswer && pantry.foodsNamed(name).length === 0;
 }
 
 function errorsOf({ errors }: Fields, parts: Part[]): FieldErrors {

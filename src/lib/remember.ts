@@ -1,4 +1,4 @@
-/** A journal repeats the same few names, figures and days, so each is worked out once. */
+/** For pure work that is asked the same few things again and again. */
 export function remember<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
   const known = new Map<Key, Value>();
   return (key) => {
