@@ -17,9 +17,9 @@ import { useSteadyFavorites } from './hooks/useSteadyFavorites';
 
 export function FavoritesScreen(): ReactElement {
   const navigation = useNavigation();
-  const { favorites, isError, refetch } = useSteadyFavorites();
+  const { ids, isError, refetch } = useSteadyFavorites();
   const [held, setHeld] = useState<Favorite | null>(null);
-  const count = favorites?.length ?? 0;
+  const count = ids?.length ?? 0;
 
   const empty = (
     <EmptyState
@@ -35,16 +35,17 @@ export function FavoritesScreen(): ReactElement {
     <PageLayout title="Favorites" subtitle={count > 0 ? 'Tap to log' : undefined}>
       {isError && <ReadFailed onRetry={refetch} />}
       <Animated.FlatList
-        data={favorites}
+        data={ids}
+        keyExtractor={(id) => id}
         renderItem={({ item, index }) => (
           <FavoriteRow
-            favorite={item}
+            id={item}
             isFirst={index === 0}
             isLast={index === count - 1}
             onOptions={setHeld}
           />
         )}
-        ListEmptyComponent={favorites && !isError ? empty : null}
+        ListEmptyComponent={ids && !isError ? empty : null}
         itemLayoutAnimation={SHIFT}
         // With it, an animated list's last row blinks on Android when one is removed.
         removeClippedSubviews={false}

@@ -1,26 +1,24 @@
-import isEqual from 'fast-deep-equal';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { logFavorite } from '@/actions/log.actions';
 import { FoodRow } from '@/components/FoodRow';
 import { ListCell } from '@/components/ListCell';
 import { IconTap } from '@/components/Tap';
 import { plural } from '@/lib/plural';
+import { useFavorite } from '@/queries/favorites.queries';
 import type { Favorite } from '@/types/journal.types';
 
 interface FavoriteRowProps {
-  favorite: Favorite;
+  id: string;
   isFirst: boolean;
   isLast: boolean;
   onOptions: (favorite: Favorite) => void;
 }
 
-export const FavoriteRow = memo(function FavoriteRow({
-  favorite,
-  onOptions,
-  ...cell
-}: FavoriteRowProps): ReactElement {
+export function FavoriteRow({ id, onOptions, ...cell }: FavoriteRowProps): ReactElement | null {
+  const favorite = useFavorite(id);
+  if (!favorite) return null;
   return (
     <ListCell {...cell}>
       <FoodRow
@@ -39,4 +37,4 @@ export const FavoriteRow = memo(function FavoriteRow({
       />
     </ListCell>
   );
-}, isEqual);
+}
