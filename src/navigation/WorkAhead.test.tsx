@@ -45,17 +45,36 @@ test('it has the time of the tap, though no tick has told it', async () => {
   expect(await saved()).toBe('dinner 2026-06-11T19:20');
 });
 
-test('a meal of a past day does not get the form that was drawn for now', async () => {
+test('a meal of a past day does not get the time that the form was drawn for', async () => {
   await tap(/^Show Mon 8 Jun/);
   await tap('Add to dinner');
   expect(await saved()).toBe('dinner 2026-06-08T19:00');
 });
 
-test('nor does an entry, whose form leaves the keyboard down', async () => {
+test('an entry takes the form over, all but the input that would raise the keyboard', async () => {
+  const [name, other] = [nameFields()[0], screen.getByLabelText('Per 100 g', ANYWHERE)];
   await tap(/^Soup,/);
   expect(nameFields().map(({ props }) => [props.value, props.autoFocus])).toEqual([
     ['Soup', false],
   ]);
+  expect([nameFields()[0] === name, screen.getByLabelText('Per 100 g') === other]).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test('the form that an entry took over refuses, asks and saves as that entry', async () => {
+  const [{ id, eatenAt }] = stored().entries;
+  await tap(/^Soup,/);
+  await type('Name', '');
+  await tap('Save');
+  expect(screen.getByText('Name required')).toBeOnTheScreen();
+  await type('Name', 'Broth');
+  expect(screen.queryByText('Name required')).toBeNull();
+  await tap('Cancel');
+  await tap('Keep editing');
+  await tap('Save');
+  expect(stored().entries).toEqual([expect.objectContaining({ id, eatenAt, name: 'Broth' })]);
 });
 
 test('its foods are not read during a log elsewhere, and are fresh when it opens', async () => {

@@ -68,6 +68,8 @@ export function FoodFields({
     <>
       <View className="gap-2" onLayout={onNameLayout}>
         <FormField
+          // An input that was drawn ahead with autoFocus would raise the keyboard for a stored food.
+          key={String(isNew)}
           form={form}
           name="name"
           inputRef={nameRef}

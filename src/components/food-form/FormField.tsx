@@ -47,11 +47,12 @@ export function FormField({ form, name, inputRef, ...props }: FormFieldProps): R
 /** Typing replaces its figure. That may only arrive with the focus, out of the line in Name. */
 export function NumberField(props: FormFieldProps): ReactElement {
   const { form, name, inputRef } = props;
+  const { store } = form;
   const [visits, setVisits] = useState(0);
   useLayoutEffect(() => {
-    const { length } = form.store.getState().fields.text[name];
+    const { length } = store.getState().fields.text[name];
     if (visits > 0 && length > 0 && inputRef.current) selectText(inputRef.current, 0, length);
-  }, [visits, form, name, inputRef]);
+  }, [visits, store, name, inputRef]);
 
   const onFocus = (): void => {
     form.dispatch({ type: 'leftName' });

@@ -12,6 +12,7 @@ import type { Clock } from '@/types/time.types';
 
 /** The form's reducer, joined to the clock and to the known foods. */
 export interface FormStore extends StoreApi<FormView> {
+  start: FormStart;
   dispatch: (action: FormAction) => void;
   tick: (clock: Clock) => void;
   stock: (pantry: Pantry | undefined) => void;
@@ -33,6 +34,7 @@ export function createFormStore(start: FormStart, known?: Pantry): FormStore {
 
   return {
     ...store,
+    start,
     tick,
     dispatch(action) {
       noteTouch();

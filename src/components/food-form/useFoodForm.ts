@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { useForm, type Control, type ResolverResult } from 'react-hook-form';
 
@@ -18,7 +19,6 @@ type Validated = Partial<Record<FieldName, string>>;
 const WARM_UP_AFTER = 100;
 const FIELDS: FieldName[] = ['name', 'portion', 'calories', 'per100'];
 
-/** It stays the same object for as long as the form is open. */
 export interface FoodForm extends Pick<FormStore, 'dispatch'> {
   store: FormStore;
   control: Control<Validated>;
@@ -34,9 +34,12 @@ function verdictOn({ errors }: FormView): ResolverResult<Validated> {
   return { values: {}, errors: Object.fromEntries(messages) };
 }
 
+/** Another `start` begins the form anew, in the views that it has. */
 export function useFoodForm(start: FormStart): { form: FoodForm; exit: FormExit } {
   const cached = useFormFacts(false);
-  const [store] = useState(() => createFormStore(start, cached?.pantry));
+  const begin = (): FormStore => createFormStore(start, cached?.pantry);
+  const [store, setStore] = useState(begin);
+  if (!isEqual(start, store.start)) setStore(begin());
   const exit = useFormExit(
     useFormPart({ store }, (view) => isDirty(view, store.getInitialState())),
   );
@@ -61,7 +64,7 @@ export function useFoodForm(start: FormStart): { form: FoodForm; exit: FormExit 
     [store, getFieldState, trigger],
   );
 
-  const [form] = useState((): FoodForm => ({
+  const form: FoodForm = {
     store,
     control,
     dispatch: store.dispatch,
@@ -72,6 +75,6 @@ export function useFoodForm(start: FormStart): { form: FoodForm; exit: FormExit 
       await trigger(FIELDS, { shouldFocus: true });
       return null;
     },
-  }));
+  };
   return { form, exit };
 }

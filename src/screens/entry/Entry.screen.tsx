@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import isEqual from 'fast-deep-equal';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -64,15 +63,12 @@ function EntryForm({ start }: { start: FormStart }): ReactElement {
   );
 }
 
-const PLAIN: FormStart = {};
-
-/** The plain form may have been drawn ahead, and have followed the clock. Any other starts anew. */
+/** Until it is opened, it is an empty form that was drawn ahead and follows the clock. */
 export function EntryScreen({ route }: NativeStackScreenProps<RootRoutes, 'Entry'>): ReactElement {
   // A quick tap on a second row changes the params, but the form stays with the first.
   const [opened, setOpened] = useState<FormStart>();
   if (useIsFocused() && !opened) setOpened(route.params);
-  const start = opened && !isEqual(opened, PLAIN) ? opened : PLAIN;
   // Its rows must not outlive "Delete all data".
   const erasures = useJournal((journal) => journal.erasures);
-  return <EntryForm key={start === PLAIN ? erasures : 'given'} start={start} />;
+  return <EntryForm key={erasures} start={opened ?? {}} />;
 }
