@@ -19,6 +19,8 @@ body {
 #root [style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
+  /* That hides only its children, and a screen that is drawn ahead lies on top. */
+  opacity: 0;
   pointer-events: none;
 }
 
