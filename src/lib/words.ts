@@ -2,6 +2,7 @@
 import pluralize from 'pluralize';
 
 import { fold } from './fold';
+import { remember } from './remember';
 
 // Foods whose singular the library's general rules get wrong.
 pluralize.addSingularRule(/(brown|blond|vegg|toast|hoag|sarn|calor|cook|smooth|\bp)ies$/, '$1ie');
@@ -14,14 +15,11 @@ pluralize.addSingularRule(/(a|i|ae|men|ice)s?$/, '$1');
 const WORD = /[\p{L}\p{M}]+|\p{N}+(?:[.,]\p{N}+)*%?|\p{So}/gu;
 
 /** The library tries some forty patterns on each word. */
-const singulars = new Map<string, string>();
+const singularOf = remember(pluralize.singular);
 
 /** The singular of a folded word. */
 export function singular(word: string): string {
-  if (word.length < 3 || !word.endsWith('s')) return word;
-  const found = singulars.get(word) ?? pluralize.singular(word);
-  singulars.set(word, found);
-  return found;
+  return word.length < 3 || !word.endsWith('s') ? word : singularOf(word);
 }
 
 /** The words of a text without case, accents or punctuation, as they were written. */
